@@ -1,0 +1,46 @@
+const DROPPED = /['’ʼ`‘´′ʹ\u00ad]|\u0301/;
+const LATIN_LOOK_ALIKES = 'aceiopxykmthbï';
+const CYRILLIC_TWINS = 'асеіорхукмтнвї';
+const COMPOSED: Record<string, string> = { 'и\u0306': 'й', 'і\u0308': 'ї' };
+const WORD = /[a-zïа-яёєіїґ]+/g;
+
+const toCyrillic = (word: string) =>
+  word.replace(/[a-zï]/g, (letter) => CYRILLIC_TWINS[LATIN_LOOK_ALIKES.indexOf(letter)] ?? letter);
+
+/** A Latin letter inside a Cyrillic word is a slip of the keyboard; a wholly Latin word is left alone. */
+const mendMixedWords = (text: string) =>
+  /[a-zï]/.test(text)
+    ? text.replace(WORD, (word) => (/[а-яёєіїґ]/.test(word) ? toCyrillic(word) : word))
+    : text;
+
+const DROPPED_EVERYWHERE = new RegExp(DROPPED, 'g');
+
+/** The one spelling in which texts and queries are compared: blind to case, apostrophes, stress and look-alikes. */
+export function fold(text: string): string {
+  return mendMixedWords(
+    text
+      .toLowerCase()
+      .replace(/и\u0306|і\u0308/g, (pair) => COMPOSED[pair] ?? pair)
+      .replace(DROPPED_EVERYWHERE, '')
+      .replace(/\u00a0/g, ' '),
+  );
+}
+
+/** `fold`, with the offset in the original of each folded character, and the original's length last. */
+export function foldWithOffsets(text: string): { folded: string; offsets: number[] } {
+  const lower = text.toLowerCase();
+  const offsets: number[] = [];
+  for (let at = 0; at < lower.length; at++) {
+    if (DROPPED.test(lower.charAt(at))) continue;
+    offsets.push(Math.min(at, text.length));
+    if (lower.slice(at, at + 2) in COMPOSED) at++;
+  }
+  offsets.push(text.length);
+  return { folded: fold(text), offsets };
+}
+
+/** A list filter: every typed word occurs in the text, which is folded already. */
+export function filterBy(query: string): (foldedText: string) => boolean {
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  return (foldedText) => words.every((word) => foldedText.includes(word));
+}

@@ -1,0 +1,2 @@
+export { fingerprint } from './fingerprint.ts';
+export { filterBy, fold, foldWithOffsets } from './fold.ts';

@@ -1,0 +1,39 @@
+import fc from 'fast-check';
+import { filterBy, fingerprint, fold, foldWithOffsets } from './index.ts';
+
+test.each(["сп'яніння", 'сп’яніння', 'спʼяніння', 'СП`ЯНІННЯ', 'cп’янiння', 'спяні\u0301ння'])(
+  '%s folds to one spelling',
+  (spelling) => expect(fold(spelling)).toBe('спяніння'),
+);
+
+test('keeps й, ї and wholly Latin words', () => {
+  expect(fold('Водіи\u0306 ЇДЕ VIN')).toBe('водій їде vin');
+});
+
+test('offsets lead from the folded text back to the original', () => {
+  const text = 'У стані сп’яніння, водій';
+  const { folded, offsets } = foldWithOffsets(text);
+  const at = folded.indexOf('спяніння');
+  expect(text.slice(offsets[at], offsets[at + 'спяніння'.length])).toBe('сп’яніння');
+});
+
+test('every folded character has an offset', () => {
+  const letters = fc.constantFrom(..."иіЙ'’aZ \u0306\u0308\u0301\u00a0İ");
+  fc.assert(
+    fc.property(fc.string({ unit: letters }), (text) => {
+      const { folded, offsets } = foldWithOffsets(text);
+      expect(offsets).toHaveLength(folded.length + 1);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('a filter is blind to Cyrillic case and word order', () => {
+  expect(filterBy('ШТРАФ  водія')(fold('На водія накладено штраф'))).toBe(true);
+  expect(filterBy('арешт')(fold('штраф'))).toBe(false);
+});
+
+test('a fingerprint changes with the words, not with the typography', () => {
+  expect(fingerprint("п'ять  днів, -")).toBe(fingerprint('П’ять днів'));
+  expect(fingerprint('п’ять днів')).not.toBe(fingerprint('шість днів'));
+});
