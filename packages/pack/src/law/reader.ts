@@ -1,0 +1,74 @@
+import type { ProvisionId } from '@traffic-law/core/ids';
+import { JSON_LIST, queryOne, type Sql } from '../sql/index.ts';
+import type { Act, Block, Provision, ProvisionHead, Section } from './types.ts';
+
+const ACT = `id, nreg, collection, title, short_name AS shortName, as_of AS asOf, source_url AS sourceUrl,
+  provision_count AS provisionCount`;
+const HEAD = 'id, act_id AS actId, section_id AS sectionId, kind, number, title, lead, in_force AS inForce';
+const SECTION = 'id, parent_id AS parentId, label, title';
+
+type HeadRow = Omit<ProvisionHead, 'inForce'> & { inForce: number };
+
+async function queryHeads(db: Sql, where: string, args: (string | number)[]): Promise<ProvisionHead[]> {
+  const rows = await db.query<HeadRow>(
+    `SELECT ${HEAD} FROM provisions WHERE ${where} ORDER BY position`,
+    args,
+  );
+  return rows.map((row) => ({ ...row, inForce: row.inForce === 1 }));
+}
+
+export const listActs = (db: Sql): Promise<Act[]> => db.query(`SELECT ${ACT} FROM acts ORDER BY position`);
+
+export const getAct = (db: Sql, id: string): Promise<Act | null> =>
+  queryOne(db, `SELECT ${ACT} FROM acts WHERE id = ?`, [id]);
+
+export interface Contents {
+  sections: Section[];
+  provisions: ProvisionHead[];
+}
+
+export async function getContents(db: Sql, actId: string): Promise<Contents> {
+  const [sections, provisions] = await Promise.all([
+    db.query<Section>(`SELECT ${SECTION} FROM sections WHERE act_id = ? ORDER BY id`, [actId]),
+    queryHeads(db, 'act_id = ?', [actId]),
+  ]);
+  return { sections, provisions };
+}
+
+/** In reading order; an id that the pack lacks is left out. */
+export const getHeads = (db: Sql, ids: readonly ProvisionId[]): Promise<ProvisionHead[]> =>
+  queryHeads(db, `id IN ${JSON_LIST}`, [JSON.stringify(ids)]);
+
+export async function getProvision(db: Sql, id: ProvisionId): Promise<Provision | null> {
+  const row = await queryOne<HeadRow & { position: number; blocks: string }>(
+    db,
+    `SELECT ${HEAD}, position, blocks FROM provisions JOIN bodies USING (position) WHERE id = ?`,
+    [id],
+  );
+  return row && { ...row, inForce: row.inForce === 1, blocks: JSON.parse(row.blocks) as Block[] };
+}
+
+export interface Surroundings {
+  /** The sections that hold the provision, outermost first. */
+  path: Section[];
+  previous: ProvisionHead | null;
+  next: ProvisionHead | null;
+}
+
+export async function getSurroundings(
+  db: Sql,
+  { position, actId, sectionId }: Provision,
+): Promise<Surroundings> {
+  const neighbour = async (step: number) =>
+    (await queryHeads(db, 'position = ? AND act_id = ?', [position + step, actId]))[0] ?? null;
+  const [path, previous, next] = await Promise.all([
+    db.query<Section>(
+      `WITH RECURSIVE up(id) AS (SELECT ? UNION SELECT parent_id FROM sections JOIN up USING (id))
+       SELECT ${SECTION} FROM sections WHERE id IN up ORDER BY id`,
+      [sectionId],
+    ),
+    neighbour(-1),
+    neighbour(1),
+  ]);
+  return { path, previous, next };
+}
