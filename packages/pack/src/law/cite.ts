@@ -40,3 +40,11 @@ export function wordsOf({ blocks }: Pick<Provision, 'blocks'>, part?: string | n
     .map((block) => block.text)
     .join('\n');
 }
+
+/** Whether a provision, or one of its parts, is law. An excluded part has only a notice; a struck-down one has void words. */
+export function isInForce(provision: Pick<Provision, 'blocks' | 'inForce'>, part?: string | null): boolean {
+  if (!provision.inForce || !part) return provision.inForce;
+  return provision.blocks.some(
+    (block) => block.part === part && !block.void && block.kind !== 'history' && block.kind !== 'notice',
+  );
+}

@@ -1,1 +1,63 @@
-export const register = (): void => undefined;
+import { formatDate } from '@traffic-law/core/dates';
+import { parseRef, plainNumber } from '@traffic-law/core/ids';
+import { getAct, getProvision, headingOf, isInForce, visibleBlocks, type Block } from '@traffic-law/pack/law';
+import type { Sql } from '@traffic-law/pack/sql';
+import type { Command } from 'commander';
+import { packOption, withPack } from '../packOption.ts';
+
+async function find(pack: Sql, typed: string) {
+  const { id, part } = parseRef(plainNumber(typed.trim()));
+  const provision = await getProvision(pack, id);
+  const act = provision && (await getAct(pack, provision.actId));
+  if (!provision || !act?.asOf) return { id: typed, error: 'The pack has no such provision' };
+  const blocks = visibleBlocks(provision.blocks).filter((block) => !part || block.part === part);
+  if (part && !blocks.length) return { id: typed, error: 'The provision has no such part' };
+  return { id: typed, provision, blocks, asOf: act.asOf, inForce: isInForce(provision, part) };
+}
+
+type Found = Exclude<Awaited<ReturnType<typeof find>>, { error: string }>;
+
+function toJson({ id, provision, blocks, asOf, inForce }: Found) {
+  const numbers = [...new Set(blocks.flatMap(({ part }) => part ?? []))];
+  const parts = numbers.map((part) => ({
+    // An inserted part, such as 3-1, is no number.
+    number: /^\d+$/.test(part) ? Number(part) : part,
+    inForce: isInForce(provision, part),
+    sanctions: blocks
+      .filter((block) => block.part === part && block.kind === 'sanction')
+      .map(({ text }) => text),
+  }));
+  const text = [headingOf(provision), ...blocks.map((block) => block.text)].join('\n');
+  return { id, title: provision.title, asOf, inForce, text, parts };
+}
+
+function toText({ id, provision, blocks, asOf, inForce }: Found): string {
+  const line = (block: Block, at: number) => {
+    const opensPart = block.derived && blocks[at - 1]?.part !== block.part;
+    return `${opensPart ? `[${block.part}] ` : ''}${block.void ? '[not in force] ' : ''}${block.text}`;
+  };
+  const standing = `${id}, ${inForce ? 'in force' : 'NOT IN FORCE'} as of ${formatDate(asOf)}`;
+  return [headingOf(provision), standing, ...blocks.map(line), ''].join('\n');
+}
+
+export function register(program: Command): void {
+  program
+    .command('show')
+    .description('print provisions as the reader shows them')
+    .argument('<id...>', 'such as kupap:122, pdr:12.4, sign:3.29, or a part, kupap:122#4')
+    .option('--json', 'a line of JSON for each id')
+    .addOption(packOption())
+    .action((ids: string[], options: { json?: true; pack: string }) =>
+      withPack(options.pack, async (pack) => {
+        const missing: string[] = [];
+        for (const id of ids) {
+          const found = await find(pack, id);
+          if (found.error === undefined)
+            console.log(options.json ? JSON.stringify(toJson(found)) : toText(found));
+          else if (options.json) console.log(JSON.stringify(found));
+          else missing.push(id);
+        }
+        if (missing.length) throw new Error(`Not in the pack: ${missing.join(', ')}`);
+      }),
+    );
+}

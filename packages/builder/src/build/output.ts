@@ -1,0 +1,32 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { readPackInfo, type PackInfo } from '@traffic-law/pack/manifest';
+import { openPack, type OpenPack } from '../sqlite/index.ts';
+
+export const reportFileOf = (packFile: string): string => `${packFile.replace(/\.db$/, '')}.report.json`;
+
+/** A reader sees the old file or the new one, never a part of either. */
+export async function replaceFile(file: string, data: Uint8Array | string): Promise<void> {
+  await mkdir(dirname(file), { recursive: true });
+  const temporary = `${file}.${randomUUID()}.tmp`;
+  try {
+    await writeFile(temporary, data, { flush: true });
+    await rename(temporary, file);
+  } finally {
+    await rm(temporary, { force: true });
+  }
+}
+
+/** Null when the file is absent, or is no pack that this version reads. */
+export async function infoOfPack(file: string): Promise<PackInfo | null> {
+  let pack: OpenPack | undefined;
+  try {
+    pack = openPack(file);
+    return await readPackInfo(pack);
+  } catch {
+    return null;
+  } finally {
+    pack?.close();
+  }
+}

@@ -1,0 +1,23 @@
+import { checklistStep } from '../checklist/index.ts';
+import type { BuildStep } from '../context/index.ts';
+import { fabulasStep } from '../fabulas/index.ts';
+import { memosStep } from '../memos/index.ts';
+import { offencesStep } from '../offences/index.ts';
+import { questionsStep } from '../questions/index.ts';
+import { sanctionsStep } from '../sanctions/index.ts';
+import { searchStep } from '../search/index.ts';
+import { signsStep } from '../signs/index.ts';
+import { standardsStep } from '../standards/index.ts';
+
+/** In the order in which they run: each may read the tables of those before it. */
+export const STEPS: Readonly<Record<string, BuildStep>> = {
+  sanctions: sanctionsStep,
+  signs: signsStep,
+  offences: offencesStep,
+  fabulas: fabulasStep,
+  memos: memosStep,
+  checklist: checklistStep,
+  standards: standardsStep,
+  questions: questionsStep,
+  search: searchStep,
+};

@@ -1,0 +1,111 @@
+import { actIdOf, parseRef, type Ref } from '@traffic-law/core/ids';
+import { fingerprint } from '@traffic-law/core/text';
+import { isInForce, wordsOf, type Provision } from '@traffic-law/pack/law';
+import type { Law } from '../law/index.ts';
+import { readFingerprints, writeFingerprints, type Fingerprints } from './fingerprints.ts';
+import type { Finding, Report } from './report.ts';
+
+/** The entry of our own content that makes a citation. */
+export interface Citer {
+  folder: string;
+  entry: string;
+}
+
+export interface Citation {
+  /** Null when the pack lacks the act's text, or the reference does not resolve. */
+  provision: Provision | null;
+  /** False when the provision or the part is known not to be law. */
+  inForce: boolean;
+  /** The words are not those that the entry was checked against: do not present it as checked. */
+  changed: boolean;
+}
+
+interface Ledger {
+  recorded: Fingerprints;
+  current: Fingerprints;
+}
+
+/** Checks every citation that our content makes against the law in the pack. */
+export class Citations {
+  private readonly ledgers = new Map<string, Ledger>();
+  private readonly failures = new Set<string>();
+  private readonly reported = new Set<string>();
+
+  /** `accept` names the folder whose citations an editor has checked against today's words, or is true for all. */
+  constructor(
+    private readonly law: Law,
+    private readonly contentDir: string,
+    private readonly report: Report,
+    private readonly accept: string | boolean = false,
+  ) {}
+
+  cite(ref: Ref, citer: Citer): Citation {
+    const { id, part } = parseRef(ref);
+    const act = this.law.acts.get(actIdOf(ref));
+    if (!act) return this.fail(ref, citer, 'names no catalogued act');
+
+    const { recorded, current } = this.ledger(citer.folder);
+    const [before, edition] = [recorded.refs[ref], recorded.editions[act.id]];
+    if (!act.asOf) {
+      if (before) current.refs[ref] = before;
+      if (edition) current.editions[act.id] = edition;
+      return { provision: null, inForce: true, changed: false };
+    }
+
+    const provision = this.law.provisions.get(id);
+    if (!provision || (part && !provision.blocks.some((block) => block.part === part))) {
+      // An edition older than the one that the entry was written for may lack what it cites.
+      if (!edition || edition <= act.asOf || this.accepts(citer.folder)) {
+        return this.fail(ref, citer, provision ? 'has no such part' : 'does not exist');
+      }
+      this.note('citation-changed', 'warning', ref, citer, `is not in the edition of ${act.asOf}`);
+      return { provision: null, inForce: false, changed: true };
+    }
+
+    current.editions[act.id] = act.asOf;
+    current.refs[ref] = fingerprint(wordsOf(provision, part));
+    const inForce = isInForce(provision, part);
+    if (!inForce) this.note('citation-not-in-force', 'warning', ref, citer, 'is not in force');
+    if (this.accepts(citer.folder)) return { provision, inForce, changed: false };
+
+    const changed = before !== undefined && before !== current.refs[ref];
+    if (changed) this.note('citation-changed', 'warning', ref, citer, 'has changed since it was checked');
+    if (!before) this.note('citation-unchecked', 'info', ref, citer, 'has no recorded fingerprint');
+    return { provision, inForce, changed };
+  }
+
+  /** Throws with every citation that did not resolve; otherwise records the accepted ones. */
+  settle(): void {
+    if (this.failures.size) throw new Error(`Citations do not resolve: ${[...this.failures].join('; ')}`);
+    if (typeof this.accept === 'string' && !this.ledgers.has(this.accept)) {
+      throw new Error(`Nothing to accept: content/${this.accept} cites no provision`);
+    }
+    for (const [folder, { current }] of this.ledgers) {
+      if (this.accepts(folder)) writeFingerprints(this.contentDir, folder, current);
+    }
+  }
+
+  private accepts(folder: string): boolean {
+    return this.accept === true || this.accept === folder;
+  }
+
+  private ledger(folder: string): Ledger {
+    const ledger = this.ledgers.get(folder) ?? {
+      recorded: readFingerprints(this.contentDir, folder),
+      current: { editions: {}, refs: {} },
+    };
+    this.ledgers.set(folder, ledger);
+    return ledger;
+  }
+
+  private fail(ref: Ref, { folder, entry }: Citer, cause: string): Citation {
+    this.failures.add(`${folder}/${entry} cites ${ref}, which ${cause}`);
+    return { provision: null, inForce: false, changed: true };
+  }
+
+  private note(kind: string, level: Finding['level'], ref: Ref, { folder, entry }: Citer, cause: string) {
+    const message = `${folder}/${entry} cites ${ref}, which ${cause}`;
+    if (!this.reported.has(message)) this.report.add({ step: folder, kind, level, message, ref, entry });
+    this.reported.add(message);
+  }
+}

@@ -1,0 +1,27 @@
+import { ACT_COLLECTIONS } from '@traffic-law/pack/law';
+import { z } from 'zod';
+import { readContent } from '../context/content.ts';
+
+const entrySchema = z
+  .strictObject({
+    nreg: z.string().min(1),
+    id: z
+      .string()
+      .regex(/^[^\s:#]+$/)
+      .optional(),
+    collection: z.enum(ACT_COLLECTIONS),
+    /** Stands until a page gives the act's own. */
+    title: z.string().min(1),
+    shortName: z.string().min(1),
+    aliases: z.array(z.string().min(1)).default([]),
+    /** How other acts name it after «статті 5», where that is not «Закону України "…"». */
+    citedAs: z.array(z.string().min(1)).default([]),
+    /** How its provisions are numbered. */
+    layout: z.enum(['articles', 'statute', 'order', 'roadRules']).default('articles'),
+  })
+  .transform((entry) => ({ ...entry, id: entry.id ?? entry.nreg }));
+
+export type CatalogueEntry = z.infer<typeof entrySchema>;
+
+export const readCatalogue = (contentDir: string): CatalogueEntry[] =>
+  readContent(contentDir, 'acts.yaml', entrySchema);

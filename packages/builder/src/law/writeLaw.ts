@@ -1,0 +1,26 @@
+import { LAW_SCHEMA } from '@traffic-law/pack/law';
+import type Database from 'better-sqlite3';
+import type { Law } from './types.ts';
+
+export function writeLaw(db: Database.Database, { acts, provisions }: Law): void {
+  db.exec(LAW_SCHEMA);
+  const addAct = db.prepare(
+    'INSERT INTO acts VALUES (NULL, @id, @nreg, @collection, @title, @shortName, @asOf, @sourceUrl, @provisionCount)',
+  );
+  const addSection = db.prepare('INSERT INTO sections VALUES (@id, @actId, @parentId, @label, @title)');
+  const addHead = db.prepare(
+    'INSERT INTO provisions VALUES (@position, @id, @actId, @sectionId, @kind, @number, @title, @lead, @inForce)',
+  );
+  const addBody = db.prepare('INSERT INTO bodies VALUES (?, ?)');
+
+  db.transaction(() => {
+    for (const act of acts.values()) {
+      addAct.run(act);
+      for (const section of act.sections) addSection.run({ ...section, actId: act.id });
+    }
+    for (const provision of provisions.values()) {
+      addHead.run({ ...provision, inForce: Number(provision.inForce) });
+      addBody.run(provision.position, JSON.stringify(provision.blocks));
+    }
+  })();
+}

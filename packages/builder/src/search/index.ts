@@ -1,0 +1,3 @@
+import type { BuildStep } from '../context/index.ts';
+
+export const searchStep: BuildStep = () => undefined;
