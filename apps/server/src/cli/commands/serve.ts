@@ -1,1 +1,32 @@
-export const register = (): void => undefined;
+import type { Command } from 'commander';
+import { startServer } from '../../startServer.ts';
+
+interface Options {
+  port?: string;
+  data?: string;
+  pack?: string;
+}
+
+async function serve({ port, data, pack }: Options): Promise<void> {
+  const { env } = process;
+  const server = await startServer({
+    ...env,
+    PORT: port ?? env.PORT,
+    DATA_DIR: data ?? env.DATA_DIR,
+    PACK_FILE: pack ?? env.PACK_FILE,
+  });
+  const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  console.log(server.url);
+  await stopped;
+  await server.close();
+}
+
+export function register(program: Command): void {
+  program
+    .command('serve')
+    .description('serve the API, the web app at / and the staff console at /admin')
+    .option('--port <number>', 'the port, or 0 for any free one (default: 8080)')
+    .option('--data <dir>', 'the folder for the database and files')
+    .option('--pack <file>', 'a pack to publish if it is new (default: the one last built)')
+    .action(serve);
+}

@@ -1,0 +1,2 @@
+export { sendFile } from './sendFile.ts';
+export type * from './types.ts';

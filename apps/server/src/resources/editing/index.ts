@@ -1,0 +1,3 @@
+import { defineResource } from '../../resource.ts';
+
+export const editing = defineResource({ setup: () => undefined });

@@ -1,0 +1,28 @@
+import { existsSync } from 'node:fs';
+import { z } from 'zod';
+import { paths } from '../../paths.ts';
+import { defineResource } from '../../resource.ts';
+import { releases, storedPacks } from './collections.ts';
+import { addContentRoutes } from './contentRoutes.ts';
+import { createLatest } from './latest.ts';
+import { compressPack } from './packFiles.ts';
+import { publishLocal } from './publishLocal.ts';
+import { findPublished } from './releases.ts';
+
+export const packs = defineResource({
+  /** `none` publishes no local pack. */
+  settings: z.object({ PACK_FILE: z.string().optional() }),
+  collections: [storedPacks, releases],
+
+  async setup(services, { PACK_FILE }) {
+    const file = PACK_FILE ?? (existsSync(paths.lastBuiltPack) ? paths.lastBuiltPack : 'none');
+    if (file !== 'none') {
+      await publishLocal(services, file).catch((error: Error) => {
+        throw new Error(`Cannot publish ${file}: ${error.message}`, { cause: error });
+      });
+    }
+    const published = await findPublished(services.store);
+    if (published) services.inBackground((stop) => compressPack(services, published.pack.id, stop));
+    addContentRoutes(services, createLatest(services.store));
+  },
+});

@@ -1,0 +1,3 @@
+export { defineCollection } from './defineCollection.ts';
+export { withLease } from './leases.ts';
+export type * from './types.ts';

@@ -1,0 +1,3 @@
+export * from './apiError.ts';
+export * from './createApi.ts';
+export * from './endpoint.ts';

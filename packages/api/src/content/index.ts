@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../client/index.ts';
+
+export const checksumSchema = z.string().regex(/^[0-9a-f]{64}$/);
+
+export const contentPackSchema = z.object({
+  version: z.string(),
+  publishedAt: z.iso.datetime(),
+  /** The size and the SHA-256 of the pack itself, however it is compressed on the wire. */
+  sizeBytes: z.int().positive(),
+  checksum: checksumSchema,
+  format: z.int(),
+  /** Zero for a pack of our own content alone, which never replaces a fuller one. */
+  actsWithText: z.int(),
+  /** Relative to the server: see `api.url`. */
+  url: z.string(),
+});
+export type ContentPack = z.infer<typeof contentPackSchema>;
+
+/** Refused with 404 and the code `no-pack` while nothing is published. */
+export const latestPack = defineEndpoint({
+  method: 'GET',
+  path: '/content/latest',
+  request: z.object({}).optional(),
+  reply: contentPackSchema,
+});
