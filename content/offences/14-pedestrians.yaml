@@ -1,0 +1,77 @@
+topic: pedestrians
+title: Пішоходи й велосипедисти
+offences:
+  - id: jaywalking
+    title: Перехід дороги в невстановленому місці
+    part: 'kupap:127#1'
+    rules: ['pdr:4.7', 'pdr:4.8', 'pdr:4.14']
+    keywords: [пішохід, перебіг дорогу, не по зебрі]
+    checked: { on: '2026-02-22', nmMin: 15, nmMax: null, decidedBy: [police] }
+  - id: pedestrian-red-light
+    title: Пішохід перейшов на заборонний сигнал
+    part: 'kupap:127#1'
+    rules: ['pdr:4.9', 'pdr:8.7.7']
+    keywords: [перехід на червоне]
+    checked: { on: '2026-02-22', nmMin: 15, nmMax: null, decidedBy: [police] }
+  - id: pedestrian-sudden-exit
+    title: Вихід на дорогу перед транспортом, що наближається
+    part: 'kupap:127#1'
+    rules: ['pdr:4.10', 'pdr:4.14']
+    keywords: [вибіг на дорогу]
+    checked: { on: '2026-02-22', nmMin: 15, nmMax: null, decidedBy: [police] }
+  - id: pedestrian-no-reflector
+    title: Пішохід у темряві на дорозі без світлоповертачів
+    part: 'kupap:127#1'
+    rules: ['pdr:4.4']
+    keywords: [флікер, жилет, світловідбивач]
+    checked: { on: '2026-02-22', nmMin: 15, nmMax: null, decidedBy: [police] }
+  - id: pedestrian-on-road
+    title: Пішохід іде проїзною частиною чи там, де це заборонено
+    part: 'kupap:127#1'
+    rules: ['pdr:4.1', 'pdr:4.14']
+    signs: ['sign:3.9', 'sign:3.10']
+    keywords: [по дорозі, автомагістраль]
+    checked: { on: '2026-02-22', nmMin: 15, nmMax: null, decidedBy: [police] }
+  - id: cyclist-breach
+    title: Порушення ПДР велосипедистом
+    part: 'kupap:127#2'
+    rules: ['pdr:6.5', 'pdr:6.6', 'pdr:6.7']
+    signs: ['sign:3.8']
+    keywords: [велосипед, ровер]
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+  - id: cyclist-on-pavement
+    title: Їзда велосипедом по тротуару
+    part: 'kupap:127#2'
+    rules: ['pdr:6.6']
+    keywords: [велосипед]
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+  - id: cyclist-no-lights
+    title: Велосипед у темряві без ліхтаря чи світлоповертачів
+    part: 'kupap:127#2'
+    rules: ['pdr:6.2', 'pdr:6.6']
+    keywords: [фара]
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+  - id: cart-breach
+    title: Порушення ПДР візником чи погоничем тварин
+    part: 'kupap:127#2'
+    rules: ['pdr:7.6', 'pdr:7.7']
+    signs: ['sign:3.11']
+    keywords: [віз, підвода, кінь, худоба]
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+  - id: drunk-pedestrian-cyclist
+    title: Порушення ПДР пішоходом чи велосипедистом у стані сп’яніння
+    part: 'kupap:127#3'
+    rules: ['pdr:4.14', 'pdr:6.7']
+    keywords: [п’яний на велосипеді, п’яний пішохід]
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
+  - id: pedestrian-near-crash
+    title: Пішохід чи велосипедист створив аварійну обстановку
+    part: 'kupap:127#4'
+    rules: ['pdr:1.5', 'pdr:4.14']
+    keywords: [аварійна ситуація]
+    checked:
+      on: '2026-02-22'
+      nmMin: 50
+      nmMax: null
+      also: або громадські роботи 20–40 годин
+      decidedBy: [court]
