@@ -1,0 +1,26 @@
+export { toCalendarFile } from './calendarFile.ts';
+export { elapsedMinutes, endOf, formatClock, type WallTime } from './clock.ts';
+export {
+  MAX_CYCLE_DAYS,
+  MAX_RANGE_DAYS,
+  readDayForm,
+  readPatternForm,
+  type DayForm,
+  type FormProblem,
+  type PatternForm,
+} from './forms.ts';
+export { addMonths, datesFrom, datesOfMonth, monthOf, weekdayOf, weeksOf, type Month } from './months.ts';
+export { outlook, type Outlook } from './outlook.ts';
+export { adoptPattern, PRESETS, type Preset } from './patterns.ts';
+export {
+  CYCLE_KINDS,
+  DAY_KINDS,
+  overrideSchema,
+  patternSchema,
+  type CycleKind,
+  type DayKind,
+  type ShiftOverride,
+  type ShiftPattern,
+} from './records.ts';
+export { createSchedule, isShift, type Schedule, type ScheduledDay } from './schedule.ts';
+export { totalsOf, totalsOfYear, type Totals } from './totals.ts';
