@@ -1,0 +1,11 @@
+export { formatResult, parseResult } from './results.ts';
+export {
+  assess,
+  normsFor,
+  verdictOf,
+  type Assessment,
+  type Candidate,
+  type Norm,
+  type Verdict,
+} from './grading.ts';
+export * from './schema.ts';
