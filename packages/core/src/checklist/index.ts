@@ -1,0 +1,2 @@
+export { addWorkingDays, routeOf, stepsFor, type Answers, type Route } from './route.ts';
+export * from './schema.ts';
