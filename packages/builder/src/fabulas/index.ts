@@ -1,3 +1,2 @@
-import type { BuildStep } from '../context/index.ts';
-
-export const fabulasStep: BuildStep = () => undefined;
+export { fabulaSchema, type FabulaEntry } from './schema.ts';
+export { fabulasStep } from './step.ts';

@@ -1,0 +1,45 @@
+import { parseFabula, type Node } from './parse.ts';
+import { labelOf, NO_FILLING, type Filling, type Template } from './template.ts';
+
+export interface Segment {
+  /** `value` is what the user gave; `gap` stands for what is still to be typed or chosen. */
+  kind: 'text' | 'value' | 'gap';
+  text: string;
+}
+
+export const joinSegments = (segments: readonly Segment[]): string =>
+  segments.map(({ text }) => text).join('');
+
+const lowerFirst = (label: string) => label.replace(/^.(?![A-Z])/, (letter) => letter.toLowerCase());
+
+export function fillNodes(nodes: readonly Node[], template: Template, filling: Filling): Segment[] {
+  return nodes.flatMap((node): Segment[] => {
+    if (node.kind === 'text') return [{ kind: 'text', text: node.text }];
+    if (node.kind === 'forms') return [{ kind: 'text', text: node[filling.sex] }];
+    const value = filling.values[node.name]?.trim();
+    if (node.kind === 'placeholder') {
+      const gap = `[${lowerFirst(labelOf(template, node.name))}]`;
+      return [value ? { kind: 'value', text: value } : { kind: 'gap', text: gap }];
+    }
+    const chosen = node.options.find(({ key }) => key === value);
+    if (chosen) return fillNodes(chosen.nodes, template, filling);
+    const options = node.options.map((option) => joinSegments(fillNodes(option.nodes, template, filling)));
+    return [{ kind: 'gap', text: `[${options.join(' / ')}]` }];
+  });
+}
+
+/** «об 11:20», since «одинадцятій» begins with a vowel. */
+function agreeWithHour(segment: Segment, next: Segment | undefined): Segment {
+  return segment.kind === 'text' && next?.text.startsWith('11:')
+    ? { kind: 'text', text: segment.text.replace(/ о $/, ' об ') }
+    : segment;
+}
+
+/** No fact is assumed: a choice that has not been made shows all its options. */
+export function fillFabula(template: Template, filling: Filling = NO_FILLING): Segment[] {
+  const segments = fillNodes(parseFabula(template.text), template, filling);
+  return segments.map((segment, at) => agreeWithHour(segment, segments[at + 1]));
+}
+
+/** The fabula with nothing filled in, as plain text. */
+export const sampleText = (template: Template): string => joinSegments(fillFabula(template));

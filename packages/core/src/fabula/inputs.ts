@@ -1,0 +1,67 @@
+import { fillNodes, joinSegments } from './fill.ts';
+import { parseFabula, type Node } from './parse.ts';
+import { COMMON_FIELDS, labelOf, type CommonField, type Filling, type Template } from './template.ts';
+
+export interface FabulaInput {
+  name: string;
+  label: string;
+  /** Null for a placeholder, which is typed. */
+  options: { key: string; text: string }[] | null;
+  /** Its label ends in a unit of measure. */
+  numeric: boolean;
+  filled: boolean;
+}
+
+type Named = Extract<Node, { name: string }>;
+
+const UNIT = /, (км\/год|м|мм|г|т|‰|грн|осіб)$/;
+
+export const isCommonField = (name: string): name is CommonField => Object.keys(COMMON_FIELDS).includes(name);
+
+function namedNodes(nodes: readonly Node[], enters: (name: string, key: string) => boolean): Named[] {
+  return nodes.flatMap((node): Named[] => {
+    if (node.kind === 'placeholder') return [node];
+    if (node.kind !== 'choice') return [];
+    const entered = node.options.filter(({ key }) => enters(node.name, key));
+    return [node, ...entered.flatMap((option) => namedNodes(option.nodes, enters))];
+  });
+}
+
+/** What a form must ask for, in the order of the text. A placeholder inside an option counts once that option is chosen. */
+export function fabulaInputs(template: Template, filling: Filling): FabulaInput[] {
+  const named = namedNodes(parseFabula(template.text), (name, key) => filling.values[name] === key);
+  const unfilled = { sex: filling.sex, values: {} };
+  return [...new Map(named.map((node) => [node.name, node])).values()].map((node) => {
+    const [label, value] = [labelOf(template, node.name), filling.values[node.name]?.trim()];
+    const options =
+      node.kind === 'choice'
+        ? node.options.map(({ key, nodes }) => ({
+            key,
+            text: joinSegments(fillNodes(nodes, template, unfilled)),
+          }))
+        : null;
+    const filled = options ? options.some(({ key }) => key === value) : Boolean(value);
+    return { name: node.name, label, options, numeric: UNIT.test(label), filled };
+  });
+}
+
+/** Why a template cannot be used; empty when it can. */
+export function fabulaProblems({ text, fields }: Template): string[] {
+  let named: Named[];
+  try {
+    named = namedNodes(parseFabula(text), () => true);
+  } catch (error) {
+    if (error instanceof SyntaxError) return [error.message];
+    throw error;
+  }
+  const [used, labelled] = [named.map(({ name }) => name), Object.keys(fields)];
+  const problems = named.flatMap(({ kind, name }) => {
+    if (name in Object.prototype) return [`{${name}} is a reserved name`];
+    if (kind === 'choice' && (isCommonField(name) || used.indexOf(name) !== used.lastIndexOf(name))) {
+      return [`the choice {${name}} needs a name of its own`];
+    }
+    return isCommonField(name) || labelled.includes(name) ? [] : [`{${name}} has no label in fields`];
+  });
+  const unused = labelled.filter((name) => !used.includes(name));
+  return [...new Set(problems), ...unused.map((name) => `the field ${name} is not in the text`)];
+}
