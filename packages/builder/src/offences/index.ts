@@ -1,3 +1,4 @@
-import type { BuildStep } from '../context/index.ts';
-
-export const offencesStep: BuildStep = () => undefined;
+export { recordDispositions } from './dispositions.ts';
+export { offencesStep } from './offencesStep.ts';
+export { readOffences } from './readOffences.ts';
+export { offenceSchema, type OffenceEntry } from './schema.ts';

@@ -1,3 +1,2 @@
-import type { BuildStep } from '../context/index.ts';
-
-export const sanctionsStep: BuildStep = () => undefined;
+export { sanctionsStep } from './sanctionsStep.ts';
+export { writeSanctions } from './writeSanctions.ts';

@@ -1,0 +1,3 @@
+export * from './deadlines.ts';
+export * from './rules.ts';
+export * from './rulingKinds.ts';

@@ -1,0 +1,4 @@
+export * from './answer.ts';
+export * from './describe.ts';
+export * from './liability.ts';
+export * from './types.ts';
