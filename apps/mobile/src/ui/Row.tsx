@@ -1,0 +1,90 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { GUTTER, space, TARGET, useColors, useLargeText } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Omit<TouchableProps, 'children'> {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  /** Sets the title in the serif: the name of a thing, not a sentence. */
+  strong?: boolean;
+  icon?: IconName;
+  /** Hangs in the left margin: an article's number, a sign's picture. */
+  leading?: ReactNode;
+  /** Stands at the right, or under the title when text is large: a sum, a count. */
+  value?: ReactNode;
+  /** A control of its own beside the row, such as a pin. */
+  action?: ReactNode;
+  selected?: boolean;
+}
+
+/** A line of a list, under a hairline. Without `onPress` it only shows. */
+export function Row({ title, subtitle, strong, icon, leading, value, action, selected, ...touch }: RowProps) {
+  const colors = useColors();
+  const stacked = useLargeText();
+  const content = (
+    <>
+      {icon && !stacked && <Icon name={icon} color="accent" />}
+      {leading}
+      <View style={stacked ? styles.stackedWords : styles.words}>
+        <Text variant={strong ? 'heading' : 'body'}>{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {typeof value === 'string' ? (
+        <Text variant="heading" style={!stacked && styles.value}>
+          {value}
+        </Text>
+      ) : (
+        value
+      )}
+      {touch.onPress && !stacked && !action && !value && (
+        <Icon name="chevron-forward" color="outline" size={16} />
+      )}
+    </>
+  );
+  const layout = [styles.content, stacked && styles.stacked];
+  return (
+    <View style={[styles.row, selected && { backgroundColor: colors.tint }]}>
+      {touch.onPress ? (
+        <Touchable style={layout} {...touch}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={layout}>{content}</View>
+      )}
+      {action}
+      <View style={[styles.hairline, { backgroundColor: colors.rule }]} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    minHeight: TARGET,
+    paddingHorizontal: GUTTER,
+    paddingVertical: space.m,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: space.xs },
+  words: { flex: 1, gap: 2 },
+  stackedWords: { alignSelf: 'stretch', gap: 2 },
+  value: { maxWidth: '45%', textAlign: 'right' },
+  hairline: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    bottom: 0,
+    height: 1,
+    pointerEvents: 'none',
+  },
+});

@@ -1,0 +1,54 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useLook, type ColorName } from './theme';
+import { typeStyle, type TextVariant } from './typography';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  center?: boolean;
+  /** Multiplies the system's size: the reader's own setting. */
+  scale?: number;
+  /** Only for labels in cells that cannot grow, such as tabs and calendar days. */
+  maxScale?: number;
+}
+
+/** All text goes through here, and so follows the theme and the system's size. */
+export function Text({
+  variant = 'body',
+  color = 'ink',
+  center,
+  scale = 1,
+  maxScale = Infinity,
+  style,
+  ...rest
+}: TextProps) {
+  const { colors, fontScale } = useLook();
+  const look = typeStyle(variant, Math.min(fontScale, maxScale) * scale);
+  return (
+    <NativeText
+      allowFontScaling={false}
+      style={[look, { color: colors[color], flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+      {...rest}
+    />
+  );
+}
+
+export interface SpanProps extends NativeTextProps {
+  color?: ColorName;
+  background?: ColorName;
+}
+
+/** A stretch inside a `Text`, in the same face and size. */
+export function Span({ color, background, style, ...rest }: SpanProps) {
+  const { colors } = useLook();
+  return (
+    <NativeText
+      style={[
+        color && { color: colors[color] },
+        background && { backgroundColor: colors[background] },
+        style,
+      ]}
+      {...rest}
+    />
+  );
+}
