@@ -1,0 +1,21 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Sql } from '@traffic-law/pack/sql';
+import { usePackState, type Pack } from './state';
+
+/** Screens are mounted only once a pack is open. */
+export function usePack(): Pack {
+  const state = usePackState();
+  if (state.status !== 'ready') throw new Error('No pack is open');
+  return state.pack;
+}
+
+/** Reads from the pack, once for each key and pack: `usePackQuery(['act', id], (db) => getAct(db, id))`. */
+export function usePackQuery<T>(key: readonly unknown[], read: (db: Sql) => Promise<T>): UseQueryResult<T> {
+  const { db, manifest } = usePack();
+  return useQuery({
+    queryKey: ['pack', manifest.checksum, ...key],
+    queryFn: () => read(db),
+    staleTime: Infinity,
+    structuralSharing: false,
+  });
+}

@@ -1,0 +1,2 @@
+export { usePack, usePackQuery } from './hooks';
+export { startPack, usePackState, type Pack } from './state';
