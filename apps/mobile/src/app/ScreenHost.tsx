@@ -1,0 +1,34 @@
+import type { RouteProp, ParamListBase } from '@react-navigation/native';
+import { createElement } from 'react';
+import { usePremium } from '../data/premium';
+import { useStrings } from '../i18n';
+import { common } from '../i18n/common';
+import { Failure, Screen } from '../ui';
+import { CrashBoundary } from './CrashBoundary';
+import { screens } from './features';
+
+const NO_PARAMS = {};
+
+function Gated({ name, params = NO_PARAMS }: RouteProp<ParamListBase>) {
+  const premium = usePremium();
+  // The Paywall stands in the screen's own place, so a purchase leaves the user on what they had tapped.
+  const locked = screens[name]?.premium && !premium;
+  const screen = screens[locked ? 'Paywall' : name];
+  return screen && createElement(screen.component(), { params: locked ? { reason: name } : params });
+}
+
+/** Shows a route's screen, behind the premium gate and a crash boundary. */
+export function ScreenHost({ route }: { route: RouteProp<ParamListBase> }) {
+  const t = useStrings(common);
+  return (
+    <CrashBoundary
+      fallback={(retry) => (
+        <Screen title={t.appName}>
+          <Failure text={t.crashed} onRetry={retry} />
+        </Screen>
+      )}
+    >
+      <Gated {...route} />
+    </CrashBoundary>
+  );
+}

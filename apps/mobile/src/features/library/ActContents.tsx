@@ -1,0 +1,105 @@
+import { formatDate } from '@traffic-law/core/dates';
+import type { ProvisionId } from '@traffic-law/core/ids';
+import { getContents, type Act, type Contents } from '@traffic-law/pack/law';
+import { useDeferredValue, useMemo, useState } from 'react';
+import { usePackQuery } from '../../data/pack';
+import { useStrings } from '../../i18n';
+import { common } from '../../i18n/common';
+import { Empty, List, Loaded, SearchField, Stack, Text } from '../../ui';
+import { ancestry, findInContents, outline, sectionsById, type OutlineLine } from './outline';
+import { ProvisionRow, SectionRow } from './OutlineRow';
+import { strings } from './strings';
+
+/** A short act is quicker to scroll than to unfold. */
+const OPEN_UP_TO = 60;
+
+interface ActContentsProps {
+  act: Act;
+  /** The provision on show beside the contents. */
+  currentId?: ProvisionId;
+  onOpen: (id: ProvisionId) => void;
+}
+
+function Outline({ act, contents, currentId, onOpen }: ActContentsProps & { contents: Contents }) {
+  const t = useStrings(strings);
+  const { nothingFound } = useStrings(common);
+  const [typed, setTyped] = useState('');
+  const [toggled, setToggled] = useState<Record<number, boolean>>({});
+  const query = useDeferredValue(typed.trim());
+
+  const lines = useMemo((): OutlineLine[] => {
+    if (query) return findInContents(contents, query).map((provision) => ({ provision }));
+    const current = contents.provisions.find(({ id }) => id === currentId);
+    const around = ancestry(sectionsById(contents), current?.sectionId ?? null).map(({ id }) => id);
+    return outline(
+      contents,
+      (id) => toggled[id] ?? (contents.provisions.length <= OPEN_UP_TO || around.includes(id)),
+    );
+  }, [contents, currentId, query, toggled]);
+  const [firstInSight] = useState(
+    () => lines.findIndex((line) => 'provision' in line && line.provision.id === currentId) - 2,
+  );
+
+  function openFirstMatch() {
+    const first = typed.trim() && findInContents(contents, typed)[0];
+    if (first) onOpen(first.id);
+  }
+
+  return (
+    <>
+      <Stack padded>
+        <SearchField
+          label={t.goTo}
+          value={typed}
+          onChangeText={setTyped}
+          onSubmitEditing={openFirstMatch}
+          enterKeyHint="go"
+        />
+      </Stack>
+      <List
+        key={query ? 'matches' : 'outline'}
+        data={lines}
+        extraData={currentId}
+        initialScrollIndex={
+          firstInSight > 0 && !query && firstInSight < lines.length ? firstInSight : undefined
+        }
+        keyExtractor={(line) => ('provision' in line ? line.provision.id : String(line.section.id))}
+        getItemType={(line) => ('provision' in line ? 'provision' : 'section')}
+        ListHeaderComponent={
+          query || currentId ? null : (
+            <Stack padded gap="xs">
+              <Text variant={act.title.length > 90 ? 'heading' : 'title'}>{act.title}</Text>
+              {act.asOf && (
+                <Text variant="caption" color="muted">
+                  {t.asOf(formatDate(act.asOf))}
+                </Text>
+              )}
+            </Stack>
+          )
+        }
+        ListEmptyComponent={<Empty title={nothingFound} text={t.noSuchProvision} />}
+        renderItem={({ item: line }) =>
+          'provision' in line ? (
+            <ProvisionRow
+              provision={line.provision}
+              selected={line.provision.id === currentId}
+              onPress={() => onOpen(line.provision.id)}
+            />
+          ) : (
+            <SectionRow
+              line={line}
+              onPress={() => setToggled((all) => ({ ...all, [line.section.id]: !line.open }))}
+            />
+          )
+        }
+      />
+    </>
+  );
+}
+
+/** An act's collapsible contents, under a field that goes to a number. */
+export function ActContents(props: ActContentsProps) {
+  const { id } = props.act;
+  const query = usePackQuery(['contents', id], (db) => getContents(db, id));
+  return <Loaded query={query}>{(contents) => <Outline {...props} contents={contents} />}</Loaded>;
+}

@@ -1,0 +1,138 @@
+import type { ActCollection } from '@traffic-law/pack/law';
+import { StyleSheet, View } from 'react-native';
+import { usePack } from '../../data/pack';
+import { useStrings } from '../../i18n';
+import { common } from '../../i18n/common';
+import { RefRows } from '../../law';
+import { go } from '../../navigation/go';
+import {
+  Button,
+  Icon,
+  Inline,
+  Notice,
+  RADIUS,
+  Row,
+  Screen,
+  Section,
+  space,
+  Stack,
+  Text,
+  Touchable,
+  useColors,
+  useLargeText,
+  type IconName,
+} from '../../ui';
+import { AdBanner } from '../premium';
+import { UpdateNotice } from '../updates';
+import { ActRow } from './ActRow';
+import { pinnedActs, recentlyRead } from './history';
+import { strings } from './strings';
+
+function AskButton() {
+  const t = useStrings(strings);
+  const colors = useColors();
+  const largeText = useLargeText();
+  return (
+    <Touchable
+      filled
+      onPress={() => go('Search')}
+      style={[styles.ask, { backgroundColor: colors.inset, borderColor: colors.outline }]}
+    >
+      {!largeText && <Icon name="search-outline" color="accent" />}
+      <View style={styles.askWords}>
+        <Text>{t.ask}</Text>
+        <Text variant="caption" color="muted">
+          {t.askExample}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+function CollectionRow({ id, icon }: { id: ActCollection; icon: IconName }) {
+  const t = useStrings(strings);
+  const acts = [...usePack().acts.values()].filter(({ collection }) => collection === id);
+  const only = acts.length === 1 && id !== 'orders' ? acts[0] : undefined;
+  return (
+    <Row
+      strong
+      icon={icon}
+      title={t.collections[id]}
+      value={
+        only ? undefined : (
+          <Text variant="caption" color="muted">
+            {t.acts(acts.length)}
+          </Text>
+        )
+      }
+      onPress={() => (only ? go('Act', { id: only.id }) : go('Collection', { id }))}
+    />
+  );
+}
+
+function Recent({ title, from, to }: { title: string; from: number; to?: number }) {
+  const ids = recentlyRead.use().slice(from, to);
+  return (
+    ids.length > 0 && (
+      <Section title={title}>
+        <RefRows refs={ids} />
+      </Section>
+    )
+  );
+}
+
+export function LibraryScreen() {
+  const t = useStrings(strings);
+  const { tabs } = useStrings(common);
+  const { acts, info } = usePack();
+  const pinned = pinnedActs.use().flatMap((id) => acts.get(id) ?? []);
+  return (
+    <Screen title={tabs.Library} footer={<AdBanner />}>
+      <Stack padded style={styles.top}>
+        <AskButton />
+        <Inline>
+          <Button label={t.stopped} style={styles.urgent} onPress={() => go('Memo', { id: 'stopped' })} />
+          <Button label={t.crash} style={styles.urgent} onPress={() => go('Memo', { id: 'after-crash' })} />
+        </Inline>
+        {info.actsWithText === 0 && <Notice tone="warn" title={t.textsMissing} text={t.textsMissingAbout} />}
+        <UpdateNotice />
+      </Stack>
+      <Recent title={t.continueReading} from={0} to={1} />
+      {pinned.length > 0 && (
+        <Section title={t.pinned}>
+          {pinned.map((act) => (
+            <ActRow key={act.id} act={act} />
+          ))}
+        </Section>
+      )}
+      <Section title={t.onTheRoad}>
+        <Row strong icon="cash-outline" title={t.fines} onPress={() => go('Fines')} />
+        <CollectionRow id="rules" icon="car-outline" />
+        <Row strong icon="warning-outline" title={t.signs} onPress={() => go('Signs')} />
+        <Row strong icon="create-outline" title={t.fabulas} onPress={() => go('Fabulas')} />
+      </Section>
+      <Section title={t.legislation}>
+        <CollectionRow id="constitution" icon="library-outline" />
+        <CollectionRow id="codes" icon="book-outline" />
+        <CollectionRow id="laws" icon="document-text-outline" />
+        <CollectionRow id="orders" icon="clipboard-outline" />
+      </Section>
+      <Recent title={t.recent} from={1} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingBottom: 0 },
+  ask: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.m,
+    borderBottomWidth: 2,
+    borderTopLeftRadius: RADIUS,
+    borderTopRightRadius: RADIUS,
+  },
+  askWords: { flex: 1 },
+  urgent: { flexGrow: 1 },
+});

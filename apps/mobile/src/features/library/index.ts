@@ -1,0 +1,3 @@
+export { ActContents } from './ActContents';
+export { rememberRead } from './history';
+export { MissingText } from './MissingText';

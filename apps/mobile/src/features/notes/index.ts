@@ -1,0 +1,1 @@
+export const NotesRows = (): null => null;

@@ -1,0 +1,3 @@
+export const PremiumSection = (): null => null;
+export const AdsConsentRow = (): null => null;
+export const AdBanner = (): null => null;

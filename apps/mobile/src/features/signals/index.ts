@@ -1,0 +1,2 @@
+export const useUnreadSignals = (): number => 0;
+export const SignalsRow = (): null => null;

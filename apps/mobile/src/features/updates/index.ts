@@ -1,0 +1,2 @@
+export const UpdateNotice = (): null => null;
+export const UpdateRows = (): null => null;

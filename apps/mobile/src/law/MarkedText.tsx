@@ -1,0 +1,41 @@
+import type { Link } from '@traffic-law/pack/law';
+import { Span } from '../ui';
+import { previewRef } from './previewState';
+import { segmentsOf, type Range } from './segments';
+
+/** A highlighted stretch. `current` is the one in focus, such as the match that find in page is on. */
+export interface Mark extends Range {
+  current?: boolean;
+}
+
+interface MarkedTextProps {
+  text: string;
+  links?: readonly Link[];
+  marks?: readonly Mark[];
+}
+
+/** The inside of a `Text`: words with tappable citations and highlights. */
+export function MarkedText({ text, links = [], marks = [] }: MarkedTextProps) {
+  if (links.length === 0 && marks.length === 0) return text;
+  return segmentsOf<Link | Mark>(text.length, [...links, ...marks]).map(({ start, end, within }) => {
+    const words = text.slice(start, end);
+    if (within.length === 0) return words;
+    const link = within.find((range) => 'to' in range);
+    const marked = within.some((range) => !('to' in range));
+    const current = within.some((range) => 'current' in range && range.current);
+    return (
+      <Span
+        key={start}
+        color={current ? 'paper' : link && 'accent'}
+        background={current ? 'accent' : marked ? 'mark' : undefined}
+        {...(link && {
+          role: 'link',
+          onPress: () => previewRef(link.to),
+          style: { textDecorationLine: 'underline' },
+        })}
+      >
+        {words}
+      </Span>
+    );
+  });
+}

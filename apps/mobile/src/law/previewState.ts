@@ -1,0 +1,18 @@
+import { parseRef, type Ref } from '@traffic-law/core/ids';
+import { create } from 'zustand';
+import { go } from '../navigation/go';
+
+export const usePreviewed = create<{ target: Ref | null }>(() => ({ target: null }));
+
+/** Shows a provision over the current screen, which keeps its place. */
+export const previewRef = (target: Ref): void => usePreviewed.setState({ target });
+
+export const closePreview = (): void => usePreviewed.setState({ target: null });
+
+/** Opens a provision at its part, or a sign's own page. */
+export function openRef(target: Ref): void {
+  const { id, prefix, part } = parseRef(target);
+  closePreview();
+  if (prefix === 'sign' || prefix === 'marking') go('Sign', { id });
+  else go('Reader', part ? { id, part } : { id });
+}

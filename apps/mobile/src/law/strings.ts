@@ -1,0 +1,18 @@
+import { defineStrings } from '../i18n';
+
+export const strings = defineStrings({
+  uk: {
+    part: (number: string) => `Частина ${number}`,
+    notInForce: 'Не діє',
+    voidWords: 'Цей текст не діє',
+    open: 'Відкрити',
+    missing: 'Цього тексту немає в завантаженому довіднику.',
+  },
+  en: {
+    part: (number) => `Part ${number}`,
+    notInForce: 'Not in force',
+    voidWords: 'These words are not in force',
+    open: 'Open',
+    missing: 'This text is not in the downloaded reference.',
+  },
+});

@@ -1,0 +1,5 @@
+import 'intl-pluralrules';
+import { registerRootComponent } from 'expo';
+import { App } from './app/App';
+
+registerRootComponent(App);

@@ -1,0 +1,70 @@
+import type { ProvisionId, Ref } from '@traffic-law/core/ids';
+import type { ComponentType } from 'react';
+
+export const TABS = ['Library', 'Search', 'Tools', 'Tests', 'Profile'] as const;
+export type Tab = (typeof TABS)[number];
+
+type None = object;
+
+/**
+ * The screens that features open in each other, with their parameters: strings, since each is part of a URL.
+ * A feature adds its inner screens in its own `feature.ts`, with `declare module`.
+ */
+export interface Routes {
+  Library: None;
+  Search: { q?: string };
+  Tools: None;
+  Tests: None;
+  Profile: None;
+
+  Collection: { id: string };
+  Act: { id: string };
+  /** Opens at the part, or at the block of that index. `mark` lists folded words to highlight, parted by spaces. */
+  Reader: { id: ProvisionId; part?: string; block?: string; mark?: string; bookmark?: string };
+  Fines: { q?: string };
+  Fine: { offenceId?: string; part?: Ref };
+  Signs: None;
+  Sign: { id: ProvisionId };
+  Fabulas: None;
+  Fabula: { id: string };
+  Memos: None;
+  Memo: { id: string };
+  Changes: None;
+
+  Shifts: None;
+  Drafts: None;
+  Draft: { id?: string; fabulaId?: string; offenceId?: string; part?: Ref };
+  Border: None;
+  Cameras: None;
+  Checklist: None;
+  Standards: None;
+  Vin: None;
+  Calculator: { nmMin?: string; nmMax?: string };
+
+  Paywall: { reason?: string };
+  SignalForm: { reference?: string };
+}
+
+export type RouteName = keyof Routes;
+
+export interface ScreenProps<Name extends RouteName> {
+  params: Routes[Name];
+}
+
+export interface ScreenDefinition<Name extends RouteName> {
+  /** Under /library, /act, /law, /search, /tools, /tests, /profile, /fines, /signs, /memos, /fabulas or /premium. */
+  path: string;
+  /** The tab in which a link to this screen opens. */
+  tab: Tab;
+  /** Without premium the Paywall stands in its place, however it was reached. */
+  premium?: true;
+  /** A function, so that the screen's code is not evaluated before it is opened. */
+  component: () => ComponentType<ScreenProps<Name>>;
+}
+
+/** What a feature gives to the app. */
+export interface Feature {
+  screens: { [Name in RouteName]?: ScreenDefinition<Name> };
+  /** Mounted once, for work that goes on behind every screen. */
+  Background?: ComponentType;
+}
