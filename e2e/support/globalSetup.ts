@@ -1,0 +1,5 @@
+import { run } from '../../scripts/run.ts';
+
+export default function globalSetup(): void {
+  run('tsx scripts/build.ts');
+}
