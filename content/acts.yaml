@@ -10,6 +10,7 @@
 
 - nreg: 8073-10
   id: kupap
+  penal: true
   collection: codes
   title: Кодекс України про адміністративні правопорушення
   shortName: КУпАП
@@ -18,6 +19,7 @@
 
 - nreg: 2341-14
   id: kk
+  penal: true
   collection: codes
   title: Кримінальний кодекс України
   shortName: КК України

@@ -18,6 +18,8 @@ const entrySchema = z
     citedAs: z.array(z.string().min(1)).default([]),
     /** How its provisions are numbered. */
     layout: z.enum(['articles', 'statute', 'order', 'roadRules']).default('articles'),
+    /** Its articles have dispositions and sanctions. */
+    penal: z.boolean().default(false),
   })
   .transform((entry) => ({ ...entry, id: entry.id ?? entry.nreg }));
 

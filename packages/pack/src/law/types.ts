@@ -69,6 +69,8 @@ export interface Block {
   derived?: true;
   /** The words stand in the source but are not law: struck down, excluded or suspended. */
   void?: true;
+  /** In a list of definitions, the term that this paragraph defines, as it stands in the text. */
+  term?: string;
   links?: Link[];
 }
 

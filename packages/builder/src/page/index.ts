@@ -1,0 +1,2 @@
+export { readPage } from './readPage.ts';
+export type { Page, Paragraph } from './types.ts';

@@ -1,0 +1,1 @@
+export { parseAct, type ActForm, type ParsedAct, type ParsedProvision } from './parseAct.ts';

@@ -1,0 +1,60 @@
+import type { Line } from '../text/lines.ts';
+import { compareNumbers } from '../text/numbers.ts';
+import { isUnpunctuated, RANK } from './headings.ts';
+import type { Draft, Outline } from './outline.ts';
+import { readSignLine } from './signLine.ts';
+
+type Kind = 'sign' | 'marking';
+
+const GROUP = /^\d+\. (.+)$/;
+
+/** A paragraph that describes several codes is the text of each. What is said of the whole group is a provision of its own. */
+function readGroup(outline: Outline, lines: readonly Line[], kind: Kind, group: number, title: string): void {
+  const parsed = lines.map(({ text, shape }) => (shape ? null : readSignLine(text)));
+  const defines = (at: number) => !!parsed[at] && (kind === 'marking' || parsed[at].named);
+  const lastDefinition = parsed.findLastIndex((_, at) => defines(at));
+  const codes = new Map<string, Pick<Draft, 'title' | 'lines'>>();
+  const general: Line[] = [];
+  /** The codes of the latest description, and those that the latest paragraph went to. */
+  let described: string[] = [];
+  let owners: string[] = [];
+
+  for (const [at, line] of lines.entries()) {
+    const sign = parsed[at];
+    const named = [...(sign?.names.keys() ?? [])];
+    const opening = line.text.split(' ', 4).map((word) => word.replace(/[.,]$/, ''));
+    const goesOn = () => /^[а-яіїє]/.test(line.text) || described.some((code) => opening.includes(code));
+
+    if (defines(at)) owners = described = named;
+    else if (sign && owners.length && named.every((code) => described.includes(code))) owners = named;
+    else if (!line.text) owners = /^Розділ/.test(line.notes[0] ?? '') && general.length ? [] : owners;
+    else if (line.text.startsWith(title) || (at > lastDefinition && !goesOn())) owners = described = [];
+    else owners = described;
+
+    if (!owners.length) general.push(line);
+    for (const code of owners) {
+      const entry = codes.get(code) ?? { title: '', lines: [] };
+      entry.title ||= sign?.names.get(code) ?? '';
+      entry.lines.push(sign ? { ...line, text: sign.text } : line);
+      codes.set(code, entry);
+    }
+  }
+
+  for (const [code, entry] of [...codes].sort(([a], [b]) => compareNumbers(a, b))) {
+    outline.open(kind, code, entry.title);
+    for (const line of entry.lines) outline.add(line);
+  }
+  if (general.some(({ text }) => text)) outline.openText(`${kind}s-${group}`, `${title}: загальні положення`);
+  for (const line of general) outline.add(line);
+}
+
+/** Groups are counted, since some editions misprint their numbers. */
+export function readSigns(outline: Outline, lines: readonly Line[], kind: Kind): void {
+  const starts = lines.flatMap((line, at) => (GROUP.test(line.text) && isUnpunctuated(line) ? at : []));
+  for (const line of lines.slice(0, starts[0])) outline.add(line);
+  for (const [index, start] of starts.entries()) {
+    const title = GROUP.exec(lines[start]?.text ?? '')?.[1] ?? '';
+    outline.openSection({ rank: RANK.topic, label: String(index + 1), title });
+    readGroup(outline, lines.slice(start + 1, starts[index + 1]), kind, index + 1, title);
+  }
+}

@@ -1,0 +1,81 @@
+import type { IsoDate } from '@traffic-law/core/dates';
+import { plainNumber } from '@traffic-law/core/ids';
+import { NUMBER } from './numbers.ts';
+import { ORDINAL, ordinalValue } from './ordinals.ts';
+
+export type Subject = 'section' | 'article' | 'part' | 'point' | 'paragraph' | 'other';
+
+/** What an editor's note says about force. */
+export interface Note {
+  /**
+   * - `removed`: its subject is gone from the text; `voided`: it is printed, but struck down or suspended.
+   * - `qualified`: it is law only in part, or for a time; `history`: force is untouched.
+   */
+  effect: 'removed' | 'voided' | 'qualified' | 'history';
+  subject: Subject;
+  /** The subject's own number, where the note gives one. */
+  number: string | null;
+  /** The part that the note says was put in. */
+  addedPart?: string;
+}
+
+const OPENING = new RegExp(`^(?:[СC]таття ${NUMBER}\\. )?(?:Положення |Дію |Припис )?`);
+const SUBJECTS: [Subject, RegExp][] = [
+  ['article', new RegExp(`^[сc]татт[яюі] (${NUMBER})`, 'i')],
+  ['part', new RegExp(`^частин[ауи](?: (${ORDINAL}|${NUMBER}))?`, 'i')],
+  ['point', new RegExp(`^пункту?(?: ([\\d.]*${NUMBER})(?= (?:виключ|втрат|розділу|визнано)))?`, 'i')],
+  ['paragraph', /^(?:абзац|підпункт)/i],
+  ['section', /^(?:розділ|глав[ау]|параграф|додаток) (\S+(?: [А-Я](?= ))?)/i],
+];
+
+// What follows these words is about an amending law, which may itself have been repealed or struck down.
+const AMENDMENT =
+  /із змінами|в редакції|доповнено|включено|замінено|^У тексті|^Зміни|^Назв[ау]|^Офіційне тлумачення/i;
+const REMOVED = /виключен[оа]|втрати(?:в|ла|ли|ло) чинність/;
+const STRUCK_DOWN = /неконституційн|не відповіда/;
+const SUSPENDED = /зупинено(?: на (\d{4}) рік)?/;
+const IN_PART = /^Окремі|^Щодо|в тім|[ву] частині|щодо |а саме|за яким/;
+const FOR_A_TIME = /воєнн\S+ стан|[-–] ді(?:є|ють) /;
+const CONDITIONAL = /^Установити|^Щодо застосування|набира[єю]\S* чинності|вводиться в дію/;
+const ADDED_PART = new RegExp(`(?:включено|доповнено) (?:нов\\S+ )?частин\\S+ (${ORDINAL})`);
+const STARTS_ON = /(?:чинності|в дію|застосову\S+)(?: з)? (\d\d)\.(\d\d)\.(\d{4})/g;
+
+function subjectOf(text: string): Pick<Note, 'subject' | 'number'> {
+  const opening = text.replace(OPENING, '');
+  for (const [subject, pattern] of SUBJECTS) {
+    const match = pattern.exec(opening);
+    if (!match) continue;
+    const [, number] = match;
+    if (!number) return { subject, number: null };
+    const spelt = subject === 'part' && !/\d/.test(number);
+    return { subject, number: spelt ? String(ordinalValue(number)) : plainNumber(number) };
+  }
+  return { subject: 'other', number: null };
+}
+
+function effectOf(text: string, asOf: IsoDate): Note['effect'] {
+  if (/^(?:Із змінами|Зміни до Кодексу|Про порядок)/.test(text)) return 'history';
+  const [claim = ''] = text.split(/,? (?:на підставі|згідно)/);
+  const waits = [...text.matchAll(STARTS_ON)].some(
+    ([, day, month, year]) => `${year}-${month}-${day}` > asOf,
+  );
+  const otherwise = waits || FOR_A_TIME.test(text) ? 'qualified' : 'history';
+  if (AMENDMENT.test(claim)) return otherwise;
+
+  const suspension = SUSPENDED.exec(claim);
+  const year = suspension?.[1];
+  if (year && year !== asOf.slice(0, 4)) return year > asOf ? 'qualified' : 'history';
+  if (suspension || STRUCK_DOWN.test(claim)) return IN_PART.test(claim) ? 'qualified' : 'voided';
+  // «Пункт виключено» names nothing, and in sight it would seem to be about the live point that it follows.
+  if (REMOVED.test(claim)) return /; [^;]*доповнено|^Пункт виключено/.test(text) ? 'history' : 'removed';
+  return CONDITIONAL.test(claim) ? 'qualified' : otherwise;
+}
+
+export function readNote(text: string, asOf: IsoDate): Note {
+  const added = ADDED_PART.exec(text)?.[1];
+  return {
+    effect: effectOf(text, asOf),
+    ...subjectOf(text),
+    ...(added && { addedPart: String(ordinalValue(added)) }),
+  };
+}
