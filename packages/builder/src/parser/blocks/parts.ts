@@ -123,5 +123,10 @@ function derivedParts(pieces: readonly Piece[], isCited: IsCited): Map<Piece, st
 export function numberParts(pieces: Piece[], isCited: IsCited): void {
   const first = pieces.find((piece) => piece.kind === 'text' || printedNumber(piece));
   const isPrinted = !!first && !!printedNumber(first);
-  spread(pieces, isPrinted ? printedParts(pieces) : derivedParts(pieces, isCited), !isPrinted);
+  const opens = isPrinted ? printedParts(pieces) : derivedParts(pieces, isCited);
+  // Once a live part has the number, the note that removed the old one would only mislead.
+  const live = new Set([...opens].flatMap(([piece, part]) => (isWords(piece) ? part : [])));
+  for (const piece of pieces)
+    if (!opens.has(piece) && live.has(removedPart(piece) ?? '')) piece.kind = 'history';
+  spread(pieces, opens, !isPrinted);
 }

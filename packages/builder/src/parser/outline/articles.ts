@@ -1,7 +1,7 @@
 import { plainNumber } from '@traffic-law/core/ids';
 import { joinLines, type Line } from '../text/lines.ts';
 import { follows, INDEX } from '../text/numbers.ts';
-import { headingAt, RANK, topicAt, type FoundHeading } from './headings.ts';
+import { endsTitle, headingAt, RANK, topicAt, type FoundHeading } from './headings.ts';
 import type { DraftSection, Outline } from './outline.ts';
 
 const ARTICLE = new RegExp(`^[СC]таття (\\d+(?:${INDEX}|(?:-\\d+)+)?)(?:\\.\\s*|$)([^]*)$`);
@@ -50,8 +50,10 @@ class ArticleReader {
     if (!number || (this.inFinal && !follows(this.lastNumber, number))) return 0;
     this.lastNumber = number;
     const next = this.lines[at + 1]?.text ?? '';
-    const runsOn = !this.untitled && !!rest && /^[а-яіїє][^]*[а-яіїє]$/.test(next);
-    this.outline.open('article', number, this.untitled ? '' : joinLines(runsOn ? `${rest} ${next}` : rest));
+    const runsOn = !this.untitled && !!rest && endsTitle(next);
+    const title = this.untitled ? '' : joinLines(runsOn ? `${rest} ${next}` : rest);
+    const draft = this.outline.open('article', number, title);
+    if (!rest && this.outline.removedNumber({ ...line, text: '' }, 'article')) draft.stub = true;
     this.outline.add({ text: this.untitled ? rest : '', notes: line.notes });
     return runsOn ? 2 : 1;
   }

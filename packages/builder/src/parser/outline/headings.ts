@@ -46,14 +46,19 @@ function ownHeading(text: string): Heading | null {
   return null;
 }
 
+/** The rest of a title that was broken in two. */
+export const endsTitle = (text: string): boolean => /^[а-яіїє][^]*[а-яіїє]$/.test(text);
+
 /** A book, section or chapter that begins at this line. */
 export function headingAt(lines: readonly Line[], at: number): FoundHeading | null {
   const line = lines[at];
   const heading = line && !line.shape && line.text.length < 600 ? ownHeading(line.text) : null;
   if (!heading) return null;
   const next = lines[at + 1]?.text ?? '';
-  if (heading.title || !isCapitals(next) || ownHeading(next)) return { ...heading, lineCount: 1 };
-  return { ...heading, title: joinLines(next), lineCount: 2 };
+  const runsOn = heading.title ? endsTitle(next) : isCapitals(next) && !ownHeading(next);
+  return runsOn
+    ? { ...heading, title: joinLines(`${heading.title} ${next}`), lineCount: 2 }
+    : { ...heading, lineCount: 1 };
 }
 
 /** Reads like a title: no sentence ends so. */

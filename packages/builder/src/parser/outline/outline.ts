@@ -93,11 +93,12 @@ export class Outline {
       (this.drafts.at(-1) ?? this.openText('preamble', 'Преамбула')).lines.push(...this.waiting.splice(0));
     const taken = new Set(this.drafts.filter(({ stub }) => !stub).map(({ kind, key }) => kind + key));
     const kept: Draft[] = [];
-    for (const draft of this.drafts) {
-      const previous = kept.at(-1);
-      if (previous && draft.stub && taken.has(draft.kind + draft.key)) {
-        previous.lines.push(...draft.lines.map((line) => ({ ...line, outdated: true as const })));
-      } else kept.push(draft);
+    for (const [at, draft] of this.drafts.entries()) {
+      const next = this.drafts[at + 1];
+      const outdated = () => draft.lines.map((line): Line => ({ ...line, outdated: true }));
+      if (!draft.stub || !taken.has(draft.kind + draft.key)) kept.push(draft);
+      else if (next && (next.key === draft.key || !kept.length)) next.lines.unshift(...outdated());
+      else kept.at(-1)?.lines.push(...outdated());
       taken.add(draft.kind + draft.key);
     }
     this.drafts.splice(0, Infinity, ...kept);
