@@ -1,0 +1,54 @@
+import {
+  ApiError,
+  createApi,
+  errorOfResponse,
+  type CallOptions,
+  type Endpoint,
+  type ReplyOf,
+  type RequestOf,
+} from '@traffic-law/api/client';
+import { currentSession } from './session.ts';
+
+const UPLOAD_TIMEOUT_MS = 300_000;
+
+const api = createApi('');
+
+const MESSAGES: Record<string, string> = {
+  offline: 'Немає зв’язку із сервером. Нічого не втрачено: спробуйте ще раз.',
+  timeout: 'Сервер не відповів вчасно. Оновіть сторінку й перевірте, чи зміну збережено.',
+  server: 'На сервері стався збій. Спробуйте ще раз за хвилину.',
+  'bad-reply': 'Сервер відповів незрозуміло. Оновіть сторінку.',
+  'signed-out': 'Сеанс завершився. Увійдіть знову.',
+  'wrong-password': 'Неправильний логін або пароль.',
+  'too-many': 'Забагато спроб. Зачекайте 15 хвилин.',
+  'too-large': 'Завеликий обсяг даних.',
+  'not-found': 'Такого запису немає.',
+};
+
+/** Gives the server's refusal codes their Ukrainian wording. A code with none shows the server's message. */
+export const addRefusals = (messages: Record<string, string>): void => void Object.assign(MESSAGES, messages);
+
+function inUkrainian(error: unknown): never {
+  if (error instanceof ApiError)
+    error.message = MESSAGES[error.code ?? ''] ?? MESSAGES[error.kind] ?? error.message;
+  throw error;
+}
+
+const headers = () => ({ Authorization: `Bearer ${currentSession()?.token ?? ''}` });
+
+/** The API as the signed-in member of staff. A failure is an `ApiError` whose message can be shown. */
+export const staffApi = {
+  call: <E extends Endpoint>(endpoint: E, input: RequestOf<E>, options?: CallOptions): Promise<ReplyOf<E>> =>
+    api.call(endpoint, input, { headers: headers(), ...options }).catch(inUkrainian),
+
+  /** For a route made with `routes.upload`. */
+  upload: <E extends Endpoint>(endpoint: E, input: RequestOf<E>, file: Blob): Promise<ReplyOf<E>> =>
+    staffApi.call(endpoint, input, { file, timeoutMs: UPLOAD_TIMEOUT_MS }),
+
+  /** For a route made with `routes.staffDownload`. */
+  async download(path: string): Promise<Blob> {
+    const response = await fetch(path, { headers: headers() });
+    if (response.ok) return response.blob();
+    return inUkrainian(errorOfResponse(response, await response.json().catch(() => null)));
+  },
+};

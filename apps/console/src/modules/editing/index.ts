@@ -1,0 +1,3 @@
+import type { ConsoleModule } from '../types.ts';
+
+export const editing: ConsoleModule = { resources: [] };

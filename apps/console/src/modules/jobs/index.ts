@@ -1,0 +1,10 @@
+import ScheduleIcon from '@mui/icons-material/ScheduleOutlined';
+import type { ConsoleModule } from '../types.ts';
+import { JobList } from './JobList.tsx';
+
+export const jobs: ConsoleModule = {
+  resources: [{ name: 'jobs', list: JobList, icon: ScheduleIcon, options: { label: 'Завдання' } }],
+  actions: { 'job.run': 'Запуск завдання' },
+  jobs: { sweep: 'Прибирання застарілих записів' },
+  refusals: { 'job-running': 'Це завдання вже виконується.' },
+};

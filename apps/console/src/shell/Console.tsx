@@ -1,0 +1,58 @@
+import { CssBaseline } from '@mui/material';
+import polyglotI18nProvider from 'ra-i18n-polyglot';
+import { useEffect, type PropsWithChildren } from 'react';
+import { Admin, Layout, Resource } from 'react-admin';
+import { authProvider, keepSignedIn } from '../api/authProvider.ts';
+import { dataProvider } from '../api/dataProvider.ts';
+import { addRefusals } from '../api/staffApi.ts';
+import { modules } from '../modules/index.ts';
+import { Names } from '../modules/Names.ts';
+import { SignIn } from './SignIn.tsx';
+import { themeFor } from './theme.ts';
+import { ukrainian } from './ukrainian.ts';
+
+const gathered = (kind: 'actions' | 'jobs' | 'refusals'): Record<string, string> =>
+  Object.fromEntries(modules.flatMap((module) => Object.entries(module[kind] ?? {})));
+
+const names = { actions: gathered('actions'), jobs: gathered('jobs') };
+addRefusals(gathered('refusals'));
+
+// Labels are written in place, so a text that is no key stands for itself.
+const i18nProvider = polyglotI18nProvider(() => ukrainian, 'uk', [{ locale: 'uk', name: 'Українська' }], {
+  allowMissing: true,
+});
+const themes = { lightTheme: themeFor('light'), darkTheme: themeFor('dark') };
+
+const Page = ({ children }: PropsWithChildren) => (
+  <Layout appBarAlwaysOn>
+    <CssBaseline enableColorScheme />
+    {children}
+  </Layout>
+);
+
+const SignInPage = () => (
+  <>
+    <CssBaseline enableColorScheme />
+    <SignIn />
+  </>
+);
+
+export function Console() {
+  useEffect(keepSignedIn, []);
+  return (
+    <Names value={names}>
+      <Admin
+        title="Редакція"
+        {...{ authProvider, dataProvider, i18nProvider, ...themes }}
+        layout={Page}
+        loginPage={SignInPage}
+        requireAuth
+        disableTelemetry
+      >
+        {modules.flatMap(({ resources }) =>
+          resources.map((props) => <Resource key={props.name} {...props} />),
+        )}
+      </Admin>
+    </Names>
+  );
+}
