@@ -21,3 +21,5 @@ export function createBackground(log: Logger) {
     },
   };
 }
+
+export type Background = ReturnType<typeof createBackground>;

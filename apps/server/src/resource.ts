@@ -1,6 +1,9 @@
 import type { Logger } from 'pino';
 import type { z } from 'zod';
+import type { Sessions } from './auth/sessions.ts';
+import type { Limits } from './http/limits.ts';
 import type { Routes } from './http/routes.ts';
+import type { Jobs } from './jobs/scheduler.ts';
 import { parseSettings, type CoreSettings, type Environment } from './settings.ts';
 import type { Storage } from './storage.ts';
 import type { CollectionSpec } from './store/index.ts';
@@ -9,6 +12,11 @@ export interface Services extends Storage {
   core: CoreSettings;
   log: Logger;
   routes: Routes;
+  jobs: Jobs;
+  limits: Limits;
+  sessions: Sessions;
+  /** A plain line for whoever started the server, at any log level. */
+  tellOperator(line: string): void;
   /** Starts work that nobody waits for. A failure is logged; a shutdown aborts `stopping` and waits. */
   inBackground(work: (stopping: AbortSignal) => Promise<unknown>): void;
 }

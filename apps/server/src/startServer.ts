@@ -1,14 +1,12 @@
 import { once } from 'node:events';
 import { createServer, type Server } from 'node:http';
 import { isIPv6, type AddressInfo } from 'node:net';
-import { pino, type DestinationStream } from 'pino';
-import { createBackground } from './background.ts';
+import type { DestinationStream } from 'pino';
+import { createServices } from './createServices.ts';
 import { createApp } from './http/createApp.ts';
-import { createRoutes } from './http/routes.ts';
 import type { Resource, Services } from './resource.ts';
 import { allResources } from './resources/index.ts';
 import { readCoreSettings, type Environment } from './settings.ts';
-import { openStorage } from './storage.ts';
 
 const GRACE_MS = 10_000;
 
@@ -34,28 +32,23 @@ async function drain(server: Server): Promise<void> {
 }
 
 export async function startServer(env: Environment, options: StartOptions = {}): Promise<RunningServer> {
-  const { resources = allResources, logTo = process.stderr } = options;
+  const { resources = allResources, logTo } = options;
   const core = readCoreSettings(env);
   const setups = resources.map((resource) => resource.configure(env));
-  const log = pino({ level: core.LOG_LEVEL, base: null }, logTo);
-  const storage = await openStorage(
-    core,
-    resources.flatMap(({ collections }) => collections),
-  );
-  const background = createBackground(log);
-  const routes = createRoutes();
-  const services: Services = { ...storage, core, log, routes, inBackground: background.run };
+  const collections = resources.flatMap((resource) => resource.collections);
+  const { services, startJobs, close: closeServices } = await createServices(core, collections, logTo);
   const server = createServer();
 
   async function close() {
-    await Promise.all([drain(server), background.stop()]);
-    await storage.store.close();
+    await drain(server);
+    await closeServices();
   }
 
   try {
     for (const setup of setups) await setup(services);
-    server.on('request', createApp(core, routes, log).callback());
+    server.on('request', createApp(core, services.routes, services.log).callback());
     await once(server.listen(core.PORT, core.HOST), 'listening');
+    await startJobs();
   } catch (error) {
     await close();
     if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;

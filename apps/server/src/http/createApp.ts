@@ -20,6 +20,7 @@ export function createApp(settings: CoreSettings, routes: Routes, log: Logger): 
   app.on('error', (error: Error) => log.debug({ reason: error.message }, 'reply not delivered'));
   app.use(replies(log));
   app.use(routes.router.routes());
+  app.use(routes.staffRouter.routes());
   app.use(pages('/admin', paths.console, CONSOLE_HEADERS));
   app.use(pages('', settings.WEB_APP_DIR, APP_HEADERS));
   return app;

@@ -33,7 +33,10 @@ export const replies =
       if (!refusal) log.error({ err: error, route: ctx.routerPath }, 'request failed');
       refuse(ctx, refusal ?? new Refusal(500, 'server-fault', 'The server failed. Try again later'));
     }
-    const level = ctx.method === 'GET' && (ctx.status < 400 || ctx.status === 404) ? 'debug' : 'info';
+    const level =
+      (ctx.method === 'GET' || ctx.method === 'HEAD') && (ctx.status < 400 || ctx.status === 404)
+        ? 'debug'
+        : 'info';
     if (log.isLevelEnabled(level)) {
       log[level](
         { method: ctx.method, route: ctx.routerPath, status: ctx.status, ms: Date.now() - started },

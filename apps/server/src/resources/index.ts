@@ -1,12 +1,27 @@
 import type { Resource } from '../resource.ts';
+import { audit } from './audit/index.ts';
 import { banks } from './banks/index.ts';
 import { editing } from './editing/index.ts';
 import { feeds } from './feeds/index.ts';
 import { health } from './health/index.ts';
+import { jobs } from './jobs/index.ts';
 import { packs } from './packs/index.ts';
 import { portal } from './portal/index.ts';
 import { purchases } from './purchases/index.ts';
+import { staff } from './staff/index.ts';
 import { sync } from './sync/index.ts';
 
 /** In the order of setting up. */
-export const allResources: Resource[] = [health, packs, editing, portal, purchases, sync, feeds, banks];
+export const allResources: Resource[] = [
+  health,
+  audit,
+  jobs,
+  packs,
+  editing,
+  portal,
+  purchases,
+  sync,
+  feeds,
+  banks,
+  staff,
+];

@@ -1,3 +1,4 @@
+import os from 'node:os';
 import { MongoClient, MongoServerError, type Collection as MongoCollection, type Document } from 'mongodb';
 import { byId, conditionsOf, definedEntries, type Condition } from './conditions.ts';
 import { checkedName } from './defineCollection.ts';
@@ -62,6 +63,8 @@ export async function openMongoStore(url: string): Promise<DocumentStore> {
   const client = await MongoClient.connect(url, {
     writeConcern: { w: 'majority', journal: true },
     ignoreUndefined: true,
+    // The driver's own dynamic import of it fails inside jest.
+    runtimeAdapters: { os },
     // Shorter than the app's time limit, so that it hears of an outage instead of waiting.
     serverSelectionTimeoutMS: 5000,
   });

@@ -6,6 +6,8 @@ export const TIMEOUT_MS = 8000;
 export interface CallOptions {
   headers?: Record<string, string>;
   timeoutMs?: number;
+  /** Sent as the body, with the input in the query. */
+  file?: Blob;
 }
 
 export interface Api {
@@ -15,18 +17,18 @@ export interface Api {
   url(pathOrUrl: string): string;
 }
 
-function encode(endpoint: Endpoint, input: unknown): { target: string; body?: string } {
+function encode(endpoint: Endpoint, input: unknown, file?: Blob): { target: string; body?: string | Blob } {
   const fields = new Map<string, unknown>(Object.entries(input ?? {}));
   const path = endpoint.path.replace(/:(\w+)/g, (_, name: string) => {
     const value = encodeURIComponent(String(fields.get(name)));
     fields.delete(name);
     return value;
   });
-  if (hasBody(endpoint)) return { target: path, body: JSON.stringify(Object.fromEntries(fields)) };
+  if (hasBody(endpoint) && !file) return { target: path, body: JSON.stringify(Object.fromEntries(fields)) };
   const query = [...fields]
     .filter(([, value]) => value != null)
     .map(([name, value]) => `${encodeURIComponent(name)}=${encodeURIComponent(String(value))}`);
-  return { target: query.length > 0 ? `${path}?${query.join('&')}` : path };
+  return { target: query.length > 0 ? `${path}?${query.join('&')}` : path, body: file };
 }
 
 function parseJson(text: string): unknown {
@@ -59,10 +61,10 @@ export function createApi(baseUrl: string): Api {
   const url = (pathOrUrl: string) => (pathOrUrl.startsWith('/') ? base + pathOrUrl : pathOrUrl);
 
   async function call<E extends Endpoint>(endpoint: E, input: RequestOf<E>, options: CallOptions = {}) {
-    const { target, body } = encode(endpoint, input);
+    const { target, body } = encode(endpoint, input, options.file);
     const headers = {
       Accept: 'application/json',
-      ...(body ? { 'Content-Type': 'application/json' } : {}),
+      ...(body ? { 'Content-Type': options.file ? 'application/octet-stream' : 'application/json' } : {}),
       ...options.headers,
     };
     const init = { method: endpoint.method, headers, body };

@@ -1,0 +1,52 @@
+import { pino, type DestinationStream } from 'pino';
+import { accounts } from './auth/accounts.ts';
+import { auditLog } from './auth/auditLog.ts';
+import { localSecret, secrets } from './auth/secret.ts';
+import { createSessions } from './auth/sessions.ts';
+import { createBackground } from './background.ts';
+import { counters, createLimits } from './http/limits.ts';
+import { createRoutes } from './http/routes.ts';
+import { jobRecords } from './jobs/runJob.ts';
+import { createScheduler } from './jobs/scheduler.ts';
+import { sweepJob } from './jobs/sweep.ts';
+import type { Services } from './resource.ts';
+import type { CoreSettings } from './settings.ts';
+import { openStorage } from './storage.ts';
+import type { CollectionSpec } from './store/index.ts';
+
+/** Opens the stores and makes what resources work with. A command uses it too, and then calls `close`. */
+export async function createServices(
+  core: CoreSettings,
+  ownCollections: CollectionSpec[],
+  logTo: DestinationStream = process.stderr,
+) {
+  const log = pino({ level: core.LOG_LEVEL, base: null }, logTo);
+  const collections = [accounts, auditLog, secrets, counters, jobRecords, ...ownCollections];
+  const { store, files } = await openStorage(core, collections);
+  const secret = core.TOKEN_SECRET ?? (await localSecret(store));
+  const sessions = createSessions(store, secret);
+  const background = createBackground(log);
+  const scheduler = createScheduler({ store, log, background, outsideJobs: core.outsideJobs });
+  scheduler.add(sweepJob(store, collections));
+
+  const services: Services = {
+    core,
+    log,
+    store,
+    files,
+    sessions,
+    routes: createRoutes(store, sessions),
+    limits: createLimits(store, secret),
+    jobs: scheduler,
+    inBackground: background.run,
+    tellOperator: (line) => logTo.write(`${line}\n`),
+  };
+
+  async function close(): Promise<void> {
+    scheduler.stop();
+    await background.stop();
+    await store.close();
+  }
+
+  return { services, startJobs: scheduler.start, close };
+}
