@@ -1,4 +1,4 @@
-import { deadlinesOf, rulingKindsOf, sumsOf } from './index.ts';
+import { deadlinesOf, readRuling, rulingKindsOf, sumsOf } from './index.ts';
 
 const days = (ruling) => Object.fromEntries(deadlinesOf(ruling).map(({ kind, lastDay }) => [kind, lastDay]));
 
@@ -46,4 +46,17 @@ test.each([
   ['kk:185#1', ['court'], []],
 ])('%s can end in the rulings that its procedure allows', (part, decidedBy, kinds) => {
   expect(rulingKindsOf(part, decidedBy)).toEqual(kinds);
+});
+
+test.each([
+  ['4,1,27', '', '2027-01-04', {}],
+  ['04012027', '05.01.2027', '2027-01-04', {}],
+  ['04.01.20', '', null, {}],
+  ['31.02.2026', '', null, { date: 'badDate' }],
+  ['06.01.2027', '', null, { date: 'futureDate' }],
+  ['04.01.2027', '03.01.2027', null, { served: 'servedTooEarly' }],
+  ['04.01.2027', '05.', null, {}],
+])('typed %j and %j count from %s', (date, served, from, problems) => {
+  const read = readRuling({ kind: 'inPerson', date, served }, '2027-01-05');
+  expect([read.ruling.date, read.problems]).toEqual([from, problems]);
 });

@@ -1,4 +1,5 @@
 import type { Ref } from '../ids/index.ts';
+import { parseDecimal } from '../numbers/index.ts';
 
 export interface SpeedingBand {
   /** The band begins above this excess, in km/h: the law says «більш як на». */
@@ -22,8 +23,7 @@ export const MAX_SPEED = 400;
 
 /** Reads «72», « 72,5 » or «72 км/год». Null for anything that is not a speed. */
 export function parseSpeed(typed: string): number | null {
-  const digits = /^(\d+(?:[.,]\d+)?)(?:км\/?(?:год|г|ч)?|km\/?h)?$/i.exec(typed.replace(/\s/g, ''))?.[1];
-  const speed = Number(digits?.replace(',', '.'));
+  const speed = parseDecimal(typed.replace(/(?:км\/?(?:год|г)?|km\/?h)\s*$/i, '')) ?? 0;
   return speed > 0 && speed <= MAX_SPEED ? speed : null;
 }
 

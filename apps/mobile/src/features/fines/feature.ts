@@ -1,3 +1,18 @@
 import type { Feature } from '../../navigation/routes';
+import { FinesScreen } from './list/FinesScreen';
+import { FineScreen } from './page/FineScreen';
+import { SpeedingScreen } from './speeding/SpeedingScreen';
 
-export const feature: Feature = { screens: {} };
+declare module '../../navigation/routes' {
+  interface Routes {
+    Speeding: object;
+  }
+}
+
+export const feature: Feature = {
+  screens: {
+    Fines: { path: 'fines', tab: 'Library', component: () => FinesScreen },
+    Fine: { path: 'fines/offence', tab: 'Library', component: () => FineScreen },
+    Speeding: { path: 'fines/speeding', tab: 'Library', component: () => SpeedingScreen },
+  },
+};

@@ -1,0 +1,40 @@
+import { parseRef, type Ref } from '@traffic-law/core/ids';
+import { getProvisionPenalties, summaryOf } from '@traffic-law/pack/fines';
+import { StyleSheet, View } from 'react-native';
+import { usePackQuery } from '../../data/pack';
+import { useLanguage, useStrings } from '../../i18n';
+import { go } from '../../navigation/go';
+import { Icon, layout, space, Text, Touchable } from '../../ui';
+import { strings } from './strings';
+import { useBodies } from './useBodies';
+
+/** Stands under a part's sanction: its penalty in hryvnia and who decides. A tap opens the fine. */
+export function PenaltyLine({ part }: { part: Ref }) {
+  const t = useStrings(strings);
+  const language = useLanguage();
+  const { id } = parseRef(part);
+  // One read serves every part of the article.
+  const all = usePackQuery(['provisionPenalties', id], (db) => getProvisionPenalties(db, id)).data;
+  const penalties = all?.find(({ ref }) => ref === part);
+  const bodies = useBodies(penalties?.decidedBy ?? []);
+  if (!penalties) return null;
+  return (
+    <Touchable testID="penalty" onPress={() => go('Fine', { part })} style={styles.line}>
+      <View style={layout.fill}>
+        <Text variant="heading" color="accent">
+          {summaryOf(penalties, language) || t.penalty}
+        </Text>
+        {bodies ? (
+          <Text variant="caption" color="muted">
+            {t.decides(bodies)}
+          </Text>
+        ) : null}
+      </View>
+      <Icon name="chevron-forward" color="accent" size={16} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+});

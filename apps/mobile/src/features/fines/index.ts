@@ -1,0 +1,3 @@
+export { OffenceRow } from './OffenceRow';
+export { PenaltyLine } from './PenaltyLine';
+export { RelatedOffences } from './RelatedOffences';

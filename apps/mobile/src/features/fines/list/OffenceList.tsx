@@ -1,0 +1,76 @@
+import { formatDate } from '@traffic-law/core/dates';
+import { filterOffences, type Offence, type OffenceTopic } from '@traffic-law/pack/fines';
+import { useEffect, useMemo, useRef } from 'react';
+import { useStrings } from '../../../i18n';
+import { common } from '../../../i18n/common';
+import { go } from '../../../navigation/go';
+import { Button, Empty, List, Notice, Row, Section, Stack, type ListHandle } from '../../../ui';
+import { OffenceRow } from '../OffenceRow';
+import { strings as speedingStrings } from '../speeding/strings';
+import { strings } from '../strings';
+import type { Catalogue } from '../useCatalogue';
+
+type Item = Offence | OffenceTopic;
+
+const SPEED_TOPIC = 'speed';
+/** Rows are kept ready this far beyond the screen, so that a fling on a slow phone meets no gap. */
+const DRAW_DISTANCE = 900;
+
+const isOffence = (item: Item): item is Offence => 'ref' in item;
+const typeOf = (item: Item) => (isOffence(item) ? 'offence' : 'topic');
+const keyOf = (item: Item) => `${typeOf(item)}:${item.id}`;
+
+function SpeedingRow() {
+  const t = useStrings(speedingStrings);
+  return <Row strong icon="speedometer-outline" title={t.title} subtitle={t.about} onPress={() => go('Speeding')} />;
+}
+
+function renderItem({ item }: { item: Item }) {
+  if (isOffence(item)) return <OffenceRow offence={item} />;
+  return <Section title={item.title}>{item.id === SPEED_TOPIC && <SpeedingRow />}</Section>;
+}
+
+interface OffenceListProps extends Catalogue {
+  query: string;
+  topicId: string | null;
+}
+
+export function OffenceList({ topics, offences, query, topicId }: OffenceListProps) {
+  const t = useStrings(strings);
+  const { nothingFound } = useStrings(common);
+  const list = useRef<ListHandle<Item>>(null);
+  const items = useMemo(() => {
+    const found = filterOffences(offences, query);
+    return topics.flatMap((topic): Item[] => {
+      const within = topicId && topicId !== topic.id ? [] : found.filter((offence) => offence.topicId === topic.id);
+      return within.length ? [topic, ...within] : [];
+    });
+  }, [topics, offences, query, topicId]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, topicId]);
+  const recorded = offences.find(({ standing }) => standing === 'recorded');
+
+  if (items.length === 0)
+    return (
+      <Empty icon="search-outline" title={nothingFound} text={t.notListed}>
+        <Button label={t.searchEverywhere} onPress={() => go('Search', { q: query })} />
+      </Empty>
+    );
+  return (
+    <List
+      ref={list}
+      testID="offences"
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={keyOf}
+      getItemType={typeOf}
+      drawDistance={DRAW_DISTANCE}
+      ListHeaderComponent={
+        recorded && (
+          <Stack padded>
+            <Notice tone="warn" text={t.recorded(formatDate(recorded.checkedOn))} />
+          </Stack>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,33 @@
+import { amountOf } from '@traffic-law/core/sanctions';
+import { useStrings } from '../../../i18n';
+import { go } from '../../../navigation/go';
+import { Button, Inline } from '../../../ui';
+import { strings } from '../strings';
+import type { Fine } from './readFine';
+
+/** The tools that start from this fine, prefilled. */
+export function Actions({ fine: { part, offence, penalties, fabulas } }: { fine: Fine }) {
+  const t = useStrings(strings);
+  const amounts = penalties?.liabilities.map(amountOf) ?? [];
+  const [nmMin, nmMax] =
+    amounts.map((amount) => [amount.nmMin, amount.nmMax].filter(Boolean).map(String)).find(({ length }) => length) ?? [];
+  const fabulaId = offence && fabulas[0]?.id;
+  const draft = { part, ...(offence && { offenceId: offence.id }), ...(fabulaId && { fabulaId }) };
+  return (
+    <Inline>
+      {part.startsWith('kupap:') && (
+        <Button icon="create-outline" label={t.draft} style={GROW} onPress={() => go('Draft', draft)} />
+      )}
+      {nmMin && (
+        <Button
+          icon="calculator-outline"
+          label={t.calculator}
+          style={GROW}
+          onPress={() => go('Calculator', nmMax ? { nmMin, nmMax } : { nmMin })}
+        />
+      )}
+    </Inline>
+  );
+}
+
+const GROW = { flexGrow: 1 };

@@ -1,0 +1,69 @@
+import { formatDate } from '@traffic-law/core/dates';
+import { actIdOf, parseRef } from '@traffic-law/core/ids';
+import { usePack } from '../../../data/pack';
+import { useStrings } from '../../../i18n';
+import { openRef, ProvisionText } from '../../../law';
+import { go } from '../../../navigation/go';
+import { Button, Notice, Row, Section, Stack, Text } from '../../../ui';
+import { Deadlines } from '../deadlines/Deadlines';
+import { RelatedOffences } from '../RelatedOffences';
+import { strings } from '../strings';
+import { Actions } from './Actions';
+import { Answer } from './Answer';
+import { Chain } from './Chain';
+import { Deciders } from './Deciders';
+import type { Fine } from './readFine';
+
+/** The answer first, then the detail, then the source. */
+export function FineView({ fine }: { fine: Fine }) {
+  const t = useStrings(strings);
+  const { part, title, offence, penalties } = fine;
+  const asOf = usePack().acts.get(actIdOf(part))?.asOf;
+  return (
+    <>
+      <Stack padded gap="l">
+        {title ? (
+          <Text variant="heading" role="heading" aria-level={2}>
+            {title}
+          </Text>
+        ) : null}
+        {penalties ? (
+          <>
+            <Answer penalties={penalties} />
+            <Actions fine={fine} />
+          </>
+        ) : (
+          <Notice
+            tone="warn"
+            title={offence ? t.changed : t.noPenalty}
+            text={offence ? t.changedText(formatDate(offence.checkedOn)) : t.noPenaltyText}
+          >
+            {asOf && <Button label={t.openArticle} onPress={() => openRef(parseRef(part).id)} />}
+          </Notice>
+        )}
+      </Stack>
+      {penalties && (
+        <>
+          <Chain fine={fine} />
+          {!offence && <RelatedOffences target={part} title={t.inPart} />}
+          <Deadlines penalties={penalties} />
+          {asOf && (
+            <>
+              <Section title={t.lawsWords} aside={t.asOf(formatDate(asOf))}>
+                <Stack padded>
+                  <ProvisionText target={part} />
+                </Stack>
+                <Row icon="book-outline" title={t.openArticle} onPress={() => openRef(part)} />
+              </Section>
+              <Deciders penalties={penalties} />
+            </>
+          )}
+          {offence && <RelatedOffences target={part} title={t.samePart} except={offence.id} />}
+        </>
+      )}
+      <Stack padded>
+        <Button kind="plain" icon="flag-outline" label={t.reportError} onPress={() => go('SignalForm', { reference: part })} />
+      </Stack>
+    </>
+  );
+}
