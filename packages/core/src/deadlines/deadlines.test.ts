@@ -7,7 +7,10 @@ test('a ruling at a stop has no half price', () => {
 });
 
 test('late service moves the payment but not the appeal', () => {
-  expect(days({ kind: 'court', date: '2027-01-04', served: '2027-01-20' })).toEqual({ pay: '2027-02-04', appeal: '2027-01-14' });
+  expect(days({ kind: 'court', date: '2027-01-04', served: '2027-01-20' })).toEqual({
+    pay: '2027-02-04',
+    appeal: '2027-01-14',
+  });
 });
 
 test('a camera ruling takes force when it is served', () => {
@@ -20,11 +23,19 @@ test('a camera ruling takes force when it is served', () => {
 });
 
 test('a windscreen notice dates only the half price', () => {
-  expect(days({ kind: 'windscreen', date: '2027-01-01' })).toEqual({ halfPrice: '2027-01-11', pay: null, appeal: null });
+  expect(days({ kind: 'windscreen', date: '2027-01-01' })).toEqual({
+    halfPrice: '2027-01-11',
+    pay: null,
+    appeal: null,
+  });
 });
 
 test('an uncontested ruling takes force after the time to appeal', () => {
-  expect(days({ kind: 'uncontested', date: '2027-01-01' })).toEqual({ appeal: '2027-01-11', halfPrice: '2027-01-21', pay: '2027-02-10' });
+  expect(days({ kind: 'uncontested', date: '2027-01-01' })).toEqual({
+    appeal: '2027-01-11',
+    halfPrice: '2027-01-21',
+    pay: '2027-02-10',
+  });
 });
 
 test('with no date there are periods but no days', () => {

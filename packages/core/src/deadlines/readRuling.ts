@@ -20,10 +20,14 @@ function readDate(typed: string, today: IsoDate): { date: IsoDate | null; proble
   return date > today ? { date: null, problem: 'futureDate' } : { date };
 }
 
-export function readRuling(form: { kind: RulingKind; date: string; served: string }, today: IsoDate): ReadRuling {
+export function readRuling(
+  form: { kind: RulingKind; date: string; served: string },
+  today: IsoDate,
+): ReadRuling {
   const { kind } = form;
   const first = readDate(form.date, today);
-  if (!asksForService(kind) || !form.served.trim()) return { ruling: { kind, date: first.date }, problems: { date: first.problem } };
+  if (!asksForService(kind) || !form.served.trim())
+    return { ruling: { kind, date: first.date }, problems: { date: first.problem } };
   const served = readDate(form.served, today);
   const tooEarly = first.date !== null && served.date !== null && served.date < first.date;
   return {

@@ -11,5 +11,7 @@ const DAMAGE_FLOOR_ABOVE_MINIMUMS = 3000;
 export const isBoundByDamage = (part: Ref, liabilities: readonly Liability[]): boolean =>
   parseRef(part).prefix === 'kk' &&
   liabilities.some(({ alternatives }) =>
-    alternatives.some(({ main }) => (main.amount?.nmMax ?? main.amount?.nmMin ?? 0) > DAMAGE_FLOOR_ABOVE_MINIMUMS),
+    alternatives.some(
+      ({ main }) => (main.amount?.nmMax ?? main.amount?.nmMin ?? 0) > DAMAGE_FLOOR_ABOVE_MINIMUMS,
+    ),
   );

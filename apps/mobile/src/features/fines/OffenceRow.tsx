@@ -15,8 +15,11 @@ export const OffenceRow = memo(function OffenceRow({ offence }: { offence: Offen
   const bodies = useBodies(decidedBy);
   const brief = briefOf(liabilities, language);
   const [first] = liabilities;
-  const whom = first && liabilities.some(({ subject }) => subject !== first.subject) && describeSubject(first, language);
-  const rest = brief ? [brief.isSum ? '' : brief.headline, ...brief.rest].filter(Boolean).join(' ') : t.readTheText;
+  const whom =
+    first && liabilities.some(({ subject }) => subject !== first.subject) && describeSubject(first, language);
+  const rest = brief
+    ? [brief.isSum ? '' : brief.headline, ...brief.rest].filter(Boolean).join(' ')
+    : t.readTheText;
   return (
     <Row
       testID="offence"

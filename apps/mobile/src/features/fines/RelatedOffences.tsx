@@ -24,7 +24,8 @@ export function RelatedOffences({ target, title, except }: RelatedOffencesProps)
   const related = usePackQuery(['relatedOffences', target], (db) => getRelatedOffences(db, target)).data;
   const offences = related?.filter(({ id }) => id !== except) ?? [];
   if (offences.length === 0) return null;
-  const shown = unfolded === target || offences.length <= AT_FIRST + 1 ? offences : offences.slice(0, AT_FIRST);
+  const shown =
+    unfolded === target || offences.length <= AT_FIRST + 1 ? offences : offences.slice(0, AT_FIRST);
   return (
     <Section title={title ?? t.related}>
       {shown.map((offence) => (

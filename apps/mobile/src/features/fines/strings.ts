@@ -6,7 +6,8 @@ export const strings = defineStrings({
     fines: 'Штрафи',
     filter: 'Порушення або стаття',
     topic: 'Тема',
-    notListed: 'Спробуйте одне слово чи номер статті. У списку — найпоширеніші порушення; решту знайде пошук.',
+    notListed:
+      'Спробуйте одне слово чи номер статті. У списку — найпоширеніші порушення; решту знайде пошук.',
     searchEverywhere: 'Шукати в усіх законах',
     related: 'Відповідальність',
     showAll: (count: number) => `Показати всі (${count})`,
@@ -48,7 +49,8 @@ export const strings = defineStrings({
     fines: 'Fines',
     filter: 'Offence or article',
     topic: 'Topic',
-    notListed: 'Try one Ukrainian word or an article number. The list has the common offences; search finds the rest.',
+    notListed:
+      'Try one Ukrainian word or an article number. The list has the common offences; search finds the rest.',
     searchEverywhere: 'Search all the law',
     related: 'Penalties',
     showAll: (count) => `Show all (${count})`,
@@ -64,7 +66,8 @@ export const strings = defineStrings({
     minors: 'A court hears the case of anyone aged 16 to 18.',
     minimums: (multiple, hryvnia) => `${multiple} non-taxable minimums × ${hryvnia} ₴`,
     upTo: 'up to',
-    notUnderstood: 'No sum is shown, because this sanction could not be read with certainty. Its words are below.',
+    notUnderstood:
+      'No sum is shown, because this sanction could not be read with certainty. Its words are below.',
     changed: 'The law has changed',
     changedText: (date) =>
       `This entry was checked on ${date}, and the part reads differently in this edition. No sum is shown: read the article.`,

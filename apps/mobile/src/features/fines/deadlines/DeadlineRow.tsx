@@ -13,7 +13,11 @@ interface DeadlineRowProps {
 }
 
 /** A period, or its last day once the date is known. A tap shows the article. */
-export function DeadlineRow({ deadline: { kind, days, from, source, lastDay }, sum, today }: DeadlineRowProps) {
+export function DeadlineRow({
+  deadline: { kind, days, from, source, lastDay },
+  sum,
+  today,
+}: DeadlineRowProps) {
   const t = useStrings(strings);
   const citation = useCitation();
   const largeText = useLargeText();

@@ -56,14 +56,20 @@ export function Deadlines({ penalties: { ref, liabilities, decidedBy } }: { pena
   const sums = fine && sumsOf(kind, fine);
   const sumOf = (key: keyof NonNullable<typeof sums>) => sums && describeAmount(sums[key], language);
   // A sanction that was not understood, or only recorded in words, may still be a fine.
-  const mayBeFined = !first || liabilities.some((liability) => fineOf(liability) || liability.also?.includes('штраф'));
+  const mayBeFined =
+    !first || liabilities.some((liability) => fineOf(liability) || liability.also?.includes('штраф'));
   const deadlines = deadlinesOf(ruling).filter((deadline) => mayBeFined || deadline.kind === 'appeal');
 
   return (
     <Section title={t.title}>
       <Stack padded>
         {kinds.length > 1 && (
-          <Choice label={t.kind} options={kinds.map((value) => ({ value, label: t.kinds[value] }))} value={kind} onChange={setKind} />
+          <Choice
+            label={t.kind}
+            options={kinds.map((value) => ({ value, label: t.kinds[value] }))}
+            value={kind}
+            onChange={setKind}
+          />
         )}
         <Field
           {...DATE_INPUT}
@@ -103,7 +109,9 @@ export function Deadlines({ penalties: { ref, liabilities, decidedBy } }: { pena
         />
       )}
       <Stack padded gap="xs">
-        {mayBeFined && !deadlines.some((deadline) => deadline.kind === 'halfPrice') && <Text>{t.noHalfPrice}</Text>}
+        {mayBeFined && !deadlines.some((deadline) => deadline.kind === 'halfPrice') && (
+          <Text>{t.noHalfPrice}</Text>
+        )}
         <Text variant="caption" color="muted">
           {t.counting}
         </Text>

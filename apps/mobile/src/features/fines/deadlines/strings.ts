@@ -34,14 +34,17 @@ export const strings = defineStrings({
     } satisfies Record<Start, string>,
     days: (count: number) => countUk(count, 'день', 'дні', 'днів'),
     until: (date: string) => `до ${date}`,
-    left: (count: number): string => (count === 0 ? 'останній день' : `ще ${countUk(count, 'день', 'дні', 'днів')}`),
+    left: (count: number): string =>
+      count === 0 ? 'останній день' : `ще ${countUk(count, 'день', 'дні', 'днів')}`,
     passed: 'строк минув',
     noHalfPrice: 'Половинної сплати для такої постанови немає.',
     enforced: 'Якщо не сплатити вчасно',
     enforcedAbout: 'Примусово стягують подвійний штраф і витрати на облік',
     forceOnService: 'Така постанова набирає сили в день вручення, відмови від неї або повернення листа.',
-    forceAfterAppeal: 'Така постанова набирає сили після строку оскарження, а штраф за нею — найменший за санкцією.',
-    counting: 'Дні календарні, останній день включно. Якщо ви оскаржили постанову, строки сплати будуть іншими.',
+    forceAfterAppeal:
+      'Така постанова набирає сили після строку оскарження, а штраф за нею — найменший за санкцією.',
+    counting:
+      'Дні календарні, останній день включно. Якщо ви оскаржили постанову, строки сплати будуть іншими.',
   },
   en: {
     title: 'Paying and appealing',
@@ -61,7 +64,12 @@ export const strings = defineStrings({
     badDate: 'Enter a date like 05.01.2027',
     futureDate: 'That date is in the future',
     servedTooEarly: 'A ruling cannot be served before it is issued',
-    deadlines: { halfPrice: 'Pay half', pay: 'Pay', appeal: 'Appeal', nameDriver: 'If you were not driving: the driver’s statement' },
+    deadlines: {
+      halfPrice: 'Pay half',
+      pay: 'Pay',
+      appeal: 'Appeal',
+      nameDriver: 'If you were not driving: the driver’s statement',
+    },
     starts: {
       issued: 'from issue',
       served: 'from service',
@@ -76,7 +84,8 @@ export const strings = defineStrings({
     enforced: 'If not paid in time',
     enforcedAbout: 'Enforcement takes double the fine, and record-keeping costs',
     forceOnService: 'Such a ruling takes force on the day it is served, refused or returned by post.',
-    forceAfterAppeal: 'Such a ruling takes force when the time to appeal ends, and its fine is the sanction’s lowest.',
+    forceAfterAppeal:
+      'Such a ruling takes force when the time to appeal ends, and its fine is the sanction’s lowest.',
     counting: 'Calendar days, the last one included. If you appeal, the days to pay will differ.',
   },
 });

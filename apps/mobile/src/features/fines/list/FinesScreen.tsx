@@ -23,7 +23,12 @@ export function FinesScreen({ params }: ScreenProps<'Fines'>) {
       </Stack>
       {/* Typed words are looked for in every topic: one chosen earlier would hide the answer. */}
       {!typed.trim() && (
-        <FilterBar label={t.topic} options={[{ value: null, label: all }, ...topics]} value={topicId} onChange={setTopicId} />
+        <FilterBar
+          label={t.topic}
+          options={[{ value: null, label: all }, ...topics]}
+          value={topicId}
+          onChange={setTopicId}
+        />
       )}
       <Loaded query={catalogue}>
         {(loaded) => <OffenceList {...loaded} query={query} topicId={query.trim() ? null : topicId} />}

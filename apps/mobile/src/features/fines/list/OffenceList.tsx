@@ -22,7 +22,15 @@ const keyOf = (item: Item) => `${typeOf(item)}:${item.id}`;
 
 function SpeedingRow() {
   const t = useStrings(speedingStrings);
-  return <Row strong icon="speedometer-outline" title={t.title} subtitle={t.about} onPress={() => go('Speeding')} />;
+  return (
+    <Row
+      strong
+      icon="speedometer-outline"
+      title={t.title}
+      subtitle={t.about}
+      onPress={() => go('Speeding')}
+    />
+  );
 }
 
 function renderItem({ item }: { item: Item }) {
@@ -42,7 +50,8 @@ export function OffenceList({ topics, offences, query, topicId }: OffenceListPro
   const items = useMemo(() => {
     const found = filterOffences(offences, query);
     return topics.flatMap((topic): Item[] => {
-      const within = topicId && topicId !== topic.id ? [] : found.filter((offence) => offence.topicId === topic.id);
+      const within =
+        topicId && topicId !== topic.id ? [] : found.filter((offence) => offence.topicId === topic.id);
       return within.length ? [topic, ...within] : [];
     });
   }, [topics, offences, query, topicId]);

@@ -10,7 +10,9 @@ export function Actions({ fine: { part, offence, penalties, fabulas } }: { fine:
   const t = useStrings(strings);
   const amounts = penalties?.liabilities.map(amountOf) ?? [];
   const [nmMin, nmMax] =
-    amounts.map((amount) => [amount.nmMin, amount.nmMax].filter(Boolean).map(String)).find(({ length }) => length) ?? [];
+    amounts
+      .map((amount) => [amount.nmMin, amount.nmMax].filter(Boolean).map(String))
+      .find(({ length }) => length) ?? [];
   const fabulaId = offence && fabulas[0]?.id;
   const draft = { part, ...(offence && { offenceId: offence.id }), ...(fabulaId && { fabulaId }) };
   return (

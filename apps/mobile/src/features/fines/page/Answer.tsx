@@ -2,7 +2,13 @@ import { formatDate } from '@traffic-law/core/dates';
 import { parseRef } from '@traffic-law/core/ids';
 import { FINE_MINIMUM_HRYVNIA } from '@traffic-law/core/money';
 import { formatDecimal } from '@traffic-law/core/numbers';
-import { amountOf, answerOf, isBoundByDamage, DAMAGE_FLOOR_SOURCE, type Liability } from '@traffic-law/core/sanctions';
+import {
+  amountOf,
+  answerOf,
+  isBoundByDamage,
+  DAMAGE_FLOOR_SOURCE,
+  type Liability,
+} from '@traffic-law/core/sanctions';
 import type { PartPenalties } from '@traffic-law/pack/fines';
 import { useLanguage, useStrings } from '../../../i18n';
 import { RefLinks, useProvision } from '../../../law';
@@ -19,7 +25,9 @@ function LiabilityView({ liability, leading }: { liability: Liability; leading: 
   const { headline, isSum, rest } = answerOf(liability, language);
   const { subjectWords, condition } = liability;
   const { nmMin, nmMax } = amountOf(liability);
-  const bounds = [nmMin, nmMax].flatMap((bound) => (bound === null ? [] : formatDecimal(bound, language))).join('–');
+  const bounds = [nmMin, nmMax]
+    .flatMap((bound) => (bound === null ? [] : formatDecimal(bound, language)))
+    .join('–');
   const caseWords = [subjectWords && `на ${subjectWords}`, condition].filter(Boolean).join(', ');
   return (
     <Stack gap="xs">

@@ -23,7 +23,13 @@ export function Chain({ fine: { links, repeat, fabulas } }: { fine: Fine }) {
       {fabulas.length > 0 && (
         <Section title={t.fabulas} aside={t.fabulaAbout}>
           {fabulas.map(({ id, title }) => (
-            <Row key={id} testID="fabula-link" icon="document-text-outline" title={title} onPress={() => go('Fabula', { id })} />
+            <Row
+              key={id}
+              testID="fabula-link"
+              icon="document-text-outline"
+              title={title}
+              onPress={() => go('Fabula', { id })}
+            />
           ))}
         </Section>
       )}

@@ -9,7 +9,10 @@ import { strings } from '../strings';
 export function Deciders({ penalties: { deciders, decidedBy } }: { penalties: PartPenalties }) {
   const t = useStrings(strings);
   const citation = useCitation();
-  const ordered = [...deciders.filter(({ special }) => !special), ...deciders.filter(({ special }) => special)];
+  const ordered = [
+    ...deciders.filter(({ special }) => !special),
+    ...deciders.filter(({ special }) => special),
+  ];
   return (
     <Section title={t.whoDecides}>
       {deciders.length === 0 && <Row title={t.nobodyNamed} />}
@@ -17,7 +20,9 @@ export function Deciders({ penalties: { deciders, decidedBy } }: { penalties: Pa
         <Row
           key={source}
           title={name}
-          subtitle={[scope && special ? t.onlySome(scope) : scope, citation(source)].filter(Boolean).join(' · ')}
+          subtitle={[scope && special ? t.onlySome(scope) : scope, citation(source)]
+            .filter(Boolean)
+            .join(' · ')}
           onPress={() => previewRef(source)}
         />
       ))}

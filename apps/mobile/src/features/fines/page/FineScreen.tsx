@@ -23,7 +23,11 @@ export function FineScreen({ params }: ScreenProps<'Fine'>) {
   return (
     <Screen
       title={citation}
-      actions={summary ? <IconButton icon="share-outline" label={share} onPress={() => void shareText(shared)} /> : null}
+      actions={
+        summary ? (
+          <IconButton icon="share-outline" label={share} onPress={() => void shareText(shared)} />
+        ) : null
+      }
     >
       <Loaded query={query}>
         {(loaded) =>

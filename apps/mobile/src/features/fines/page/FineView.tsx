@@ -62,7 +62,12 @@ export function FineView({ fine }: { fine: Fine }) {
         </>
       )}
       <Stack padded>
-        <Button kind="plain" icon="flag-outline" label={t.reportError} onPress={() => go('SignalForm', { reference: part })} />
+        <Button
+          kind="plain"
+          icon="flag-outline"
+          label={t.reportError}
+          onPress={() => go('SignalForm', { reference: part })}
+        />
       </Stack>
     </>
   );

@@ -26,10 +26,14 @@ export interface Fine {
 
 /** The offender whom the offence is about comes first. */
 function ownFirst(penalties: PartPenalties, offence: Offence | null): PartPenalties {
-  if (offence?.standing === 'recorded') return { ...penalties, liabilities: offence.liabilities, decidedBy: offence.decidedBy };
+  if (offence?.standing === 'recorded')
+    return { ...penalties, liabilities: offence.liabilities, decidedBy: offence.decidedBy };
   const subject = offence?.liabilities[0]?.subject;
   const own = penalties.liabilities.filter((liability) => liability.subject === subject);
-  return { ...penalties, liabilities: [...own, ...penalties.liabilities.filter((other) => !own.includes(other))] };
+  return {
+    ...penalties,
+    liabilities: [...own, ...penalties.liabilities.filter((other) => !own.includes(other))],
+  };
 }
 
 export async function readFine(db: Sql, { offenceId, part: asked }: Routes['Fine']): Promise<Fine | null> {

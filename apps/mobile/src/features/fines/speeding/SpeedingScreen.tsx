@@ -58,7 +58,12 @@ export function SpeedingScreen() {
           return (
             <>
               <Stack padded gap="l">
-                <Choice label={t.commonLimits} options={LIMITS} value={limit} onChange={(value) => setTyped({ ...typed, limit: String(value) })} />
+                <Choice
+                  label={t.commonLimits}
+                  options={LIMITS}
+                  value={limit}
+                  onChange={(value) => setTyped({ ...typed, limit: String(value) })}
+                />
                 <Inline gap="m" style={{ alignItems: 'flex-start' }}>
                   {field('limit', limit)}
                   {field('speed', speed)}
@@ -67,7 +72,11 @@ export function SpeedingScreen() {
                 {offence && (
                   <>
                     <Verdict excess={speeding.excess} offence={offence} />
-                    <Button kind="primary" label={t.details} onPress={() => go('Fine', { offenceId: offence.id })} />
+                    <Button
+                      kind="primary"
+                      label={t.details}
+                      onPress={() => go('Fine', { offenceId: offence.id })}
+                    />
                   </>
                 )}
               </Stack>
