@@ -24,7 +24,8 @@ describeWith(['keys'], 'against the key', ({ keys }) => {
     for (const row of JSON.parse(readFileSync(join(keys, 'plate-regions.json'), 'utf8'))) {
       const plates = [`${row.code2004}1234AB`, `${row.code2013}1234AB`];
       if (row.number1995) plates.push(`${row.number1995.padStart(2, '0')}12345AB`);
-      for (const plate of plates) expect(readPlate(plate).region?.en.toLowerCase()).toBe(row.region.toLowerCase());
+      for (const plate of plates)
+        expect(readPlate(plate).region?.en.toLowerCase()).toBe(row.region.toLowerCase());
     }
   });
 });

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { formatDate, localDate, localTime } from '../dates/index.ts';
+
+export const TEXT_FIELDS = [
+  'date',
+  'time',
+  'place',
+  'person',
+  'birthDate',
+  'address',
+  'personDescription',
+  'vehicle',
+  'plate',
+  'vin',
+  'circumstances',
+  'recording',
+  'suspension',
+  'witnesses',
+  'victims',
+  'damage',
+  'explanation',
+  'decision',
+  'payment',
+  'drawnOn',
+  'drawnAt',
+  'officerPost',
+  'officerName',
+] as const;
+
+export type TextField = (typeof TEXT_FIELDS)[number];
+
+const labels = z.record(z.string(), z.string());
+
+const chargeSchema = z.object({
+  part: z.string(),
+  offenceId: z.string().nullable(),
+  title: z.string(),
+  /** A copy, so that a later pack cannot rewrite what was drafted. */
+  fabula: z
+    .object({ id: z.string(), text: z.string(), fields: labels, rules: z.array(z.string()) })
+    .nullable(),
+});
+
+export const draftSchema = z.object({
+  id: z.string(),
+  createdAt: z.number(),
+  updatedAt: z.number(),
+  charge: chargeSchema.nullable(),
+  /** Exactly as typed. */
+  fields: z.record(z.enum(TEXT_FIELDS), z.string()),
+  /** By fabula, the values of its own placeholders and choices: trying another fabula loses none. */
+  answers: z.record(z.string(), labels),
+  sex: z.enum(['male', 'female']),
+  /** The user's choice, where the law allows either. */
+  document: z.enum(['ruling', 'record']),
+  rightsExplained: z.boolean(),
+  signature: z.enum(['signed', 'refused']).nullable(),
+});
+
+export type Draft = z.infer<typeof draftSchema>;
+export type Charge = z.infer<typeof chargeSchema>;
+export type DocumentKind = Draft['document'];
+export type Signature = NonNullable<Draft['signature']>;
+
+/** What stays the same from one case to the next. */
+const OFFICERS_OWN: readonly TextField[] = ['officerPost', 'officerName', 'payment'];
+
+export function newDraft(id: string, now: number, charge: Charge | null, previous?: Draft): Draft {
+  const start = (name: TextField) => (previous && OFFICERS_OWN.includes(name) ? previous.fields[name] : '');
+  const fields = Object.fromEntries(TEXT_FIELDS.map((name) => [name, start(name)])) as Draft['fields'];
+  const today = formatDate(localDate(now));
+  return {
+    id,
+    createdAt: now,
+    updatedAt: now,
+    charge,
+    fields: { ...fields, date: today, time: localTime(now), drawnOn: today },
+    answers: {},
+    sex: 'male',
+    document: 'record',
+    rightsExplained: false,
+    signature: null,
+  };
+}
+
+/** Rights are explained, and a signature given, for each document anew. */
+export const copyOf = (draft: Draft, id: string, now: number): Draft => ({
+  ...draft,
+  id,
+  createdAt: now,
+  updatedAt: now,
+  rightsExplained: false,
+  signature: null,
+});

@@ -1,0 +1,31 @@
+import type { Field } from './plan.ts';
+
+/** As the document names them; it is always in Ukrainian. */
+export const FIELD_LABELS: Record<Field, string> = {
+  charge: 'Кваліфікація',
+  date: 'Дата вчинення',
+  time: 'Час',
+  place: 'Місце вчинення',
+  person: 'Прізвище, ім’я, по батькові',
+  birthDate: 'Дата народження',
+  address: 'Місце проживання',
+  personDescription: 'Опис особи, документ',
+  vehicle: 'Марка, модель',
+  plate: 'Номерний знак',
+  vin: 'VIN',
+  circumstances: 'Обставини',
+  recording: 'Засіб фото- чи відеозапису',
+  suspension: 'Відсторонення від керування',
+  witnesses: 'Свідки: прізвища, адреси',
+  victims: 'Потерпілі: прізвища, адреси',
+  damage: 'Матеріальна шкода',
+  explanation: 'Пояснення особи',
+  decision: 'Прийняте рішення',
+  payment: 'Реквізити для сплати',
+  drawnOn: 'Дата складення',
+  drawnAt: 'Місце складення',
+  officerPost: 'Посада, підрозділ',
+  officerName: 'Посадова особа',
+  rightsExplained: 'Роз’яснення прав',
+  signature: 'Підпис особи',
+};

@@ -1,0 +1,75 @@
+import { DEADLINE_RULES } from '../deadlines/index.ts';
+import { fillFabula, type Segment } from '../fabula/index.ts';
+import { parseRef } from '../ids/index.ts';
+import { describeLiabilities } from '../sanctions/index.ts';
+import type { Draft, TextField } from './draft.ts';
+import { fillingOf } from './filling.ts';
+import { FIELD_LABELS } from './labels.ts';
+import type { CaseLaw, Field, Plan } from './plan.ts';
+import { tidied } from './values.ts';
+
+type Line = Segment[];
+
+const MARK = 'ЧЕРНЕТКА. Не є процесуальним документом.';
+const TITLES = {
+  ruling: 'Постанова у справі про адміністративне правопорушення (ст. 283 КУпАП)',
+  record: 'Протокол про адміністративне правопорушення (ст. 256 КУпАП)',
+};
+const RIGHTS = 'права й обов’язки за ст. 268 КУпАП особі роз’яснено';
+const SIGNATURES = { signed: 'протокол підписано', refused: 'від підписання протоколу особа відмовилася' };
+
+const plain = (text: string): Line => [{ kind: 'text', text }];
+const stated = (label: string, text: string | undefined): Line[] =>
+  text ? [plain(`${label}: ${text}`)] : [];
+const joined = (lines: Line[], separator: string): Line =>
+  lines.flatMap((line, at) => (at ? [...plain(separator), ...line] : line));
+
+/** Article 283 part 3: how a fine is paid and appealed, and what follows if it is not paid. */
+function consequences(): Line[] {
+  const rules = DEADLINE_RULES.inPerson.map(({ kind, days, source }) => {
+    const duty = kind === 'pay' ? 'Штраф слід сплатити' : 'Постанову можна оскаржити';
+    const event = kind === 'pay' ? 'вручення постанови' : 'її винесення';
+    return `${duty} протягом ${days} днів з дня ${event} (ст. ${parseRef(source).number} КУпАП).`;
+  });
+  return [
+    ...rules,
+    'Не сплачений вчасно штраф стягується примусово в подвійному розмірі (ст. 308 КУпАП).',
+  ].map(plain);
+}
+
+/** The draft as text, with a gap wherever something required is still empty. */
+export function draftSegments(draft: Draft, plan: Plan, law: CaseLaw | null): Segment[] {
+  function line(name: Field, text: string | null | false | undefined): Line[] {
+    if (!plan.offered.has(name) || (!text && !plan.missing.includes(name))) return [];
+    const value: Segment = text ? { kind: 'value', text } : { kind: 'gap', text: '[не заповнено]' };
+    return [[...plain(`${FIELD_LABELS[name]}: `), value]];
+  }
+  const lines = (...names: TextField[]) =>
+    names.flatMap((name) => line(name, tidied(name, draft.fields[name])));
+  const fabula = draft.charge?.fabula;
+  const byPolice = plan.advice?.reason === 'police';
+
+  const paragraphs: Line[][] = [
+    [plain(MARK), ...(plan.document ? [plain(TITLES[plan.document])] : [])],
+    fabula ? [fillFabula(fabula, fillingOf(draft))] : [],
+    lines('circumstances'),
+    [
+      ...line('charge', law?.citation),
+      ...stated('Порушено', law?.rules.join(', ')),
+      ...stated('Санкція', law ? describeLiabilities(law.liabilities, 'uk') : ''),
+    ],
+    lines('date', 'time', 'place', 'vehicle', 'plate', 'vin'),
+    lines('person', 'birthDate', 'address', 'personDescription'),
+    lines('recording', 'suspension', 'witnesses', 'victims', 'damage', 'explanation'),
+    [...lines('decision', 'payment'), ...(byPolice && plan.offered.has('payment') ? consequences() : [])],
+    [
+      ...line('rightsExplained', draft.rightsExplained && RIGHTS),
+      ...line('signature', draft.signature && SIGNATURES[draft.signature]),
+    ],
+    lines('drawnOn', 'drawnAt', 'officerPost', 'officerName'),
+  ];
+  return joined(
+    paragraphs.filter(({ length }) => length).map((paragraph) => joined(paragraph, '\n')),
+    '\n\n',
+  );
+}
