@@ -7,7 +7,7 @@ offences:
     rules: ['pdr:12.4', 'pdr:12.5', 'pdr:12.6', 'pdr:12.9']
     signs: ['sign:3.29', 'sign:3.30', 'sign:3.31', 'sign:3.32', 'sign:5.49', 'marking:1.31']
     keywords: [швидкість, радар, трукам, камера, автофіксація, лист щастя, швидко їхав]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: speeding-over-50
     title: Перевищення швидкості більш як на 50 км/год
     part: 'kupap:122#4'
@@ -20,21 +20,21 @@ offences:
     part: 'kupap:122#1'
     rules: ['pdr:12.6', 'pdr:12.9']
     keywords: [новачок, початківець, знак 70]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: speeding-residential-zone
     title: Перевищення швидкості в житловій чи пішохідній зоні більш як на 20 км/год
     part: 'kupap:122#1'
     rules: ['pdr:12.5', 'pdr:12.9']
     signs: ['sign:5.34', 'sign:5.36']
     keywords: [двір, у дворі]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: below-minimum-speed
     title: Рух повільніше, ніж вимагає знак мінімальної швидкості
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
     signs: ['sign:4.12', 'sign:4.13', 'sign:5.24', 'sign:5.25']
     keywords: [повільна їзда]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: speeding-up-to-20
     title: Перевищення швидкості не більш як на 20 км/год
     part: 'kupap:125#1'

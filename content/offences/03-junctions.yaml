@@ -84,11 +84,11 @@ offences:
     rules: ['pdr:8.10']
     signs: ['marking:1.12', 'sign:5.69']
     keywords: [стоп лінія, зупинився за лінією]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stop-sign
     title: Проїзд без зупинки на знак «STOP»
     part: 'kupap:122#1'
     rules: ['pdr:8.4', 'pdr:16.3']
     signs: ['sign:2.2', 'marking:1.12']
     keywords: [знак стоп, не зупинився]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }

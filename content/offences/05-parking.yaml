@@ -7,116 +7,116 @@ offences:
     rules: ['pdr:8.4']
     signs: ['sign:3.34', 'marking:1.4']
     keywords: [парковка під знаком, паркування, припаркувався]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: no-parking-sign
     title: Стоянка там, де її забороняє знак чи розмітка
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
     signs: ['sign:3.35', 'sign:3.36', 'sign:3.37', 'marking:1.10.1', 'marking:1.10.2']
     keywords: [парковка під знаком, паркування, парні непарні числа]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: restricted-parking-zone
     title: Стоянка понад дозволений час у зоні обмеженої стоянки
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
     signs: ['sign:3.38', 'sign:3.39']
     keywords: [парковка]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-on-pavement
     title: Стоянка на тротуарі
     part: 'kupap:122#1'
     rules: ['pdr:15.10']
     keywords: [парковка на тротуарі, паркування, менше 2 метрів]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stopping-at-crossing
     title: Зупинка на пішохідному переході чи ближче 10 м від нього
     part: 'kupap:122#1'
     rules: ['pdr:15.9']
     signs: ['sign:5.38.1', 'sign:5.38.2']
     keywords: [парковка на зебрі, паркування]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stopping-at-junction
     title: Зупинка на перехресті чи ближче 10 м від нього
     part: 'kupap:122#1'
     rules: ['pdr:15.9']
     keywords: [парковка на розі]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stopping-at-bus-stop
     title: Зупинка ближче 30 м від зупинки громадського транспорту
     part: 'kupap:122#1'
     rules: ['pdr:15.9']
     signs: ['sign:5.45.1', 'sign:5.46.1', 'sign:5.47.1', 'marking:1.17.1', 'marking:1.17.2']
     keywords: [парковка на зупинці]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stopping-at-driveway
     title: Зупинка на виїзді з двору чи ближче 10 м від нього
     part: 'kupap:122#1'
     rules: ['pdr:15.9']
     keywords: [прилегла територія, парковка біля виїзду]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-on-lawn
     title: Стоянка на газоні
     part: 'kupap:122#1'
     rules: ['pdr:15.10']
     keywords: [парковка на траві, зелена зона]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stopping-on-bridge
     title: Зупинка на мосту, естакаді, під ними чи в тунелі
     part: 'kupap:122#1'
     rules: ['pdr:15.9']
     keywords: [шляхопровід]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stopping-near-solid-line
     title: Зупинка, коли до суцільної лінії лишається менше 3 м
     part: 'kupap:122#1'
     rules: ['pdr:15.9']
     keywords: [три метри]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-near-bins
     title: Стоянка ближче 5 м від сміттєвих контейнерів
     part: 'kupap:122#1'
     rules: ['pdr:15.10']
     keywords: [смітник, баки]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-wrong-manner
     title: Авто поставлено не так, як дозволяють правила чи табличка
     part: 'kupap:122#1'
     rules: ['pdr:15.2', 'pdr:15.3', 'pdr:15.5', 'pdr:15.6']
     signs: ['sign:5.42.1', 'sign:5.43', 'sign:7.6.1', 'marking:1.34']
     keywords: [під кутом, зліва, спосіб паркування]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-in-residential-zone
     title: Стоянка в житловій зоні поза відведеним місцем або з увімкненим двигуном
     part: 'kupap:122#1'
     rules: ['pdr:26.2']
     signs: ['sign:5.34']
     keywords: [парковка у дворі, прогрів]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-in-child-space
     title: Зупинка на місці для водіїв із дітьми до трьох років без права на це
     part: 'kupap:122#1'
     rules: ['pdr:2.9']
     signs: ['sign:7.30', 'marking:1.40']
     keywords: [сімейна парковка]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-obstructing
     title: Зупинка чи стоянка, що заважає руху або загрожує безпеці
     part: 'kupap:122#3'
     rules: ['pdr:15.9', 'pdr:15.10']
     keywords: [евакуатор, перекрив проїзд, заблокував виїзд, парковка]
-    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: double-parking
     title: Стоянка другим рядом, що заважає руху
     part: 'kupap:122#3'
     rules: ['pdr:15.4']
     keywords: [другий ряд, евакуатор, на аварійці]
-    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: stopping-on-tram-tracks
     title: Зупинка на трамвайній колії, що заважає руху
     part: 'kupap:122#3'
     rules: ['pdr:15.9', 'pdr:15.8']
     keywords: [рейки, заблокував трамвай]
-    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: parking-in-disabled-space
     title: Зупинка чи стоянка на місці для людей з інвалідністю
     part: 'kupap:122#6'
@@ -142,7 +142,7 @@ offences:
     rules: ['pdr:8.4']
     signs: ['sign:7.23', 'marking:1.38']
     keywords: [зарядка, електрокар]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: 30, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: 30, decidedBy: [police] }
   - id: unpaid-parking
     title: Неоплачене паркування на платному майданчику
     part: 'kupap:152-1#1'

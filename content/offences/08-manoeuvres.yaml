@@ -7,14 +7,14 @@ offences:
     rules: ['pdr:8.5.1']
     signs: ['marking:1.1', 'marking:1.11']
     keywords: [суцільна, розмітка, через суцільну]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: crossing-double-line
     title: Перетин подвійної суцільної лінії
     part: 'kupap:122#1'
     rules: ['pdr:8.5.1']
     signs: ['marking:1.3']
     keywords: [дві суцільні, подвійна осьова, розворот через подвійну]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: oncoming-lane
     title: Виїзд на зустрічну смугу там, де це заборонено
     part: 'kupap:122#2'
@@ -107,57 +107,57 @@ offences:
     rules: ['pdr:17.1']
     signs: ['sign:5.8', 'sign:5.11', 'marking:1.27', 'marking:1.28.1']
     keywords: [автобусна смуга, виділена смуга, смуга для маршрутних]
-    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: not-yielding-to-emergency
     title: Не пропустив швидку, пожежних чи поліцію зі спецсигналами
     part: 'kupap:122#3'
     rules: ['pdr:3.2']
     keywords: [мигалки, сирена, маячки]
-    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: not-yielding-to-bus
     title: Не дав автобусу чи тролейбусу виїхати із зупинки
     part: 'kupap:122#3'
     rules: ['pdr:17.4']
     keywords: [маршрутка, кишеня]
-    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: not-yielding-to-tram
     title: Не дав дорогу трамваю поза перехрестям
     part: 'kupap:122#3'
     rules: ['pdr:17.3']
     keywords: [трамвай]
-    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: not-yielding-to-pedestrian
     title: Не пропустив пішохода на нерегульованому переході
     part: 'kupap:122#1'
     rules: ['pdr:18.1']
     signs: ['sign:5.38.1', 'sign:5.38.2', 'marking:1.14.1', 'marking:1.14.2', 'marking:1.14.3']
     keywords: [зебра, пішохідний перехід, не дав дорогу]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: passing-stopped-at-crossing
     title: Проїзд переходу повз авто, що зупинилося перед ним
     part: 'kupap:122#1'
     rules: ['pdr:18.4']
     keywords: [зебра, сусідня смуга]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: blocking-crossing
     title: В’їзд на пішохідний перехід, за яким затор
     part: 'kupap:122#1'
     rules: ['pdr:18.6']
     keywords: [став на зебрі]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: driving-on-pavement
     title: Рух тротуаром чи пішохідною доріжкою
     part: 'kupap:122#1'
     rules: ['pdr:11.13']
     signs: ['sign:4.16']
     keywords: [їзда по тротуару]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: towing-rules
     title: Порушення правил буксирування
     part: 'kupap:122#1'
     rules: ['pdr:23.1', 'pdr:23.3', 'pdr:23.4', 'pdr:23.10']
     keywords: [трос, буксир, тягнув авто]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: not-yielding-at-tram-stop
     title: Не пропустив пасажирів трамвая на зупинці
     part: 'kupap:122#2'

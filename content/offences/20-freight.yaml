@@ -6,13 +6,13 @@ offences:
     part: 'kupap:122#1'
     rules: ['pdr:22.2', 'pdr:22.3']
     keywords: [перевезення вантажу, сиплеться, без тенту]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: unmarked-load
     title: Не позначено вантаж, що виступає за габарити
     part: 'kupap:122#1'
     rules: ['pdr:22.4']
     keywords: [негабарит, прапорець]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police, other] }
+    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: overweight-vehicle
     title: Перевищення габаритно-вагових норм
     part: 'kupap:132-1#2'

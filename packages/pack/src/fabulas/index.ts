@@ -1,2 +1,3 @@
 export * from './reader.ts';
 export * from './schema.ts';
+export * from './wordings.ts';

@@ -1,0 +1,13 @@
+import { listWordings, type Wording } from '@traffic-law/pack/fabulas';
+import { usePackQuery } from '../../data/pack';
+import { useCitation } from '../../law';
+import { Row, type RowProps } from '../../ui';
+
+export const useWordings = () => usePackQuery(['wordings'], listWordings);
+
+export function WordingRow({ wording, ...row }: { wording: Wording } & Omit<RowProps, 'title'>) {
+  const citation = useCitation();
+  const { offence, fabula } = wording;
+  const grounds = [offence.citation, ...(fabula?.rules.map(citation) ?? [])];
+  return <Row title={offence.title} subtitle={grounds.join(' · ')} {...row} />;
+}

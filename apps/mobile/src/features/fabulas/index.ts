@@ -1,0 +1,5 @@
+export { FabulaRows } from './FabulaRows';
+export { FilledText } from './FilledText';
+export { LawChanged } from './LawChanged';
+export { useWordings, WordingRow } from './WordingRow';
+export { SexChoice } from './SexChoice';

@@ -1,0 +1,38 @@
+import { actIdOf } from '@traffic-law/core/ids';
+import { filterOffences, listOffences, toFilterText, type Offence } from '../fines/index.ts';
+import type { Sql } from '../sql/index.ts';
+import { listFabulas } from './reader.ts';
+import type { Fabula } from './schema.ts';
+
+/** An administrative offence with one of its fabulas, or alone where it has none. */
+export interface Wording {
+  /** The fabula's title, and its words added to the filter's text. */
+  offence: Offence;
+  fabula: Fabula | null;
+}
+
+/** In the catalogue's order. */
+export async function listWordings(db: Sql): Promise<Wording[]> {
+  const [offences, fabulas] = await Promise.all([listOffences(db), listFabulas(db)]);
+  return offences
+    .filter(({ ref }) => actIdOf(ref) === 'kupap')
+    .flatMap((offence): Wording[] => {
+      const own = fabulas.filter(({ offenceId }) => offenceId === offence.id);
+      if (!own.length) return [{ offence, fabula: null }];
+      return own.map((fabula) => {
+        const filterText = offence.filterText + toFilterText([fabula.title, ...fabula.rules]);
+        return { offence: { ...offence, title: fabula.title, filterText }, fabula };
+      });
+    });
+}
+
+/** Takes what the fines' filter takes: everyday words and citations. */
+export function filterWordings<T extends Wording>(wordings: readonly T[], typed: string): T[] {
+  const found = new Set(
+    filterOffences(
+      wordings.map(({ offence }) => offence),
+      typed,
+    ),
+  );
+  return wordings.filter(({ offence }) => found.has(offence));
+}
