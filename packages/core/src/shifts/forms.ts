@@ -2,7 +2,7 @@ import { daysBetween, parseDate, type IsoDate } from '../dates/index.ts';
 import { parseDecimal } from '../numbers/index.ts';
 import { parseClock } from './clock.ts';
 import { datesFrom } from './months.ts';
-import type { NewPattern } from './patterns.ts';
+import { USUAL_STARTS, type NewPattern } from './patterns.ts';
 import { MAX_SHIFT_HOURS, type CycleKind, type DayKind, type ShiftOverride } from './records.ts';
 import { isShift } from './schedule.ts';
 
@@ -41,8 +41,8 @@ export function readPatternForm(form: PatternForm): {
     form.cycle.length <= MAX_CYCLE_DAYS && form.cycle.some((kind) => kind !== 'off') ? form.cycle : null;
   const startDate = parseDate(form.startDate);
   const shiftHours = parseHours(form.shiftHours);
-  const dayStart = startFor('day', form, form.dayStart, 8 * 60);
-  const nightStart = startFor('night', form, form.nightStart, 20 * 60);
+  const dayStart = startFor('day', form, form.dayStart, USUAL_STARTS.dayStart);
+  const nightStart = startFor('night', form, form.nightStart, USUAL_STARTS.nightStart);
   const complete = cycle && startDate && shiftHours && dayStart !== null && nightStart !== null;
   return {
     pattern: complete ? { cycle, startDate, shiftHours, dayStart, nightStart } : null,

@@ -11,7 +11,7 @@ export {
 } from './forms.ts';
 export { addMonths, datesFrom, datesOfMonth, monthOf, weekdayOf, weeksOf, type Month } from './months.ts';
 export { outlook, type Outlook } from './outlook.ts';
-export { adoptPattern, PRESETS, type Preset } from './patterns.ts';
+export { adoptPattern, PRESETS, USUAL_STARTS, type NewPattern, type Preset } from './patterns.ts';
 export {
   CYCLE_KINDS,
   DAY_KINDS,

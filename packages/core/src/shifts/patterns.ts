@@ -13,6 +13,8 @@ export const PRESETS = {
   fiveTwo: { cycle: ['day', 'day', 'day', 'day', 'day', 'off', 'off'], shiftHours: 8 },
 } satisfies Record<string, { cycle: CycleKind[]; shiftHours: number }>;
 
+export const USUAL_STARTS = { dayStart: 8 * 60, nightStart: 20 * 60 };
+
 export type NewPattern = Omit<ShiftPattern, 'id' | 'from'>;
 
 /**

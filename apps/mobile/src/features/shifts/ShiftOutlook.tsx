@@ -1,0 +1,38 @@
+import { endOf, formatClock, outlook } from '@traffic-law/core/shifts';
+import { StyleSheet } from 'react-native';
+import { useLanguage, useStrings } from '../../i18n';
+import { go } from '../../navigation/go';
+import { GUTTER, Rule, space, Stack, Text, Touchable } from '../../ui';
+import { dayName, describeDay } from './calendarWords';
+import { useRota } from './records';
+import { strings } from './strings';
+import { useNow } from './useNow';
+
+/** Today's and the next shift, once there is a schedule. */
+export function ShiftOutlook() {
+  const t = useStrings(strings);
+  const language = useLanguage();
+  const now = useNow();
+  const schedule = useRota().rota?.schedule;
+  if (!schedule) return null;
+  const { running, today, next } = outlook(schedule, now);
+  return (
+    <Touchable onPress={() => go('Shifts')} style={styles.outlook}>
+      <Stack gap="xs">
+        <Text variant="kicker" color="accent">
+          {t.today} · {dayName(today.date, language)}
+        </Text>
+        <Text variant="title">{describeDay(today, language)}</Text>
+        {running && <Text>{t.running(formatClock(endOf(running).minute))}</Text>}
+        {next && (
+          <Text color="muted">{t.next(dayName(next.date, language), describeDay(next, language))}</Text>
+        )}
+      </Stack>
+      <Rule />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  outlook: { gap: space.m, paddingHorizontal: GUTTER, paddingTop: space.m },
+});

@@ -1,0 +1,2 @@
+export { shiftOverrides, shiftPatterns } from './records';
+export { ShiftOutlook } from './ShiftOutlook';
