@@ -1,0 +1,71 @@
+import { routeOf, stepsFor } from '@traffic-law/core/checklist';
+import { formatDate, localDate, parseDate } from '@traffic-law/core/dates';
+import { readChecklist, type Checklist } from '@traffic-law/pack/checklist';
+import { useState } from 'react';
+import { usePackQuery } from '../../data/pack';
+import { useStrings } from '../../i18n';
+import { Button, confirm, IconButton, Loaded, Notice, Screen, Section, Stack } from '../../ui';
+import { Conditions } from './Conditions';
+import { freshProgress, savedProgress, type Progress } from './progress';
+import { StepRow } from './StepRow';
+import { strings } from './strings';
+
+function Body({ conditions, steps, progress }: Checklist & { progress: Progress }) {
+  const t = useStrings(strings);
+  const route = routeOf(conditions, progress.answers);
+  const shown = stepsFor(steps, route, progress.answers);
+  const done = shown.filter(({ id }) => progress.done.includes(id));
+  return (
+    <>
+      <Conditions conditions={conditions} answers={progress.answers} route={route} />
+      <Section title={t.steps} aside={t.of(done.length, shown.length)}>
+        {shown.map((step) => (
+          <StepRow key={step.id} step={step} progress={progress} />
+        ))}
+      </Section>
+    </>
+  );
+}
+
+/** The answers of an earlier accident must not pass for today's. */
+function earlierDate(): string | null {
+  const date = parseDate(savedProgress.get()?.date ?? '');
+  return date && date < localDate(Date.now()) ? formatDate(date) : null;
+}
+
+export function ChecklistScreen() {
+  const t = useStrings(strings);
+  const checklist = usePackQuery(['checklist'], readChecklist);
+  const progress = savedProgress.use();
+  const [earlier, setEarlier] = useState(earlierDate);
+
+  async function reset() {
+    if (!(await confirm({ title: t.resetTitle, text: t.resetText, action: t.resetAction, danger: true })))
+      return;
+    setEarlier(null);
+    await savedProgress.set(null);
+  }
+
+  return (
+    <Screen
+      title={t.title}
+      actions={
+        <IconButton
+          icon="refresh-outline"
+          label={t.reset}
+          disabled={!progress}
+          onPress={() => void reset()}
+        />
+      }
+    >
+      {earlier && (
+        <Stack padded>
+          <Notice tone="warn" text={t.earlier(earlier)}>
+            <Button label={t.reset} onPress={() => void reset()} />
+          </Notice>
+        </Stack>
+      )}
+      <Loaded query={checklist}>{(data) => <Body {...data} progress={progress ?? freshProgress()} />}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,90 @@
+import { addWorkingDays, type Step } from '@traffic-law/core/checklist';
+import { formatDate, parseDate } from '@traffic-law/core/dates';
+import type { Checked } from '@traffic-law/pack/checklist';
+import { Linking, StyleSheet, View } from 'react-native';
+import { useLanguage, useStrings } from '../../i18n';
+import { RefLinks } from '../../law';
+import {
+  Button,
+  Field,
+  GUTTER,
+  Icon,
+  Notice,
+  Rule,
+  space,
+  Stack,
+  Text,
+  toast,
+  Touchable,
+  useLargeText,
+} from '../../ui';
+import { changeProgress, type Progress } from './progress';
+import { strings } from './strings';
+
+const BOX = 26;
+
+function Deadline({ typed, workingDays }: { typed: string; workingDays: number }) {
+  const t = useStrings(strings);
+  const date = parseDate(typed);
+  return (
+    <>
+      {date && <Text variant="title">{t.deadline(formatDate(addWorkingDays(date, workingDays)))}</Text>}
+      <Field
+        label={t.date}
+        inputMode="decimal"
+        value={typed}
+        onChangeText={(text) => changeProgress(() => ({ date: text }))}
+        hint={t.deadlineAbout}
+        error={date ? null : t.badDate}
+      />
+    </>
+  );
+}
+
+export function StepRow({ step, progress }: { step: Checked<Step>; progress: Progress }) {
+  const t = useStrings(strings);
+  const language = useLanguage();
+  const largeText = useLargeText();
+  const { id, text, detail, phone, workingDays, outdated, refs } = step;
+  const checked = progress.done.includes(id);
+  const toggle = () =>
+    changeProgress(({ done }) => ({ done: checked ? done.filter((other) => other !== id) : [...done, id] }));
+  const call = (number: string) => Linking.openURL(`tel:${number}`).catch(() => toast(t.cannotCall(number)));
+  return (
+    <View style={styles.step}>
+      <Touchable
+        role="checkbox"
+        aria-checked={checked}
+        onPress={toggle}
+        style={[styles.tick, !largeText && styles.beside]}
+      >
+        <Icon
+          name={checked ? 'checkbox' : 'square-outline'}
+          color={checked ? 'accent' : 'muted'}
+          size={BOX}
+        />
+        <Stack gap="xs" style={styles.words}>
+          <Text variant="heading" color={checked ? 'muted' : 'ink'}>
+            {text[language]}
+          </Text>
+          {detail && <Text color="muted">{detail[language]}</Text>}
+        </Stack>
+      </Touchable>
+      <Stack gap="s" style={!largeText && styles.indented}>
+        {outdated && <Notice tone="warn" text={t.outdated} />}
+        {phone && <Button icon="call-outline" label={t.call(phone)} onPress={() => void call(phone)} />}
+        {workingDays && <Deadline typed={progress.date} workingDays={workingDays} />}
+        <RefLinks refs={refs} />
+      </Stack>
+      <Rule />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  step: { paddingHorizontal: GUTTER },
+  tick: { gap: space.m, paddingTop: space.m, paddingBottom: space.xs },
+  beside: { flexDirection: 'row' },
+  words: { flexShrink: 1 },
+  indented: { paddingLeft: BOX + space.m },
+});
