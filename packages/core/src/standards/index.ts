@@ -1,3 +1,4 @@
+export { ageBandsOf, fitCandidate } from './candidate.ts';
 export { formatResult, parseResult } from './results.ts';
 export {
   assess,

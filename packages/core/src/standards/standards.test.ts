@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { assess, formatResult, GRADES, normsFor, parseResult, verdictOf } from './index.ts';
+import { assess, fitCandidate, formatResult, GRADES, normsFor, parseResult, verdictOf } from './index.ts';
 
 const standards = {
   exercises: {
@@ -83,4 +83,16 @@ test.each([
   [false, [{ grade: 'excellent' }], 'noPassMark'],
 ])('pass mark %s with %j is %s', (hasPassMark, assessments, verdict) => {
   expect(verdictOf({ hasPassMark }, assessments)).toBe(verdict);
+});
+
+test.each([
+  [{}, '18-25'],
+  [{ category: 'abolished', ageBand: '16-25' }, '18-25'],
+  [{ ageBand: '36+' }, '26-30'],
+])('the choice %j gets the band %s', (choice, ageBand) => {
+  const tables = ['18-25', '26-30'].map((band) => ({ category: 'unit', ageBand: band }));
+  expect(fitCandidate({ ...standards, tables }, choice).candidate).toMatchObject({
+    category: 'unit',
+    ageBand,
+  });
 });
