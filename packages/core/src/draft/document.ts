@@ -1,10 +1,18 @@
 import type { ProvisionId, Ref } from '../ids/index.ts';
 import type { BodyKind } from '../sanctions/index.ts';
-import { among } from './articles.ts';
+import { among, isRoadCase } from './articles.ts';
 import type { DocumentKind } from './draft.ts';
 
 export type DocumentReason =
-  'police' | 'noRecord' | 'court' | 'minor' | 'otherBody' | 'policeOrOther' | 'conditional' | 'unknown';
+  | 'police'
+  | 'policeContestable'
+  | 'noRecord'
+  | 'court'
+  | 'minor'
+  | 'otherBody'
+  | 'policeOrOther'
+  | 'conditional'
+  | 'unknown';
 
 export interface DocumentAdvice {
   takes: DocumentKind | 'either';
@@ -34,9 +42,10 @@ export function documentOf(part: Ref, decidedBy: readonly BodyKind[], age: numbe
   });
   if (age !== null && age >= 0 && age < ADULT) return advice('record', 'minor', '221', '256');
   if (decidedBy.includes('police')) {
+    // Article 258 part 9: outside road safety, a contested ruling has a record attached.
     return decidedBy.includes('court') || sharedByPlace(part)
       ? advice('either', 'policeOrOther', '222', '258', '256', '283')
-      : advice('ruling', 'police', '222', '258', '283');
+      : advice('ruling', isRoadCase(part) ? 'police' : 'policeContestable', '222', '258', '283');
   }
   if (takesNoRecord(part)) return advice('ruling', 'noRecord', '258', '283');
   if (maySkipRecord(part)) return advice('either', 'conditional', '258', '256', '283');

@@ -13,7 +13,7 @@ export interface CaseLaw {
   citation: string;
   /** Citations of the rules that the fabula names. */
   rules: string[];
-  liabilities: readonly Liability[];
+  liabilities: Liability[];
   decidedBy: readonly BodyKind[];
 }
 

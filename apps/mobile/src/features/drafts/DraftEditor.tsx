@@ -1,0 +1,102 @@
+import { useStore } from '@tanstack/react-form';
+import { draftSegments, planOf } from '@traffic-law/core/draft';
+import { joinSegments } from '@traffic-law/core/fabula';
+import { useStrings } from '../../i18n';
+import { common } from '../../i18n/common';
+import {
+  Button,
+  copyText,
+  IconButton,
+  Inline,
+  layout,
+  Notice,
+  Rule,
+  Screen,
+  Section,
+  shareText,
+  Stack,
+  Text,
+} from '../../ui';
+import { FilledText } from '../fabulas';
+import { useCaseLaw } from './charges';
+import { ChargeSection } from './ChargeSection';
+import { FormSections } from './FormSections';
+import { fieldStrings } from './fieldStrings';
+import { strings } from './strings';
+import { useDraftForm } from './useDraftForm';
+import type { StoredDraft } from './useStoredDraft';
+
+export function DraftEditor({ stored }: { stored: StoredDraft }) {
+  const t = useStrings(strings);
+  const words = useStrings(common);
+  const { labels } = useStrings(fieldStrings);
+  const form = useDraftForm(stored.base, stored.save);
+  const draft = useStore(form.store, ({ values }) => values);
+  const law = useCaseLaw(draft.charge);
+  const plan = planOf(draft, law ?? null);
+  const segments = draftSegments(draft, plan, law ?? null);
+  const missing = [
+    ...plan.missing.map((name) => labels[name]),
+    ...plan.inputs.filter(({ filled }) => !filled).map(({ label }) => label),
+  ];
+
+  const send = (deliver: (text: string) => Promise<void>) => {
+    if (stored.status !== 'saved') stored.save(draft);
+    void deliver(joinSegments(segments));
+  };
+
+  const actions = stored.status === 'saved' && (
+    <>
+      <IconButton icon="duplicate-outline" label={t.duplicate} onPress={() => void stored.duplicate(draft)} />
+      <IconButton icon="trash-outline" label={words.delete} onPress={() => void stored.remove(draft)} />
+    </>
+  );
+  const footer = (
+    <>
+      <Rule />
+      <Inline padded>
+        <Button
+          kind="primary"
+          icon="copy-outline"
+          label={words.copy}
+          style={layout.fill}
+          disabled={law === undefined}
+          onPress={() => send(copyText)}
+        />
+        <IconButton
+          icon="share-outline"
+          label={words.share}
+          disabled={law === undefined}
+          onPress={() => send(shareText)}
+        />
+      </Inline>
+    </>
+  );
+
+  return (
+    <Screen title={t.draft} actions={actions} footer={footer}>
+      {stored.status === 'failed' && (
+        <Stack padded>
+          <Notice tone="bad" text={t.notSaved}>
+            <Button label={words.retry} onPress={() => stored.save(draft)} />
+          </Notice>
+        </Stack>
+      )}
+      <ChargeSection form={form} draft={draft} law={law} plan={plan} />
+      <FormSections form={form} draft={draft} plan={plan} />
+      <Section title={t.text} aside={stored.status === 'saved' ? t.saved : undefined}>
+        <Stack padded>
+          {missing.length ? (
+            <Notice tone="warn" title={t.missing(missing.length)} text={missing.join(' · ')} />
+          ) : (
+            <Notice tone="good" text={t.complete} />
+          )}
+          <FilledText segments={segments} />
+          <Text variant="caption" color="muted">
+            {t.origin} {t.private}
+          </Text>
+        </Stack>
+      </Section>
+    </Screen>
+  );
+}

@@ -1,0 +1,79 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { searchTextOf, tidied, type Draft } from '@traffic-law/core/draft';
+import { filterBy } from '@traffic-law/core/text';
+import { useMemo, useState } from 'react';
+import { useStrings } from '../../i18n';
+import { common } from '../../i18n/common';
+import { useCitation } from '../../law';
+import { go } from '../../navigation/go';
+import { Button, Empty, List, Loaded, Row, Screen, SearchField, Stack } from '../../ui';
+import { drafts } from './store';
+import { strings } from './strings';
+
+function DraftRow({ draft: { id, charge, fields } }: { draft: Draft }) {
+  const t = useStrings(strings);
+  const citation = useCitation();
+  const line = (...words: (string | null)[]) => words.filter(Boolean).join(' · ');
+  const when = line(`${fields.date} ${fields.time}`.trim(), charge && citation(charge.part));
+  const who = line(tidied('plate', fields.plate), fields.person, fields.place);
+  return (
+    <Row
+      strong
+      title={charge?.title || t.untitled}
+      subtitle={`${when}\n${who}`.trim()}
+      onPress={() => go('Draft', { id })}
+    />
+  );
+}
+
+function Found({ all }: { all: Draft[] }) {
+  const t = useStrings(strings);
+  const { nothingFound } = useStrings(common);
+  const [typed, setTyped] = useState('');
+  const searching = typed.trim() !== '';
+  const texts = useMemo(() => (searching ? all.map(searchTextOf) : []), [all, searching]);
+  const matches = filterBy(typed);
+  return (
+    <>
+      <Stack padded>
+        <SearchField label={t.search} value={typed} onChangeText={setTyped} />
+      </Stack>
+      <List
+        data={all.filter((_, at) => matches(texts[at] ?? ''))}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <DraftRow draft={item} />}
+        ListEmptyComponent={<Empty icon="search-outline" title={nothingFound} text={t.searchTip} />}
+      />
+    </>
+  );
+}
+
+export function DraftsScreen() {
+  const t = useStrings(strings);
+  // Not `useRecords`: under an open draft, that would read every draft again at each key.
+  const query = useQuery({
+    queryKey: ['personal', drafts.name, 'all'],
+    queryFn: () => drafts.list(),
+    staleTime: Infinity,
+    subscribed: useIsFocused(),
+  });
+  const footer = (
+    <Stack padded>
+      <Button kind="primary" icon="add" label={t.create} onPress={() => go('Draft')} />
+    </Stack>
+  );
+  return (
+    <Screen title={t.drafts} scroll={!query.data?.length} footer={footer}>
+      <Loaded query={query}>
+        {(all) =>
+          all.length ? (
+            <Found all={all} />
+          ) : (
+            <Empty icon="document-text-outline" title={t.none} text={`${t.noneTip} ${t.private}`} />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { CaseLaw, Charge } from '@traffic-law/core/draft';
+import { actIdOf } from '@traffic-law/core/ids';
+import type { Wording } from '@traffic-law/pack/fabulas';
+import { getOffence, getPartPenalties } from '@traffic-law/pack/fines';
+import { usePackQuery } from '../../data/pack';
+import { useCitation } from '../../law';
+import type { Routes } from '../../navigation/routes';
+
+export const chargeOf = ({ offence, fabula }: Wording): Charge => ({
+  part: offence.ref,
+  offenceId: offence.id,
+  title: offence.title,
+  fabula: fabula && { id: fabula.id, text: fabula.text, fields: fabula.fields, rules: fabula.rules },
+});
+
+type Origin = Pick<Routes['Draft'], 'fabulaId' | 'part'> & { offenceId?: string | null };
+
+/** The wordings that fit the most exact thing that is known. */
+export function wordingsOf(wordings: readonly Wording[], { fabulaId, offenceId, part }: Origin): Wording[] {
+  return wordings.filter(({ offence, fabula }) => {
+    if (fabulaId) return fabula?.id === fabulaId;
+    return offenceId ? offence.id === offenceId : offence.ref === part;
+  });
+}
+
+/** Where several wordings fit, none is assumed: the charge has its part, and the form offers them. */
+export function initialCharge(wordings: readonly Wording[], origin: Origin): Charge | null {
+  const [first, second] = wordingsOf(wordings, origin);
+  if (first && !second) return chargeOf(first);
+  const part = first?.offence.ref ?? origin.part;
+  if (!part?.includes('#') || actIdOf(part) !== 'kupap') return null;
+  return { part, offenceId: (first && origin.offenceId) ?? null, title: '', fabula: null };
+}
+
+/** Undefined while it is being read. Where the pack no longer has the part, there are no figures. */
+export function useCaseLaw(charge: Charge | null): CaseLaw | null | undefined {
+  const citation = useCitation();
+  const { data, isPending } = usePackQuery(['caseLaw', charge?.part, charge?.offenceId], async (db) => {
+    if (!charge) return null;
+    const offence = charge.offenceId ? await getOffence(db, charge.offenceId) : null;
+    return offence?.ref === charge.part ? offence : getPartPenalties(db, charge.part);
+  });
+  if (!charge) return null;
+  if (isPending) return undefined;
+  return {
+    citation: data?.citation ?? citation(charge.part),
+    rules: charge.fabula?.rules.map(citation) ?? [],
+    liabilities: data?.liabilities ?? [],
+    decidedBy: data?.decidedBy ?? [],
+  };
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { copyOf, type Draft } from '@traffic-law/core/draft';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useRef, useState } from 'react';
+import { useRecord } from '../../data/personal';
+import { currentStrings } from '../../i18n';
+import { common } from '../../i18n/common';
+import { goBack, replace } from '../../navigation/go';
+import { toast } from '../../ui';
+import { createAutosave } from './autosave';
+import { drafts } from './store';
+import { strings } from './strings';
+
+export interface StoredDraft {
+  /** What the form starts from; replaced when the draft is edited on another screen. */
+  base: Draft;
+  status: 'new' | 'saved' | 'failed';
+  save(draft: Draft): void;
+  duplicate(draft: Draft): Promise<void>;
+  remove(draft: Draft): Promise<void>;
+}
+
+/** A new draft is stored only once it is changed or used, so that a glance leaves nothing behind. */
+export function useStoredDraft(initial: Draft): StoredDraft {
+  const navigation = useNavigation<{ replaceParams(params: { id: string }): void }>();
+  const [base, setBase] = useState(initial);
+  const [failed, setFailed] = useState(false);
+  const [autosave] = useState(() =>
+    createAutosave<Draft>(async (draft) => setFailed(!(await drafts.put(draft)))),
+  );
+  const savedAt = useRef(initial.updatedAt);
+  const stored = useRecord(drafts, initial.id).data;
+  const isStored = Boolean(stored);
+
+  useEffect(() => {
+    if (!stored || stored.updatedAt <= savedAt.current) return;
+    savedAt.current = stored.updatedAt;
+    setBase(stored);
+  }, [stored]);
+
+  // The URL then reopens this draft, not a new one.
+  useEffect(() => {
+    if (isStored) navigation.replaceParams({ id: initial.id });
+  }, [isStored, navigation, initial.id]);
+
+  function save(draft: Draft) {
+    savedAt.current = Math.max(Date.now(), savedAt.current + 1);
+    autosave.save({ ...draft, updatedAt: savedAt.current });
+  }
+
+  return {
+    base,
+    status: failed ? 'failed' : isStored ? 'saved' : 'new',
+    save,
+    async duplicate(draft) {
+      await autosave.settled();
+      const copy = copyOf(draft, randomUUID(), Date.now());
+      if (!(await drafts.put(copy))) return;
+      replace('Draft', { id: copy.id });
+      toast(currentStrings(strings).duplicated);
+    },
+    async remove(draft) {
+      await autosave.settled();
+      if (!(await drafts.remove(draft.id))) return;
+      goBack();
+      const restore = () => void drafts.put({ ...draft, updatedAt: savedAt.current });
+      toast(currentStrings(strings).deleted, { label: currentStrings(common).undo, onPress: restore });
+    },
+  };
+}
