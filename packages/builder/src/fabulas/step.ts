@@ -9,12 +9,18 @@ export const fabulasStep: BuildStep = (context) => {
   const entries = context.applyOverrides(FOLDER, context.readContent(FOLDER, fabulaSchema), fabulaSchema);
   db.exec(FABULAS_SCHEMA);
   const insert = db.prepare('INSERT INTO fabulas VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?)');
+  const partOfOffence = db.prepare<[string], string>('SELECT ref FROM offences WHERE id = ?').pluck();
 
   let count = 0;
   for (const { id, title, offence, part, rules, text, fields } of entries) {
     const citations = [part, ...rules].map((ref) => context.cite(ref, { folder: FOLDER, entry: id }));
     // A charge under a dead provision must not be offered; the citation's finding names the entry.
     if (citations.some(({ inForce }) => !inForce)) continue;
+    if (partOfOffence.get(offence) !== part) {
+      const message = `${FOLDER}/${id} is left out: the pack has no offence ${offence} under ${part}`;
+      report.add({ step: FOLDER, kind: 'fabula-without-offence', level: 'warning', message, entry: id });
+      continue;
+    }
     const changed = citations.some((citation) => citation.changed);
     insert.run(
       id,

@@ -6,7 +6,7 @@ import type { Fabula } from './schema.ts';
 
 /** An administrative offence with one of its fabulas, or alone where it has none. */
 export interface Wording {
-  /** The fabula's title, and its words added to the filter's text. */
+  /** Under the fabula's title, where there is one. */
   offence: Offence;
   fabula: Fabula | null;
 }
