@@ -137,7 +137,7 @@ offences:
       nmMin: 200
       nmMax: 300
       also: з конфіскацією тварини, якщо у власника їй загрожує небезпека
-      decidedBy: [police, court]
+      decidedBy: [police, court, other]
   - id: burning-vegetation
     title: Випалювання трави, стерні чи опалого листя
     part: 'kupap:77-1#1'
