@@ -1,8 +1,10 @@
 import type { Provision } from '@traffic-law/pack/law';
 import type { Report } from '../context/report.ts';
+import { addLinks } from '../links/index.ts';
 import { parseAct, type ParsedAct } from '../parser/index.ts';
 import { readCatalogue, type CatalogueEntry } from './catalogue.ts';
 import { listPages, loadPage } from './corpus.ts';
+import { reportLaw } from './reportLaw.ts';
 import type { Law, LawAct } from './types.ts';
 
 interface LawSources {
@@ -93,6 +95,7 @@ function assemble(catalogue: CatalogueEntry[], texts: ReadonlyMap<string, ActTex
 export async function readLaw(sources: LawSources): Promise<Law> {
   const catalogue = readCatalogue(sources.contentDir);
   const law = assemble(catalogue, await readTexts(catalogue, sources));
-  sources.report.count('provisions', law.provisions.size);
+  addLinks(law, catalogue);
+  reportLaw(law, sources.report);
   return law;
 }

@@ -1,5 +1,6 @@
 import { LAW_SCHEMA } from '@traffic-law/pack/law';
 import type Database from 'better-sqlite3';
+import { signMentions } from '../links/index.ts';
 import type { Law } from './types.ts';
 
 export function writeLaw(db: Database.Database, { acts, provisions }: Law): void {
@@ -13,6 +14,8 @@ export function writeLaw(db: Database.Database, { acts, provisions }: Law): void
   );
   const addBody = db.prepare('INSERT INTO bodies VALUES (?, ?)');
 
+  const addMention = db.prepare('INSERT OR IGNORE INTO mentions VALUES (@target, @position, @block)');
+
   db.transaction(() => {
     for (const act of acts.values()) {
       addAct.run(act);
@@ -22,5 +25,6 @@ export function writeLaw(db: Database.Database, { acts, provisions }: Law): void
       addHead.run({ ...provision, inForce: Number(provision.inForce) });
       addBody.run(provision.position, JSON.stringify(provision.blocks));
     }
+    for (const mention of signMentions(provisions)) addMention.run(mention);
   })();
 }

@@ -48,6 +48,28 @@ export async function getProvision(db: Sql, id: ProvisionId): Promise<Provision 
   return row && { ...row, inForce: row.inForce === 1, blocks: JSON.parse(row.blocks) as Block[] };
 }
 
+export interface Mention {
+  head: ProvisionHead;
+  /** The paragraph's place among its provision's blocks. */
+  index: number;
+  block: Block;
+}
+
+/** The other paragraphs that name a sign or a marking: rules, other signs, and its group's general provisions. */
+export async function getMentions(db: Sql, id: ProvisionId): Promise<Mention[]> {
+  const rows = await db.query<HeadRow & { at: number; words: string }>(
+    `SELECT ${HEAD}, block AS at, json_extract(blocks, '$[' || block || ']') AS words
+     FROM mentions JOIN provisions USING (position) JOIN bodies USING (position)
+     WHERE target = ? ORDER BY position, block`,
+    [id],
+  );
+  return rows.map(({ at, words, ...head }) => ({
+    head: { ...head, inForce: head.inForce === 1 },
+    index: at,
+    block: JSON.parse(words) as Block,
+  }));
+}
+
 export interface Surroundings {
   /** The sections that hold the provision, outermost first. */
   path: Section[];

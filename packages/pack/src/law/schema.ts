@@ -15,4 +15,8 @@ CREATE TABLE provisions (
 CREATE INDEX provisions_by_act ON provisions (act_id);
 CREATE INDEX provisions_by_number ON provisions (number);
 -- Apart from the headings, so that a table of contents reads no text.
-CREATE TABLE bodies (position INTEGER PRIMARY KEY, blocks TEXT NOT NULL);`;
+CREATE TABLE bodies (position INTEGER PRIMARY KEY, blocks TEXT NOT NULL);
+-- Which block of which provision names a sign or a marking, alone or within a range.
+CREATE TABLE mentions (
+  target TEXT NOT NULL, position INTEGER NOT NULL, block INTEGER NOT NULL, PRIMARY KEY (target, position, block)
+) WITHOUT ROWID;`;

@@ -16,11 +16,12 @@ function pointAt(following: readonly Piece[]): Piece[] {
   return following.slice(0, end < 0 ? undefined : end);
 }
 
-/** The number in a note is that of the year when it was written, so where the note stands decides. */
+/** The number in a note is that of the year when it was written, so the note is about the part that it stands before. */
 function partAt(pieces: readonly Piece[], at: number): string | undefined {
   const { note, inline } = pieces[at] as Piece;
-  const above = pieces.slice(0, at).findLast(isWords)?.part;
-  return !inline && above === note?.number ? above : (pieces.slice(at).find(isWords)?.part ?? above);
+  const above = pieces.slice(0, at).findLast(isWords);
+  const followsIts = !inline && !above?.derived && above?.part === note?.number;
+  return ((!followsIts && pieces.slice(at).find(isWords)) || above)?.part;
 }
 
 /** Marks the words that a note strikes down or suspends, and answers whether the provision as a whole is law. */
@@ -38,8 +39,10 @@ export function applyForce(pieces: Piece[], { kind, number, title }: Draft): boo
       delete piece.derived;
     } else if (note.subject === 'part' && kind === 'article') {
       const part = partAt(pieces, at);
-      about = part ? words.filter((block) => block.part === part) : [];
-      Object.assign(piece, part && { part }, about[0]?.derived && { derived: true });
+      const blocks = words.filter((block) => part && block.part === part);
+      Object.assign(piece, part && { part }, blocks[0]?.derived && { derived: true });
+      // Under another number the part has been amended since, and may be law again: the note stays in sight and decides nothing.
+      about = inline || part === note.number ? blocks : [];
     } else if (inline) about = note.subject === 'point' ? pointAt(following) : following.slice(0, 1);
 
     if (note.effect === 'voided') for (const block of about) block.void = true;

@@ -18,7 +18,7 @@ const removedPart = ({ note }: Piece) =>
 function spread(pieces: Piece[], opens: ReadonlyMap<Piece, string>, derived: boolean): void {
   let part: string | undefined;
   for (const [at, piece] of pieces.entries()) {
-    part = opens.get(piece) ?? (piece.kind === 'note' && !piece.text.startsWith('*') ? undefined : part);
+    part = opens.get(piece) ?? part;
     const words = piece.inline && pieces.slice(at).find(isWords);
     const own = (words && opens.get(words)) || part;
     // A note about a part that is gone, or about the whole article, is not about the part above it.
@@ -28,7 +28,8 @@ function spread(pieces: Piece[], opens: ReadonlyMap<Piece, string>, derived: boo
       !piece.inline &&
       piece.note?.effect === 'removed' &&
       !/^(?:point|paragraph)$/.test(piece.note.subject);
-    if (!own || isApart) continue;
+    const isRemark = piece.kind === 'note' && !piece.text.startsWith('*');
+if (!own || isApart || isRemark) continue;
     piece.part = own;
     if (derived) piece.derived = true;
   }
@@ -122,11 +123,15 @@ function derivedParts(pieces: readonly Piece[], isCited: IsCited): Map<Piece, st
 /** An article's parts: as it prints them or, where it prints none, by counting. */
 export function numberParts(pieces: Piece[], isCited: IsCited): void {
   const first = pieces.find((piece) => piece.kind === 'text' || printedNumber(piece));
-  const isPrinted = !!first && !!printedNumber(first);
+  // An article that was given a second part may leave its first without a number.
+  const lacksFirst = !!first && !printedNumber(first) && pieces.map(printedNumber).find(Boolean) === '2';
+  const isPrinted = lacksFirst || (!!first && !!printedNumber(first));
   const opens = isPrinted ? printedParts(pieces) : derivedParts(pieces, isCited);
   // Once a live part has the number, the note that removed the old one would only mislead.
   const live = new Set([...opens].flatMap(([piece, part]) => (isWords(piece) ? part : [])));
   for (const piece of pieces)
     if (!opens.has(piece) && live.has(removedPart(piece) ?? '')) piece.kind = 'history';
+  if (lacksFirst) opens.set(first, '1');
   spread(pieces, opens, !isPrinted);
+  if (lacksFirst) for (const piece of pieces) if (piece.part === '1') piece.derived = true;
 }

@@ -1,6 +1,6 @@
 import { plainNumber } from '@traffic-law/core/ids';
 import { isCapitals, joinLines, type Line } from '../text/lines.ts';
-import { NUMBER } from '../text/numbers.ts';
+import { compareNumbers, NUMBER } from '../text/numbers.ts';
 import { isUnpunctuated } from './headings.ts';
 import type { Outline } from './outline.ts';
 
@@ -36,7 +36,7 @@ export function splitPieces(lines: Line[], hasCover: boolean): Pieces {
   );
   if (end < 0) end = rest.length;
   // The signer's office stands above the name.
-  const isOffice = (line?: Line) => !!line && line.text.length < 50 && /^[^\d]*[а-яіїє]$/.test(line.text);
+  const isOffice = (line?: Line) => !!line && line.text.length < 50 && /^[^\d.;:]*[а-яіїє][^\d.;:]*$/.test(line.text);
   if (rest[end] && isSigned(rest[end] as Line)) while (isOffice(rest[end - 1])) end--;
   return { cover: lines.slice(0, start), body: rest.slice(0, end), tail: rest.slice(end) };
 }
@@ -66,14 +66,21 @@ function nameOf(lines: readonly Line[]): string {
 export function addTail(outline: Outline, tail: readonly Line[], actTitle: string): void {
   outline.closeSections();
   const first = outline.drafts.length;
+  let lastAnnex = '0';
   for (const line of tail) {
     const annex = ANNEX.exec(line.text);
     const removed = /^Додаток/.test(line.notes[0] ?? '') && outline.removedNumber(line, 'section');
     const number = annex?.[1] ?? (removed || '');
+    // Numbering that starts again is that of the last annex's own annexes.
+    const own = plainNumber(number);
+    const isNested = !!own && compareNumbers(own, lastAnnex) <= 0;
+    if (own && !isNested) lastAnnex = own;
     if (annex || removed)
-      outline.openText(number ? `annex-${plainNumber(number)}` : 'annex', `Додаток ${number}`.trim());
-    else if (APPROVED.test(line.text) && !outline.current?.key.startsWith('source'))
-      outline.openText('approved', 'Затверджений документ');
+      outline.openText(
+        number ? `annex-${isNested ? `${lastAnnex}.` : ''}${own}` : 'annex',
+        `Додаток ${number}`.trim(),
+      );
+    else if (APPROVED.test(line.text)) outline.openText('approved', 'Затверджений документ');
     // A copy of the portal's page for people ends with the act's card.
     else if (line.text === actTitle) outline.openText('source', 'Відомості про документ');
     else if (!outline.current) outline.openText('signature', 'Підписи');

@@ -39,7 +39,12 @@ function ownHeading(text: string): Heading | null {
   if (numeral && words) return { rank: RANK.subsection, label: latinRoman(numeral), title: joinLines(words) };
   for (const [rank, word, pattern] of LABELLED) {
     const [, , number, title = ''] = pattern.exec(text) ?? [];
-    if (!number || (/[.;:]$/.test(title) && !isCapitals(title))) continue;
+    if (
+      !number ||
+      /[;:]$/.test(title) ||
+      (title.endsWith('.') && !text.includes(`${number}.`) && !isCapitals(title))
+    )
+      continue;
     const label = `${word} ${rank === RANK.book ? number.toLowerCase() : latinRoman(number)}`;
     return { rank, label, title: joinLines(title) };
   }

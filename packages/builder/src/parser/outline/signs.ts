@@ -8,6 +8,17 @@ type Kind = 'sign' | 'marking';
 
 const GROUP = /^\d+\. (.+)$/;
 
+const codesIn = (text: string): string[] => text.match(/\d\.\d+(?:\.\d+)?/g) ?? [];
+
+/** Whether a paragraph carries on the description above it, or turns to other signs or to the whole group. */
+function goesOn(text: string, described: readonly string[], isAfterLast: boolean): boolean {
+  if (/^[а-яіїє]/.test(text)) return true;
+  const subjects = codesIn(text.split(' ', 5).join(' '));
+  if (!subjects.length) return !isAfterLast;
+  const isDescribed = (code: string) => described.includes(code);
+return isAfterLast ? subjects.every(isDescribed) : codesIn(text).some(isDescribed);
+}
+
 /** A paragraph that describes several codes is the text of each. What is said of the whole group is a provision of its own. */
 function readGroup(outline: Outline, lines: readonly Line[], kind: Kind, group: number, title: string): void {
   const parsed = lines.map(({ text, shape }) => (shape ? null : readSignLine(text)));
@@ -22,13 +33,12 @@ function readGroup(outline: Outline, lines: readonly Line[], kind: Kind, group: 
   for (const [at, line] of lines.entries()) {
     const sign = parsed[at];
     const named = [...(sign?.names.keys() ?? [])];
-    const opening = line.text.split(' ', 4).map((word) => word.replace(/[.,]$/, ''));
-    const goesOn = () => /^[а-яіїє]/.test(line.text) || described.some((code) => opening.includes(code));
+    
 
     if (defines(at)) owners = described = named;
     else if (sign && owners.length && named.every((code) => described.includes(code))) owners = named;
     else if (!line.text) owners = /^Розділ/.test(line.notes[0] ?? '') && general.length ? [] : owners;
-    else if (line.text.startsWith(title) || (at > lastDefinition && !goesOn())) owners = described = [];
+    else if (line.text.startsWith(title) || !goesOn(line.text, described, at > lastDefinition)) owners = described = [];
     else owners = described;
 
     if (!owners.length) general.push(line);

@@ -56,10 +56,8 @@ function subjectOf(text: string): Pick<Note, 'subject' | 'number'> {
 function effectOf(text: string, asOf: IsoDate): Note['effect'] {
   if (/^(?:Із змінами|Зміни до Кодексу|Про порядок)/.test(text)) return 'history';
   const [claim = ''] = text.split(/,? (?:на підставі|згідно)/);
-  const waits = [...text.matchAll(STARTS_ON)].some(
-    ([, day, month, year]) => `${year}-${month}-${day}` > asOf,
-  );
-  const otherwise = waits || FOR_A_TIME.test(text) ? 'qualified' : 'history';
+  const starts = [...text.matchAll(STARTS_ON)].map(([, day, month, year]) => `${year}-${month}-${day}`);
+  const otherwise = starts.some((date) => date > asOf) || FOR_A_TIME.test(text) ? 'qualified' : 'history';
   if (AMENDMENT.test(claim)) return otherwise;
 
   const suspension = SUSPENDED.exec(claim);
@@ -68,7 +66,7 @@ function effectOf(text: string, asOf: IsoDate): Note['effect'] {
   if (suspension || STRUCK_DOWN.test(claim)) return IN_PART.test(claim) ? 'qualified' : 'voided';
   // «Пункт виключено» names nothing, and in sight it would seem to be about the live point that it follows.
   if (REMOVED.test(claim)) return /; [^;]*доповнено|^Пункт виключено/.test(text) ? 'history' : 'removed';
-  return CONDITIONAL.test(claim) ? 'qualified' : otherwise;
+  return CONDITIONAL.test(claim) && !starts.length ? 'qualified' : otherwise;
 }
 
 export function readNote(text: string, asOf: IsoDate): Note {

@@ -1,0 +1,2 @@
+export { addLinks } from './addLinks.ts';
+export { signMentions } from './signLinks.ts';
