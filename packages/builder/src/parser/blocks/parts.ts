@@ -29,7 +29,7 @@ function spread(pieces: Piece[], opens: ReadonlyMap<Piece, string>, derived: boo
       piece.note?.effect === 'removed' &&
       !/^(?:point|paragraph)$/.test(piece.note.subject);
     const isRemark = piece.kind === 'note' && !piece.text.startsWith('*');
-if (!own || isApart || isRemark) continue;
+    if (!own || isApart || isRemark) continue;
     piece.part = own;
     if (derived) piece.derived = true;
   }

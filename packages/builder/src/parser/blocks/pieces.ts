@@ -47,20 +47,20 @@ function markRemarks(pieces: Piece[], isArticle: boolean): void {
   const words = pieces.filter(isWords);
   let item: number | null = null;
   let part = 0;
-/** The last `N)` of the list that a remark interrupts, and of the remark's own. */
-const listed = { outer: NaN, own: 0 };
+  /** The last `N)` of the list that a remark interrupts, and of the remark's own. */
+  const listed = { outer: NaN, own: 0 };
   for (const [at, piece] of words.entries()) {
     const number = Number(/^(\d+)\. /.exec(piece.text)?.[1] ?? NaN);
     const entry = Number(/^(\d+)\) /.exec(piece.text)?.[1] ?? NaN);
-const resumesList = entry === listed.outer + 1 && entry !== listed.own + 1;
-if (resumesList || piece.kind === 'sanction' || words[at + 1]?.kind === 'sanction') item = null;
+    const resumesList = entry === listed.outer + 1 && entry !== listed.own + 1;
+    if (resumesList || piece.kind === 'sanction' || words[at + 1]?.kind === 'sanction') item = null;
     else if (REMARK.test(piece.text)) item = /^\S+ 1\./.test(piece.text) ? 1 : 0;
     else if (item !== null && (number === item + 1 || (item > 0 && number > item && isArticle)))
       item = number;
     else if (!isArticle || number === part + 1) item = null;
 
     if (entry) listed[item === null ? 'outer' : 'own'] = entry;
-if (piece.kind === 'text' && (item !== null || piece.text.startsWith('*'))) piece.kind = 'note';
+    if (piece.kind === 'text' && (item !== null || piece.text.startsWith('*'))) piece.kind = 'note';
     else if (number) part = number;
   }
 }
@@ -71,15 +71,15 @@ function markTerms(pieces: Piece[]): void {
     ({ kind, text }) => kind === 'text' && /термін\S* .*значенн\S*:$/i.test(text),
   );
   if (start < 0) return;
-let inLowerCase: boolean | undefined;
+  let inLowerCase: boolean | undefined;
   for (const piece of pieces.slice(start + 1)) {
     if (piece.kind !== 'text') continue;
     if (/^\d+\. /.test(piece.text)) return;
     const term = DEFINITION.exec(piece.text)?.[1]?.replace(/ \([^)]*$/, '');
     if (!term || /^[а-яґєії]\) /.test(term)) continue;
-// In a list of lower-case terms, a capital begins a further sentence of the definition above.
-inLowerCase ??= /^[а-яіїє]/.test(term);
-if (!inLowerCase || !/^[А-ЯІЇЄ][а-яіїє]+ \S+ \S+ \S+ \S+ \S/.test(term)) piece.term = term;
+    // In a list of lower-case terms, a capital begins a further sentence of the definition above.
+    inLowerCase ??= /^[а-яіїє]/.test(term);
+    if (!inLowerCase || !/^[А-ЯІЇЄ][а-яіїє]+ \S+ \S+ \S+ \S+ \S/.test(term)) piece.term = term;
   }
 }
 

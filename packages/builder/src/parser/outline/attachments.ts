@@ -36,7 +36,8 @@ export function splitPieces(lines: Line[], hasCover: boolean): Pieces {
   );
   if (end < 0) end = rest.length;
   // The signer's office stands above the name.
-  const isOffice = (line?: Line) => !!line && line.text.length < 50 && /^[^\d.;:]*[а-яіїє][^\d.;:]*$/.test(line.text);
+  const isOffice = (line?: Line) =>
+    !!line && line.text.length < 50 && /^[^\d.;:]*[а-яіїє][^\d.;:]*$/.test(line.text);
   if (rest[end] && isSigned(rest[end] as Line)) while (isOffice(rest[end - 1])) end--;
   return { cover: lines.slice(0, start), body: rest.slice(0, end), tail: rest.slice(end) };
 }

@@ -42,12 +42,13 @@ export class Outline {
 
   openSection(heading: Heading): void {
     // An empty section right before its book's heading was printed too early.
-const isEarly = !this.current && this.section === this.sections.at(-1) && (this.section?.rank ?? 0) > heading.rank;
-const early = isEarly ? this.sections.pop() : undefined;
-this.closeSections(heading.rank);
-this.section = { ...heading, parent: this.section };
-this.sections.push(this.section);
-if (early) this.openSection(early);
+    const isEarly =
+      !this.current && this.section === this.sections.at(-1) && (this.section?.rank ?? 0) > heading.rank;
+    const early = isEarly ? this.sections.pop() : undefined;
+    this.closeSections(heading.rank);
+    this.section = { ...heading, parent: this.section };
+    this.sections.push(this.section);
+    if (early) this.openSection(early);
   }
 
   closeSections(rank = 0): void {

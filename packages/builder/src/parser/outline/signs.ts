@@ -16,7 +16,7 @@ function goesOn(text: string, described: readonly string[], isAfterLast: boolean
   const subjects = codesIn(text.split(' ', 5).join(' '));
   if (!subjects.length) return !isAfterLast;
   const isDescribed = (code: string) => described.includes(code);
-return isAfterLast ? subjects.every(isDescribed) : codesIn(text).some(isDescribed);
+  return isAfterLast ? subjects.every(isDescribed) : codesIn(text).some(isDescribed);
 }
 
 /** A paragraph that describes several codes is the text of each. What is said of the whole group is a provision of its own. */
@@ -33,12 +33,12 @@ function readGroup(outline: Outline, lines: readonly Line[], kind: Kind, group: 
   for (const [at, line] of lines.entries()) {
     const sign = parsed[at];
     const named = [...(sign?.names.keys() ?? [])];
-    
 
     if (defines(at)) owners = described = named;
     else if (sign && owners.length && named.every((code) => described.includes(code))) owners = named;
     else if (!line.text) owners = /^Розділ/.test(line.notes[0] ?? '') && general.length ? [] : owners;
-    else if (line.text.startsWith(title) || !goesOn(line.text, described, at > lastDefinition)) owners = described = [];
+    else if (line.text.startsWith(title) || !goesOn(line.text, described, at > lastDefinition))
+      owners = described = [];
     else owners = described;
 
     if (!owners.length) general.push(line);
