@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { filterBy, fingerprint, fold, foldWithOffsets } from './index.ts';
+import { filterBy, finderOver, fingerprint, fold, foldWithOffsets } from './index.ts';
 
 test.each(["сп'яніння", 'сп’яніння', 'спʼяніння', 'СП`ЯНІННЯ', 'cп’янiння', 'спяні\u0301ння'])(
   '%s folds to one spelling',
@@ -36,4 +36,12 @@ test('a filter is blind to Cyrillic case and word order', () => {
 test('a fingerprint changes with the words, not with the typography', () => {
   expect(fingerprint("п'ять  днів, -")).toBe(fingerprint('П’ять днів'));
   expect(fingerprint('п’ять днів')).not.toBe(fingerprint('шість днів'));
+});
+
+test('finds a phrase whatever its case and apostrophes, and takes no character as syntax', () => {
+  const find = finderOver(['Штраф за сп’яніння', "штраф (сп'яніння)"]);
+  expect(find('ШТРАФ')).toHaveLength(2);
+  expect(find(' за  спяніння')).toEqual([{ index: 0, start: 6, end: 18 }]);
+  expect(find('(')).toEqual([{ index: 1, start: 6, end: 7 }]);
+  expect(find("'")).toEqual([]);
 });

@@ -2,3 +2,5 @@ export * from './cite.ts';
 export * from './reader.ts';
 export * from './schema.ts';
 export * from './types.ts';
+export * from './paragraphs.ts';
+export * from './plainText.ts';
