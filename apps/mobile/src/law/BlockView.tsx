@@ -1,5 +1,5 @@
 import type { Block } from '@traffic-law/pack/law';
-import { memo, type ReactNode } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { readerScaleSetting } from '../data/settings';
 import { useStrings } from '../i18n';
@@ -11,12 +11,10 @@ import { TableView } from './TableView';
 interface BlockViewProps {
   block: Block;
   marks?: readonly Mark[];
-  /** Stands under a sanction, inside its tint. */
-  children?: ReactNode;
 }
 
 /** One paragraph of the law, set as its kind asks. */
-export const BlockView = memo(function BlockView({ block, marks, children }: BlockViewProps) {
+export const BlockView = memo(function BlockView({ block, marks }: BlockViewProps) {
   const t = useStrings(strings);
   const colors = useColors();
   const scale = readerScaleSetting.use();
@@ -51,12 +49,11 @@ export const BlockView = memo(function BlockView({ block, marks, children }: Blo
       style={[styles.sanction, { backgroundColor: colors.tint, borderColor: colors.accent }]}
     >
       {paragraph}
-      {children}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   void: { textDecorationLine: 'line-through' },
-  sanction: { gap: space.s, padding: space.m, borderTopWidth: 1 },
+  sanction: { padding: space.m, borderTopWidth: 1 },
 });

@@ -1,12 +1,12 @@
 import { parseRef, type Ref } from '@traffic-law/core/ids';
-import { getProvision, visibleBlocks, type Provision } from '@traffic-law/pack/law';
+import { getProvision, unprintedPartAt, visibleBlocks, type Provision } from '@traffic-law/pack/law';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { Fragment } from 'react';
 import { usePackQuery } from '../data/pack';
 import { useStrings } from '../i18n';
 import { Loaded, Notice, Stack, Text } from '../ui';
 import { BlockView } from './BlockView';
-import { PartLabel, unprintedPartAt } from './PartLabel';
+import { PartLabel } from './PartLabel';
 import { strings } from './strings';
 
 export const useProvision = (id: string): UseQueryResult<Provision | null> =>

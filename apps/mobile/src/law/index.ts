@@ -1,6 +1,6 @@
 export { BlockView } from './BlockView';
 export { MarkedText, type Mark } from './MarkedText';
-export { PartLabel, unprintedPartAt } from './PartLabel';
+export { PartLabel } from './PartLabel';
 export { PreviewHost } from './PreviewHost';
 export { openRef, previewRef } from './previewState';
 export { ProvisionText, useProvision } from './ProvisionText';

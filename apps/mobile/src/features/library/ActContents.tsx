@@ -1,11 +1,11 @@
 import { formatDate } from '@traffic-law/core/dates';
 import type { ProvisionId } from '@traffic-law/core/ids';
 import { getContents, type Act, type Contents } from '@traffic-law/pack/law';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useRef, useState } from 'react';
 import { usePackQuery } from '../../data/pack';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
-import { Empty, List, Loaded, SearchField, Stack, Text } from '../../ui';
+import { Empty, List, Loaded, SearchField, Stack, Text, type ListHandle } from '../../ui';
 import { ancestry, findInContents, outline, sectionsById, type OutlineLine } from './outline';
 import { ProvisionRow, SectionRow } from './OutlineRow';
 import { strings } from './strings';
@@ -36,9 +36,12 @@ function Outline({ act, contents, currentId, onOpen }: ActContentsProps & { cont
       (id) => toggled[id] ?? (contents.provisions.length <= OPEN_UP_TO || around.includes(id)),
     );
   }, [contents, currentId, query, toggled]);
-  const [firstInSight] = useState(
-    () => lines.findIndex((line) => 'provision' in line && line.provision.id === currentId) - 2,
-  );
+  const list = useRef<ListHandle<OutlineLine>>(null);
+
+  function showCurrent() {
+    const index = lines.findIndex((line) => 'provision' in line && line.provision.id === currentId);
+    if (index > 0) void list.current?.scrollToIndex({ index, viewPosition: 0.3, animated: false });
+  }
 
   function openFirstMatch() {
     const first = typed.trim() && findInContents(contents, typed)[0];
@@ -60,9 +63,8 @@ function Outline({ act, contents, currentId, onOpen }: ActContentsProps & { cont
         key={query ? 'matches' : 'outline'}
         data={lines}
         extraData={currentId}
-        initialScrollIndex={
-          firstInSight > 0 && !query && firstInSight < lines.length ? firstInSight : undefined
-        }
+        ref={list}
+        onLoad={showCurrent}
         keyExtractor={(line) => ('provision' in line ? line.provision.id : String(line.section.id))}
         getItemType={(line) => ('provision' in line ? 'provision' : 'section')}
         ListHeaderComponent={

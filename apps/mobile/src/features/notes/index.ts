@@ -1,1 +1,6 @@
-export const NotesRows = (): null => null;
+export { startNote } from './actions';
+export { BookmarkSheet } from './BookmarkSheet';
+export { NotesRows } from './NotesRows';
+export { OwnMarginalia } from './OwnMarginalia';
+export { ownProvisionIds } from './records';
+export { usePlacedBookmarks, type PlacedBookmark } from './usePlacedBookmarks';

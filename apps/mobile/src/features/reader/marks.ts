@@ -1,0 +1,24 @@
+import { fold } from '@traffic-law/core/text';
+import type { Block } from '@traffic-law/pack/law';
+import type { Mark } from '../../law';
+
+export type BlockMark = Mark & { index: number };
+
+const WORD = /(?:[\dA-Za-zА-Яа-яЁёЄєІіЇїҐґ'’ʼ`]|\u0301)+/g;
+
+/** The words of a search hit, wherever they stand in the text. */
+export function wordMarks(blocks: readonly Block[], foldedWords: string): BlockMark[] {
+  const wanted = new Set(foldedWords.split(' ').filter(Boolean));
+  if (wanted.size === 0) return [];
+  return blocks.flatMap(({ text }, index) =>
+    [...text.matchAll(WORD)]
+      .filter(([word]) => wanted.has(fold(word)))
+      .map(({ 0: word, index: start }) => ({ index, start, end: start + word.length })),
+  );
+}
+
+export function byBlock(marks: readonly BlockMark[]): Map<number, Mark[]> {
+  const grouped = new Map<number, Mark[]>();
+  for (const mark of marks) grouped.set(mark.index, [...(grouped.get(mark.index) ?? []), mark]);
+  return grouped;
+}
