@@ -1,0 +1,61 @@
+import { expect, grantPremium, openApp, screen, test } from './support/index.ts';
+
+const press = (page, name) => page.getByRole('button', { name }).first().click();
+
+test('a free user’s note is saved as typed, shown with its article, found, deleted and restored', async ({
+  page,
+}) => {
+  await openApp(page, '/law/kupap:130');
+  await press(page, 'Add a note');
+  await page.getByLabel('Note text').pressSequentially('Сп’яніння: <b>два свідки</b>');
+  await press(page, 'Back');
+  await expect(screen(page).getByText('Сп’яніння: <b>два свідки</b>')).toBeVisible();
+
+  await page.goto('/profile/notes');
+  await page.getByRole('searchbox').fill('немає такого');
+  await expect(screen(page).getByText('Nothing found')).toBeVisible();
+  await page.getByRole('searchbox').fill("СП'ЯН");
+  await press(page, /два свідки.*ст\. 130 КУпАП/);
+  await press(page, 'Delete');
+  await expect(screen(page).getByText(/два свідки/)).toHaveCount(0);
+  await press(page, 'Undo');
+  await expect(screen(page).getByText(/два свідки/)).toBeVisible();
+});
+
+test('find in page counts, steps and scrolls, blind to case and apostrophes', async ({ page }) => {
+  await openApp(page, '/law/2232-12:26');
+  await grantPremium(page);
+  await page.reload();
+  await press(page, 'Find in page');
+  await page.getByRole('searchbox').fill('ЗДОРОВЯ');
+  const counter = screen(page).getByRole('status');
+  await expect(counter).toHaveText(/^1 of \d\d$/);
+  await press(page, 'Previous match');
+  await expect(counter).toHaveText(/^(\d+) of \1$/);
+  await expect(
+    screen(page)
+      .getByText(/^здоров.я$/)
+      .last(),
+  ).toBeInViewport();
+  await page.getByRole('searchbox').fill('ъъъ');
+  await expect(counter).toHaveText('No matches');
+});
+
+test('three words in mid-paragraph are bookmarked, and open from Profile at the passage', async ({
+  page,
+}) => {
+  await openApp(page, '/law/kupap:122');
+  await grantPremium(page);
+  await page.reload();
+  await press(page, 'Add a bookmark');
+  await press(page, /більш як на п.ятдесят кілометрів/);
+  await page.getByRole('checkbox', { name: /п.ятдесят/ }).click();
+  await page.getByRole('checkbox', { name: 'як', exact: true }).click();
+  await page.getByLabel('Label').fill('Поріг');
+  await press(page, 'Save');
+  await expect(page.getByText('Bookmark saved')).toBeVisible();
+
+  await page.goto('/profile/bookmarks');
+  await press(page, /Поріг.*«як на п.ятдесят»/);
+  await expect(screen(page).getByText(/^як на п.ятдесят$/)).toBeInViewport();
+});
