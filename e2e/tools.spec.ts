@@ -48,6 +48,27 @@ test('acceptance 6: a valid VIN is decoded', async ({ page }) => {
   await expect(screen(page)).toContainText(/Volkswagen.*normal for many cars.*Europe.*Germany/);
 });
 
+test('a VIN is scanned where the browser has a detector, and the camera is then released', async ({
+  page,
+}) => {
+  // Chromium on Linux has neither a camera nor a detector, so both are stand-ins.
+  await page.addInitScript(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      const canvas = document.createElement('canvas');
+      setInterval(() => canvas.getContext('2d').fillRect(0, 0, 9, 9), 50);
+      return (window.camera = canvas.captureStream());
+    };
+    const sights = [[], [{ rawValue: '4820000000017' }], [{ rawValue: 'I1M8GDM9AXKP042788' }]];
+    window.BarcodeDetector = class {
+      detect = async () => sights.shift() ?? [];
+    };
+  });
+  await openTool(page, 'VIN decoder');
+  await button(page, 'Scan').click();
+  await expect(field(page, 'VIN')).toHaveValue('1M8GDM9AXKP042788');
+  await expect.poll(() => page.evaluate(() => window.camera.active)).toBe(false);
+});
+
 test('acceptance 7: day, night, off, off from the 1st', async ({ page }) => {
   await page.clock.setSystemTime('2026-10-03T07:00:00+03:00');
   await openTool(page, 'Shift schedule');

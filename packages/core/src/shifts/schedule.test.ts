@@ -102,6 +102,7 @@ test('a new pattern leaves past months as they were, and governs all that follow
         patterns = adopt(patterns, pattern, { today });
         const after = createSchedule(patterns, []);
         expect(past.map(after.dayOn)).toEqual(before);
+        expect(after.newestPattern).toMatchObject(pattern);
         for (const date of [[today, pattern.startDate].sort()[1], '2040-01-01']) {
           expect(after.patternOn(date)).toMatchObject(pattern);
         }

@@ -12,6 +12,8 @@ export interface ScheduledDay {
 }
 
 export interface Schedule {
+  /** The last to take effect, which may be in the future. */
+  newestPattern: ShiftPattern;
   patternOn(date: IsoDate): ShiftPattern;
   dayOn(date: IsoDate): ScheduledDay;
 }
@@ -39,11 +41,12 @@ export function createSchedule(
   overrides: readonly ShiftOverride[],
 ): Schedule | null {
   const newestFirst = [...patterns].sort((a, b) => ((a.from ?? '') < (b.from ?? '') ? 1 : -1));
-  const oldest = newestFirst[newestFirst.length - 1];
-  if (!oldest) return null;
+  const [newestPattern, oldest] = [newestFirst[0], newestFirst[newestFirst.length - 1]];
+  if (!newestPattern || !oldest) return null;
   const edits = new Map(overrides.map((override) => [override.id, override]));
   const patternOn = (date: IsoDate) => newestFirst.find(({ from }) => (from ?? '') <= date) ?? oldest;
   return {
+    newestPattern,
     patternOn,
     dayOn(date) {
       const edit = edits.get(date);

@@ -3,11 +3,11 @@ import { defineStrings } from '../../i18n';
 export const strings = defineStrings({
   uk: {
     title: 'Калькулятор штрафу',
-    prompt: 'Введіть кількість мінімумів із санкції',
+    prompt: 'Введіть кількість неоподатковуваних мінімумів із санкції',
     multiple: 'Кількість мінімумів',
     upTo: 'До (якщо є межі)',
     atMost: 'до',
-    minimumSection: 'Неоподатковуваний мінімум',
+    minimumSection: 'Розмір мінімуму',
     minimum: 'Один мінімум, ₴',
     reset: (value: number) => `Повернути ${value} ₴`,
     edited: (value: number) => `Мінімум змінено. Штрафи за законом рахують по ${value} ₴.`,

@@ -1,6 +1,7 @@
 import type { DayKind } from '@traffic-law/core/shifts';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, RADIUS, Text, Touchable, useColors, type ColorName, type IconName } from '../../ui';
+import { palettes } from '../../ui/theme';
 
 /** Each kind has its own sign as well as its own ground, so that colour is never the only clue. */
 export const KIND_LOOKS: Record<DayKind, { icon: IconName; ground: ColorName; ink: ColorName }> = {
@@ -9,6 +10,9 @@ export const KIND_LOOKS: Record<DayKind, { icon: IconName; ground: ColorName; in
   off: { icon: 'remove-outline', ground: 'paper', ink: 'muted' },
   leave: { icon: 'airplane-outline', ground: 'goodTint', ink: 'good' },
 };
+
+/** In the dark theme ink is nearly white, and a grid of it would dazzle. */
+const DIM_NIGHT = { ...KIND_LOOKS.night, ground: 'rule', ink: 'ink' } as const;
 
 interface KindCellProps {
   kind: DayKind;
@@ -23,7 +27,7 @@ interface KindCellProps {
 /** A day of the calendar or of a cycle. */
 export function KindCell({ kind, number, label, ringed, edited, style, onPress }: KindCellProps) {
   const colors = useColors();
-  const { icon, ground, ink } = KIND_LOOKS[kind];
+  const { icon, ground, ink } = kind === 'night' && colors === palettes.dark ? DIM_NIGHT : KIND_LOOKS[kind];
   return (
     <Touchable
       filled={kind !== 'off'}

@@ -40,7 +40,7 @@ export function PatternEditor({ rota: { patterns, schedule }, onDone }: { rota: 
   const today = useNow().date;
   const [tried, setTried] = useState(false);
   const [rewritePast, setRewritePast] = useState(false);
-  const current = schedule?.patternOn(today) ?? { ...PRESETS.dayNight, ...USUAL_STARTS, startDate: today };
+  const current = schedule?.newestPattern ?? { ...PRESETS.dayNight, ...USUAL_STARTS, startDate: today };
   const form = useUnsaved().form ?? formOf(current, language);
   const { pattern, problems } = readPatternForm(form);
   const change = pattern && adoptPattern(patterns, pattern, { today, rewritePast });

@@ -21,7 +21,7 @@ export const strings = defineStrings({
       s: 'Введіть секунди, наприклад 14,5.',
       'min.s': 'Введіть хвилини й дві цифри секунд, наприклад 3,05 або 3:40.',
     },
-    moreReps: (grade: string, gap: string) => `До оцінки «${grade.toLowerCase()}» бракує повторень: ${gap}`,
+    moreReps: (grade: string, gap: string) => `На «${grade.toLowerCase()}» треба ще ${gap}`,
     faster: (grade: string, gap: string) => `На «${grade.toLowerCase()}» треба швидше на ${gap} с`,
     verdicts: {
       passed: 'Нормативи виконано',
