@@ -1,5 +1,5 @@
 /**
- * Manufacturer codes (WMIs) that serve one make. Those of vehicles sold in North America agree with the
+ * Manufacturer codes (WMIs) that serve one make. Those of vehicles sold in North America were compared with the
  * vPIC catalogue of the US National Highway Traffic Safety Administration.
  */
 export const CODES_BY_MAKE: Record<string, string> = {
