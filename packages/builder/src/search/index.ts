@@ -1,3 +1,1 @@
-import type { BuildStep } from '../context/index.ts';
-
-export const searchStep: BuildStep = () => undefined;
+export { searchStep } from './searchStep.ts';

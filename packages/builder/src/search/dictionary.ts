@@ -1,0 +1,86 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { dirname, join } from 'node:path';
+import { append } from './append.ts';
+
+interface Rule {
+  flag: string;
+  strip: string;
+  add: string;
+  condition: RegExp;
+}
+
+/** Ukrainian word forms, in the spelling of `normalWord`. */
+export interface Dictionary {
+  lemmasOf(form: string): string[];
+  formsOf(lemma: string): string[];
+  /** Its origin and licence, which travel with whatever is made from it. */
+  notice: string;
+}
+
+const plain = (text: string) => text.replaceAll("'", '').replaceAll('ґ', 'г');
+
+function readRules(affixes: string): Rule[] {
+  return [...affixes.matchAll(/^SFX (\S) (\S+) (\S+) (\S+)/gm)].map(
+    ([, flag = '', strip = '', add = '', ending = '']) => ({
+      flag,
+      strip: strip === '0' ? '' : plain(strip),
+      add: add === '0' ? '' : plain(add),
+      condition: new RegExp(`${plain(ending).replaceAll('[]', '').replaceAll('[^]', '.')}$`),
+    }),
+  );
+}
+
+/** Each lemma's flags. Names and common words are kept apart, so that a surname never claims a common word's form. */
+function readLemmas(entries: string) {
+  const [common, names] = [new Map<string, string>(), new Map<string, string>()];
+  for (const line of entries.split('\n')) {
+    const slash = line.indexOf('/');
+    const written = slash < 0 ? line : line.slice(0, slash);
+    const lower = written.toLowerCase();
+    const lemmas = lower === written ? common : names;
+    const lemma = plain(lower);
+    lemmas.set(lemma, (lemmas.get(lemma) ?? '') + (slash < 0 ? '' : line.slice(slash + 1)));
+  }
+  return { common, names };
+}
+
+/** Reads the Hunspell files of `dictionary-uk`, whose rules are all suffixes. */
+export function loadDictionary(): Dictionary {
+  const folder = dirname(createRequire(import.meta.url).resolve('dictionary-uk'));
+  const read = (name: string) => readFileSync(join(folder, name), 'utf8');
+  const { common, names } = readLemmas(read('index.dic'));
+  const [byFlag, byAdded] = [new Map<string, Rule[]>(), new Map<string, Rule[]>()];
+  for (const rule of readRules(read('index.aff'))) {
+    append(byFlag, rule.flag, rule);
+    append(byAdded, rule.add, rule);
+  }
+
+  function lemmasIn(lemmas: Map<string, string>, form: string): string[] {
+    const found = new Set(lemmas.has(form) ? [form] : []);
+    for (let cut = 0; cut <= form.length; cut++) {
+      for (const { flag, strip, condition } of byAdded.get(form.slice(cut)) ?? []) {
+        const lemma = form.slice(0, cut) + strip;
+        if (lemmas.get(lemma)?.includes(flag) && condition.test(lemma)) found.add(lemma);
+      }
+    }
+    return [...found];
+  }
+
+  const { version } = JSON.parse(read('package.json')) as { version: string };
+  return {
+    lemmasOf(form) {
+      const lemmas = lemmasIn(common, form);
+      return lemmas.length ? lemmas : lemmasIn(names, form);
+    },
+    formsOf: (lemma) => [
+      lemma,
+      ...[...(common.get(lemma) ?? names.get(lemma) ?? '')].flatMap((flag) =>
+        (byFlag.get(flag) ?? [])
+          .filter(({ strip, condition }) => lemma.endsWith(strip) && condition.test(lemma))
+          .map(({ strip, add }) => lemma.slice(0, lemma.length - strip.length) + add),
+      ),
+    ],
+    notice: `The table search_words is derived from dictionary-uk ${version}, the Hunspell dictionary of brown-uk/dict_uk, under this licence.\n\n${read('license')}`,
+  };
+}

@@ -1,0 +1,130 @@
+import { actIdOf, parseRef, type Ref } from '@traffic-law/core/ids';
+import type { Provision } from '@traffic-law/pack/law';
+import { NOT_IN_FORCE, PUNISHES, type Shelf } from '@traffic-law/pack/search';
+import type { BuildContext } from '../context/index.ts';
+import type { LawAct } from '../law/index.ts';
+import { append } from './append.ts';
+import type { Phrases } from './content.ts';
+import { readExtras, type Extra } from './extras.ts';
+
+/** A short text that says what a document is about. */
+export interface Label {
+  text: string;
+  kind: 'title' | 'lead' | 'phrase' | 'keyword';
+  part: string | null;
+  /** From 0 to 1: how fully a query that says the same means this document. */
+  strength: number;
+}
+
+/** Something to be found: a provision, or an act, offence, fabula or memo. */
+export interface SearchDocument {
+  shelf: Shelf;
+  id: string;
+  restsOn: Ref | null;
+  /** Null for a provision, whose own table has it. */
+  title: string | null;
+  /** The numbers by which it is cited. */
+  numbers: string[];
+  prior: number;
+  flags: number;
+  labels: Label[];
+  /** Words that hold for all of its text, such as its chapter's title. */
+  context: string;
+  /** For a provision, one for each block; empty for a block that is not searched. */
+  paragraphs: string[];
+}
+
+/** Which acts matter here, for provisions that no phrase describes. */
+const ACT_PRIORS: Record<string, number> = {
+  kupap: 0.2,
+  pdr: 0.2,
+  kk: 0.16,
+  '580-19': 0.14,
+  constitution: 0.1,
+  kpk: 0.08,
+};
+const PICTURE_WORDS: Record<string, string> = { sign: 'дорожній знак', marking: 'дорожня розмітка лінія' };
+const MOST_LEAD_WORDS = 14;
+
+const phraseLabels = ({ part, weight, phrases }: Phrases): Label[] =>
+  phrases.map((text) => ({ text, kind: 'phrase', part, strength: 0.75 + 0.05 * weight }));
+
+function extraLabels({ title, keywords, kind }: Extra, part: string | null): Label[] {
+  return [
+    { text: title, kind: 'phrase', part, strength: kind === 'fabula' ? 0.8 : 0.9 },
+    ...keywords.map((text): Label => ({ text, kind: 'keyword', part, strength: kind === 'act' ? 1 : 0.7 })),
+  ];
+}
+
+function ownLabel({ title, lead, kind }: Provision): Label {
+  const opening = lead.split(' ').slice(0, MOST_LEAD_WORDS).join(' ');
+  return title
+    ? { text: title, kind: 'title', part: null, strength: kind === 'text' ? 0.7 : 1 }
+    : { text: opening, kind: 'lead', part: null, strength: 0.8 };
+}
+
+function ofProvision(provision: Provision, act: LawAct, phrases: Phrases[], extras: Extra[]): SearchDocument {
+  const { id, kind, number, blocks, inForce, sectionId } = provision;
+  const weight = Math.max(0, ...phrases.map((entry) => entry.weight), extras.length ? 1 : 0);
+  const pictured = PICTURE_WORDS[kind];
+  const section = act.sections.find((one) => one.id === sectionId);
+  return {
+    shelf: { kind, collection: pictured ? 'signs' : act.collection, actId: act.id },
+    id,
+    restsOn: null,
+    title: null,
+    // A point of an order, II.3, is also cited without its section.
+    numbers: number ? [...new Set([number, number.replace(/^[IVX]+\./, '')])] : [],
+    prior: (kind === 'text' ? 0 : (ACT_PRIORS[act.id] ?? 0.04)) + (weight ? 0.2 + 0.12 * weight : 0),
+    flags: (inForce ? 0 : NOT_IN_FORCE) | (blocks.some((block) => block.kind === 'sanction') ? PUNISHES : 0),
+    labels: [
+      ownLabel(provision),
+      ...phrases.flatMap(phraseLabels),
+      ...extras.flatMap((extra) =>
+        extraLabels(extra, extra.current ? parseRef(extra.restsOn ?? '').part : null),
+      ),
+    ],
+    context: [pictured, section?.title].filter(Boolean).join(' '),
+    paragraphs: blocks.map((block) =>
+      block.kind === 'history' || (inForce && block.void) ? '' : block.text,
+    ),
+  };
+}
+
+/** Where the pack lacks an offence's article, the offence answers to the article's number and phrases. */
+function ofExtra(extra: Extra, phrases: Phrases[], standsAlone: boolean): SearchDocument {
+  const { kind, id, restsOn, title, collection, paragraphs } = extra;
+  const cited = kind === 'offence' && restsOn ? parseRef(restsOn) : null;
+  const own = phrases.filter(({ part }) => !part || part === cited?.part);
+  return {
+    shelf: { kind, collection, actId: restsOn && actIdOf(restsOn) },
+    id,
+    restsOn,
+    title,
+    numbers: cited && standsAlone ? [cited.number] : [],
+    prior: kind === 'offence' ? 0.3 + 0.1 * Math.max(0, ...own.map(({ weight }) => weight)) : 0.5,
+    flags: kind === 'offence' ? PUNISHES : 0,
+    labels: [...extraLabels(extra, null), ...(cited && standsAlone ? own.flatMap(phraseLabels) : [])],
+    context: { act: '', offence: 'штраф', fabula: 'фабула', memo: 'пам’ятка' }[kind],
+    paragraphs,
+  };
+}
+
+export async function collectDocuments(context: BuildContext, phrases: Phrases[]): Promise<SearchDocument[]> {
+  const extras = await readExtras(context);
+  const [phrasesOf, extrasOf] = [new Map<string, Phrases[]>(), new Map<string, Extra[]>()];
+  const baseOf = ({ restsOn }: Extra) => parseRef(restsOn ?? '').id;
+  for (const entry of phrases) append(phrasesOf, entry.id, entry);
+  for (const extra of extras) append(extrasOf, baseOf(extra), extra);
+
+  return [
+    ...[...context.acts.values()].flatMap((act) =>
+      act.provisions.map((one) =>
+        ofProvision(one, act, phrasesOf.get(one.id) ?? [], extrasOf.get(one.id) ?? []),
+      ),
+    ),
+    ...extras.map((extra) =>
+      ofExtra(extra, phrasesOf.get(baseOf(extra)) ?? [], !context.provisions.has(baseOf(extra))),
+    ),
+  ];
+}

@@ -1,0 +1,109 @@
+import { isFiller, matchPattern } from '@traffic-law/core/query';
+import { MOST_WINDOWS, type LabelPosting } from '@traffic-law/pack/search';
+import type { Label, SearchDocument } from './documents.ts';
+import type { Term, Word } from './terms.ts';
+
+/** A document with its texts read into words. */
+export interface ReadDocument {
+  document: SearchDocument;
+  labels: Word[][];
+  context: Word[];
+  paragraphs: Word[][];
+}
+
+/** A label's posting before the terms' weights are known: `share` is yet to be multiplied by `covers` over `of`. */
+export interface OpenLabelPosting extends LabelPosting {
+  covers: Word[];
+  of: Word[];
+}
+
+interface Tally {
+  inText: number;
+  inLabels: number;
+  windows: number;
+  labels: OpenLabelPosting[];
+}
+
+type Visit = (term: Term, covers: Word[], indirect: boolean, portion: number) => void;
+
+/** BM25F: what an occurrence in each field is worth, how a long text is discounted, and where the sum saturates. */
+const LABEL_WORTH: Record<Label['kind'], number> = { title: 2.5, lead: 1, phrase: 0.8, keyword: 0.5 };
+const CONTEXT_WORTH = 0.5;
+const TEXT_WORTH = 0.6;
+const LENGTH_DISCOUNT = 0.6;
+const USUAL_LENGTH = 150;
+const SATURATION = 1;
+const ALL_WINDOWS = 2 ** MOST_WINDOWS - 1;
+
+export const windowSizeOf = ({ paragraphs }: SearchDocument): number =>
+  Math.max(1, Math.ceil(paragraphs.length / MOST_WINDOWS));
+
+/** Visits each word and legal expression of a text; in a label also what its everyday words mean. */
+function visitTerms(words: Word[], isLabel: boolean, visit: Visit): void {
+  const hasStem = (at: number, stem: string) => words[at]?.term.stem === stem;
+  const visitMeaning = (meaning: Term, covers: Word[]) => {
+    visit(meaning, covers, true, 1);
+    for (const word of meaning.words) visit(word, covers, true, 1 / meaning.words.length);
+  };
+  words.forEach((word, at) => {
+    if (isFiller(word.spelling)) return;
+    visit(word.term, [word], false, 1);
+    if (isLabel) for (const meaning of word.term.synonyms.keys()) visitMeaning(meaning, [word]);
+    for (const { pattern, meanings, inText } of word.term.expressions) {
+      const places = inText || isLabel ? matchPattern(pattern, at, hasStem) : null;
+      if (!places) continue;
+      const covers = places.flatMap((place) => words[place] ?? []);
+      for (const meaning of meanings.keys()) {
+        if (inText) visit(meaning, covers, false, 1);
+        else visitMeaning(meaning, covers);
+      }
+    }
+  });
+}
+
+function tally({ document, labels, context, paragraphs }: ReadDocument): Map<Term, Tally> {
+  const tallies = new Map<Term, Tally>();
+  const of = (term: Term) => {
+    let found = tallies.get(term);
+    if (!found) tallies.set(term, (found = { inText: 0, inLabels: 0, windows: 0, labels: [] }));
+    return found;
+  };
+
+  const windowSize = windowSizeOf(document);
+  paragraphs.forEach((words, at) =>
+    visitTerms(words, false, (term) => {
+      const found = of(term);
+      found.inText++;
+      found.windows |= 1 << Math.floor(at / windowSize);
+    }),
+  );
+  const everywhere = ALL_WINDOWS & (2 ** Math.ceil(paragraphs.length / windowSize) - 1);
+  visitTerms(context, false, (term) => void (of(term).inLabels += CONTEXT_WORTH));
+
+  document.labels.forEach(({ kind, strength }, label) => {
+    const words = labels[label] ?? [];
+    visitTerms(words, true, (term, covers, indirect, portion) => {
+      const found = of(term);
+      const posting = { label, indirect, share: strength * portion, covers, of: words };
+      const last = found.labels.at(-1);
+      if (last?.label !== label) {
+        found.labels.push(posting);
+        found.inLabels += LABEL_WORTH[kind] * (indirect ? 0.5 * portion : 1);
+      } else if (last.indirect && !indirect) Object.assign(last, posting);
+      if (kind === 'title' && !indirect) found.windows |= everywhere;
+    });
+  });
+  return tallies;
+}
+
+/** Gives each term its postings. */
+export function invert(documents: readonly ReadDocument[]): void {
+  documents.forEach((read, doc) => {
+    const length = read.paragraphs.reduce((sum, words) => sum + words.length, 0);
+    const discount = 1 - LENGTH_DISCOUNT + (LENGTH_DISCOUNT * length) / USUAL_LENGTH;
+    for (const [term, { inText, inLabels, windows, labels }] of tally(read)) {
+      const worth = inLabels + (TEXT_WORTH * inText) / discount;
+      term.postings.push({ doc, impact: worth / (worth + SATURATION), windows, labels });
+    }
+  });
+}

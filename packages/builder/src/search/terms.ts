@@ -1,0 +1,136 @@
+import {
+  isFiller,
+  isNumber,
+  normalWord,
+  rawWords,
+  stemOf,
+  stemOfLemma,
+  withoutEnding,
+} from '@traffic-law/core/query';
+import type { Posting } from '@traffic-law/pack/search';
+import type { IrregularForms } from './content.ts';
+import type { Dictionary } from './dictionary.ts';
+
+/** Other terms, each with how well it stands for this one, from 0 to 1. */
+export type Meanings = Map<Term, number>;
+
+/** A word in all its forms, or a legal expression of several words. */
+export class Term {
+  /** Its spellings in the texts. */
+  readonly forms = new Set<string>();
+  /** For an expression, its words. */
+  words: Term[] = [];
+  count = 0;
+  readonly synonyms: Meanings = new Map();
+  /** Synonyms, kin, and theirs. */
+  readonly related: Meanings = new Map();
+  /** The patterns in which it is the rarest word; `inText` if the law's own text is searched for one. */
+  readonly expressions: { pattern: string[]; meanings: Meanings; inText: boolean }[] = [];
+  readonly postings: Posting[] = [];
+  weight = 0;
+  popularity = 0;
+
+  constructor(
+    readonly lemma: string,
+    readonly stem: string,
+  ) {}
+}
+
+export interface Word {
+  spelling: string;
+  count: number;
+  /** Set by `Terms.settle`. */
+  term: Term;
+}
+
+const UNSETTLED = new Term('', '');
+
+/** Gives every word one term. Where a form has several lemmas, it goes to the one whose forms the texts use most. */
+export class Terms {
+  readonly all: Term[] = [];
+  private readonly byRaw = new Map<string, Word>();
+  private readonly words = new Map<string, Word>();
+  private readonly byKey = new Map<string, Term>();
+  private readonly overrides: Map<string, string>;
+
+  constructor(
+    private readonly dictionary: Dictionary,
+    irregular: IrregularForms,
+  ) {
+    this.overrides = new Map(
+      Object.entries(irregular).flatMap(([lemma, forms]) =>
+        [lemma, ...forms].map((form) => [normalWord(form), normalWord(lemma)]),
+      ),
+    );
+    this.read([...this.overrides.keys()].join(' '));
+  }
+
+  read(text: string): Word[] {
+    return rawWords(text).map((raw) => {
+      let word = this.byRaw.get(raw);
+      if (!word) {
+        const spelling = normalWord(raw);
+        word = this.words.get(spelling) ?? { spelling, count: 0, term: UNSETTLED };
+        this.words.set(spelling, word);
+        this.byRaw.set(raw, word);
+      }
+      word.count++;
+      return word;
+    });
+  }
+
+  /** Called once every text has been read. */
+  settle(): void {
+    const lemmas = new Map([...this.words.values()].map((word) => [word, this.lemmasOf(word.spelling)]));
+    const evidence = new Map<string, number>();
+    for (const [{ count }, options] of lemmas) {
+      for (const lemma of options)
+        evidence.set(lemma, (evidence.get(lemma) ?? 0) + count / options.length ** 2);
+    }
+    for (const [word, options] of lemmas) {
+      const [lemma] = options.sort((a, b) => (evidence.get(b) ?? 0) - (evidence.get(a) ?? 0));
+      word.term = lemma ? this.termFor(lemma, lemma, stemOfLemma) : this.termOfUnlisted(word.spelling);
+      word.term.count += word.count;
+      word.term.forms.add(word.spelling);
+    }
+  }
+
+  /** The term of a legal expression. */
+  expression(words: Term[]): Term {
+    const key = words.map(({ stem }) => stem).join(' ');
+    const term = this.termFor(key, key, () => '');
+    term.words = words;
+    return term;
+  }
+
+  /** Every spelling that a query may use: those of the texts, and all other forms of their lemmas. */
+  spellings(): Map<string, Term> {
+    const spellings = new Map([...this.words].map(([spelling, { term }]) => [spelling, term]));
+    for (const term of [...this.all].sort((a, b) => b.count - a.count)) {
+      if (this.byKey.get(term.lemma) !== term || term.words.length) continue;
+      for (const form of this.dictionary.formsOf(term.lemma))
+        if (!spellings.has(form)) spellings.set(form, term);
+    }
+    return spellings;
+  }
+
+  private lemmasOf(spelling: string): string[] {
+    if (isFiller(spelling) || isNumber(spelling)) return [];
+    const lemmas = this.overrides.has(spelling) ? [spelling] : this.dictionary.lemmasOf(spelling);
+    return [...new Set(lemmas.map((lemma) => this.overrides.get(lemma) ?? lemma))];
+  }
+
+  private termOfUnlisted(spelling: string): Term {
+    const whole = isFiller(spelling) || isNumber(spelling);
+    return this.termFor(`?${whole ? spelling : withoutEnding(spelling)}`, spelling, whole ? String : stemOf);
+  }
+
+  private termFor(key: string, lemma: string, stem: (lemma: string) => string): Term {
+    let term = this.byKey.get(key);
+    if (!term) {
+      this.byKey.set(key, (term = new Term(lemma, stem(lemma))));
+      this.all.push(term);
+    }
+    return term;
+  }
+}

@@ -1,0 +1,50 @@
+import { indexActNames, type ActNames } from '@traffic-law/core/citation';
+import { queryOne, type Sql } from '../sql/index.ts';
+import { DOCUMENT_BYTES, EXTRA_KINDS, type SearchAct, type Shelf } from './schema.ts';
+
+export const isExtra = ({ kind }: Pick<Shelf, 'kind'>): boolean =>
+  EXTRA_KINDS.some((extra) => extra === kind);
+
+/** The little that search keeps in memory: four bytes for each document, and the acts' names. */
+export class Catalogue {
+  readonly size: number;
+  readonly actNames: ActNames;
+
+  constructor(
+    private readonly shelves: readonly Shelf[],
+    readonly acts: readonly SearchAct[],
+    private readonly bytes: Uint8Array,
+  ) {
+    this.size = bytes.length / DOCUMENT_BYTES;
+    this.actNames = indexActNames(acts);
+  }
+
+  shelf(doc: number): Shelf {
+    const at = doc * DOCUMENT_BYTES;
+    const shelf = this.shelves[(this.bytes[at] ?? 0) * 256 + (this.bytes[at + 1] ?? 0)];
+    if (!shelf) throw new Error(`The search index has no document ${doc}`);
+    return shelf;
+  }
+
+  /** How often the document is the one sought, from 0 to 1. */
+  prior(doc: number): number {
+    return (this.bytes[doc * DOCUMENT_BYTES + 2] ?? 0) / 255;
+  }
+
+  has(doc: number, flag: number): boolean {
+    return ((this.bytes[doc * DOCUMENT_BYTES + 3] ?? 0) & flag) !== 0;
+  }
+}
+
+export async function readCatalogue(db: Sql): Promise<Catalogue> {
+  const row = await queryOne<{ shelves: string; acts: string; documents: Uint8Array }>(
+    db,
+    'SELECT shelves, acts, documents FROM search_info',
+  );
+  if (!row) throw new Error('The pack has no search index');
+  return new Catalogue(
+    JSON.parse(row.shelves) as Shelf[],
+    JSON.parse(row.acts) as SearchAct[],
+    row.documents,
+  );
+}

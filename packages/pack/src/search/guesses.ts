@@ -1,0 +1,73 @@
+import { isNumber, oneSlipAway, soundOf, stemOf, withoutVerbPrefix } from '@traffic-law/core/query';
+import type { Lexicon, Term } from './lexicon.ts';
+
+/** A term that a typed word may be, and how likely, from 0 to 1. */
+export interface Sense {
+  term: Term;
+  quality: number;
+}
+
+export interface Guess {
+  senses: Sense[];
+  /** The spelling that was searched for instead, to tell the user. */
+  correction?: string;
+}
+
+const SHORTEST_BEGINNING = 3;
+const SHORTEST_CORRECTED = 4;
+const LONGEST_WORD = 30;
+const MOST_SLIPS = 4;
+
+const sensesOf = (terms: readonly Term[], quality: number): Sense[] =>
+  terms.map((term) => ({ term, quality }));
+
+/** What the last word may become. Beside a word that is whole already, it counts for little. */
+export async function completions(lexicon: Lexicon, word: string, isWhole: boolean): Promise<Sense[]> {
+  if (word.length < SHORTEST_BEGINNING || isNumber(word)) return [];
+  const terms = await lexicon.byBeginning(word);
+  return isWhole ? sensesOf(terms.slice(0, 4), 0.6) : sensesOf(terms, 1);
+}
+
+/** The likeliest slip is a letter that is missing, doubled, swapped or misheard; a wrong first letter is the least. */
+function likelihood(typed: string, { word, popularity }: Term): number {
+  const alike = soundOf(word) === soundOf(typed) || [...word].sort().join() === [...typed].sort().join();
+  const kind = alike ? 3 : word.length > typed.length ? 1.5 : 0;
+  return kind + (word[0] === typed[0] ? 2 : 0) + Math.log1p(popularity) / 2;
+}
+
+async function slipsOf(lexicon: Lexicon, word: string): Promise<Term[]> {
+  const terms = await lexicon.byWords(oneSlipAway(word));
+  terms.sort((a, b) => likelihood(word, b) - likelihood(word, a));
+  return terms.filter(({ id }, at) => terms.findIndex((term) => term.id === id) === at).slice(0, MOST_SLIPS);
+}
+
+/** For a word that the pack lacks: its completions, its kin, one slip, a word that sounds alike, the verb without its prefix. */
+export async function guess(lexicon: Lexicon, word: string, unfinished: boolean): Promise<Guess> {
+  if (isNumber(word) || word.length > LONGEST_WORD) return { senses: [] };
+  const stem = stemOf(word);
+  const bare = withoutVerbPrefix(stem);
+  const long = word.length >= SHORTEST_CORRECTED;
+  const [completed, slips, alike] = await Promise.all([
+    unfinished ? completions(lexicon, word, false) : [],
+    long ? slipsOf(lexicon, word) : [],
+    long ? lexicon.bySounds([stem, ...(bare ? [bare] : [])].map(soundOf)) : [],
+  ]);
+  const kin = alike.filter((term) => term.stem === stem);
+  if (completed.length) return { senses: [...completed, ...sensesOf([...kin, ...slips], 0.6)] };
+
+  const [likeliest] = slips;
+  const cognates = alike.filter((term) => stem.length > 4 && soundOf(term.stem) === soundOf(stem));
+  const senses = [
+    ...sensesOf(slips.slice(0, 1), kin.length && likeliest?.stem !== stem ? 0.8 : 1),
+    ...sensesOf(kin, 0.9),
+    ...sensesOf(slips.slice(1), 0.8),
+    ...sensesOf(cognates, 0.8),
+  ];
+  if (senses.length) return { senses, correction: likeliest?.word };
+  return {
+    senses: sensesOf(
+      alike.filter((term) => term.stem === bare),
+      0.7,
+    ),
+  };
+}

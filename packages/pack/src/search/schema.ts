@@ -1,0 +1,53 @@
+import type { NamedAct } from '@traffic-law/core/citation';
+import type { Pattern } from '@traffic-law/core/query';
+import { ACT_COLLECTIONS } from '../law/index.ts';
+
+export const SEARCH_SCHEMA = `
+CREATE TABLE search_info (shelves TEXT NOT NULL, acts TEXT NOT NULL, documents BLOB NOT NULL);
+CREATE TABLE search_documents (
+  doc INTEGER PRIMARY KEY, id TEXT NOT NULL, rests_on TEXT, title TEXT, window_size INTEGER NOT NULL, parts TEXT NOT NULL
+);
+CREATE TABLE search_numbers (number TEXT NOT NULL, doc INTEGER NOT NULL, PRIMARY KEY (number, doc)) WITHOUT ROWID;
+CREATE TABLE search_words (word TEXT PRIMARY KEY, term INTEGER NOT NULL) WITHOUT ROWID;
+CREATE TABLE search_terms (
+  id INTEGER PRIMARY KEY, stem TEXT NOT NULL, sound TEXT NOT NULL, weight REAL NOT NULL, popularity INTEGER NOT NULL,
+  related TEXT NOT NULL, expressions TEXT NOT NULL
+);
+CREATE INDEX search_terms_by_sound ON search_terms (sound);
+CREATE TABLE search_postings (term INTEGER PRIMARY KEY, forms TEXT NOT NULL, postings BLOB NOT NULL);
+CREATE TABLE search_notices (subject TEXT NOT NULL, notice TEXT NOT NULL);`;
+
+export const SEARCH_COLLECTIONS = [...ACT_COLLECTIONS, 'signs', 'fines', 'fabulas'] as const;
+export type SearchCollection = (typeof SEARCH_COLLECTIONS)[number];
+
+export type DocumentKind = 'article' | 'point' | 'sign' | 'marking' | 'text' | ExtraKind;
+
+/** What is found besides provisions. */
+export const EXTRA_KINDS = ['act', 'offence', 'memo', 'fabula'] as const;
+export type ExtraKind = (typeof EXTRA_KINDS)[number];
+
+/** What many documents have in common, so that ranking and grouping read no row. */
+export interface Shelf {
+  kind: DocumentKind;
+  collection: SearchCollection;
+  /** For our own writing, the act that it rests on, if any. */
+  actId: string | null;
+}
+
+export interface SearchAct extends NamedAct {
+  shortName: string;
+}
+
+/** `search_info.documents` has these bytes for each document: its shelf (two), its prior, its flags. */
+export const DOCUMENT_BYTES = 4;
+export const NOT_IN_FORCE = 1;
+export const PUNISHES = 2;
+
+/** A provision's blocks are dealt into at most this many windows of equal size, a bit of a posting's mask each. */
+export const MOST_WINDOWS = 28;
+
+/** Another term that may stand for a word, and how well, from 0 to 1. */
+export type Related = [term: number, quality: number];
+
+/** Several words that together mean other terms: «забрали права». */
+export type Expression = [pattern: Pattern, meanings: Related[]];

@@ -1,0 +1,105 @@
+import { readCitation } from '@traffic-law/core/citation';
+import { parseRef, type ProvisionId } from '@traffic-law/core/ids';
+import { MAX_QUERY_LENGTH, quotedPhrases, tidyQuery, wordsIn } from '@traffic-law/core/query';
+import type { Sql } from '../sql/index.ts';
+import { Shortlist } from './candidates.ts';
+import { isExtra, readCatalogue, type Catalogue } from './catalogue.ts';
+import { findCited } from './cited.ts';
+import { describe, type Hit } from './describe.ts';
+import { Lexicon } from './lexicon.ts';
+import { keepQuoting, mayHavePhrases } from './quotes.ts';
+import { rank, type Match } from './rank.ts';
+import type { SearchAct, SearchCollection } from './schema.ts';
+import { fillSlots } from './slots.ts';
+import { inRightAlphabet, readWords } from './spelling.ts';
+
+export interface Answer {
+  /** The query has more than `MAX_QUERY_LENGTH` characters, and was not searched for. */
+  tooLong: boolean;
+  /** What was searched for, where that is not what was typed. */
+  corrected: string | null;
+  /** Best first. */
+  provisions: Match[];
+  /** Acts, offences, memos and fabulas, best first. */
+  extras: Match[];
+  /** Reads the titles and snippets of those matches that are to be shown. */
+  describe(matches: readonly Match[]): Promise<Hit[]>;
+}
+
+export interface Search {
+  acts: readonly SearchAct[];
+  find(query: string, collection?: SearchCollection): Promise<Answer>;
+}
+
+const MOST_MATCHES = 200;
+
+class PackSearch implements Search {
+  readonly acts: readonly SearchAct[];
+  private readonly lexicon: Lexicon;
+  private readonly shortlist: Shortlist;
+
+  constructor(
+    private readonly db: Sql,
+    private readonly catalogue: Catalogue,
+  ) {
+    this.acts = catalogue.acts;
+    this.lexicon = new Lexicon(db);
+    this.shortlist = new Shortlist(catalogue);
+  }
+
+  async find(typed: string, collection?: SearchCollection): Promise<Answer> {
+    const { db, catalogue, lexicon } = this;
+    const tooLong = typed.length > MAX_QUERY_LENGTH;
+    const tidy = tooLong ? '' : tidyQuery(typed);
+    const query = await inRightAlphabet(lexicon, tidy);
+    const phrases = quotedPhrases(query);
+    const citation = readCitation(phrases.length ? '' : query, catalogue.actNames);
+    const cited = await findCited(db, catalogue, citation);
+
+    // A number that no provision has is searched for as a word, unless it was plainly meant as a citation.
+    const asCitation = citation.firm && (cited.length > 0 || citation.kind !== null);
+    const unfinished = /[^\s.,!?"»”]$/.test(query);
+    const words = await readWords(lexicon, asCitation ? citation.rest : wordsIn(query), unfinished);
+    const slots = await fillSlots(lexicon, words, citation.act?.explicit ? citation.act.words : []);
+    const text = words.map(({ word, correction }) => correction ?? word).join(' ');
+
+    const mayQuote = mayHavePhrases(slots, phrases);
+    const accepts = (doc: number) =>
+      (!collection || catalogue.shelf(doc).collection === collection) && mayQuote(doc);
+    const docs = [
+      ...cited.map(({ doc }) => doc).filter(accepts),
+      ...this.shortlist.pick(slots, MOST_MATCHES, accepts),
+    ];
+    const ranked = rank(catalogue, { text, slots, citation, cited }, [...new Set(docs)]);
+    const matches = phrases.length ? await keepQuoting(db, ranked, slots, phrases) : ranked;
+
+    const respelled = !asCitation && words.some(({ correction }) => correction);
+    return {
+      tooLong,
+      corrected: respelled ? text : query === tidy ? null : query.trim(),
+      provisions: matches.filter((match) => !isExtra(match)),
+      extras: matches.filter(isExtra),
+      describe: (shown) => describe(db, slots, shown),
+    };
+  }
+}
+
+const opened = new WeakMap<Sql, Promise<Search>>();
+
+/** The search of a pack. It is opened once, with one small read. */
+export function openSearch(db: Sql): Promise<Search> {
+  const search = opened.get(db) ?? readCatalogue(db).then((catalogue) => new PackSearch(db, catalogue));
+  opened.set(db, search);
+  search.catch(() => opened.delete(db));
+  return search;
+}
+
+/** The best distinct provisions. An offence, a fabula or a memo counts as the one that it rests on. */
+export async function bestProvisions(answer: Answer, count: number): Promise<ProvisionId[]> {
+  const provisions = answer.provisions.slice(0, count);
+  const hits = await answer.describe(
+    provisions.length < count ? [...provisions, ...answer.extras.slice(0, count)] : provisions,
+  );
+  const ids = hits.flatMap((hit) => (isExtra(hit) ? (hit.restsOn ? parseRef(hit.restsOn).id : []) : hit.id));
+  return [...new Set(ids)].slice(0, count);
+}
