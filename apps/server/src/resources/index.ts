@@ -8,6 +8,7 @@ import { jobs } from './jobs/index.ts';
 import { packs } from './packs/index.ts';
 import { portal } from './portal/index.ts';
 import { purchases } from './purchases/index.ts';
+import { signals } from './signals/index.ts';
 import { staff } from './staff/index.ts';
 import { sync } from './sync/index.ts';
 
@@ -17,6 +18,7 @@ export const allResources: Resource[] = [
   audit,
   jobs,
   packs,
+  signals,
   editing,
   portal,
   purchases,
