@@ -50,7 +50,9 @@ test('a draft is saved as typed, found, duplicated and deleted, and nothing is s
   await expect(field(page, 'Plate')).toHaveValue('BC 0001 XI');
   await expect(screen(page).getByText('Lviv region')).toBeVisible();
   await expect(screen(page).getByRole('alert')).toContainText('17 Latin letters');
-  await expect(screen(page).getByText(/Photo or video device · Removal from driving/)).toBeVisible();
+  await button(page, /\d+ empty/).click();
+  await expect(page.getByRole('dialog')).toContainText('Photo or video device · Removal from driving');
+  await page.keyboard.press('Escape');
   expect(await copy(page)).toMatch(/^ЧЕРНЕТКА[^]*водій Перша Особа керував[^]*Санкція: 17\s000\s₴/);
 
   await page.reload();
@@ -97,4 +99,22 @@ test('offline, a fine becomes a copied draft in two taps', async ({ page }) => {
   const text = await copy(page);
   expect(text).toContain('за адресою: вул. Тестова, 1 водій');
   expect(text).toContain('Кваліфікація: ч. 5 ст. 121 КУпАП\nПорушено: п. 2.3 ПДР\nСанкція: 510\u00a0₴');
+});
+
+test('a failed save is shown, and trying again loses nothing', async ({ page }) => {
+  await openApp(page, '/tools/draft?fabulaId=red-light');
+  await grantPremium(page);
+  await page.evaluate(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      IDBObjectStore.prototype.put = put;
+      throw new DOMException('The disk is full', 'QuotaExceededError');
+    };
+  });
+  await field(page, 'Place').fill('Київ');
+  await expect(screen(page).getByRole('alert')).toContainText('not saved');
+  await button(page, 'Try again').click();
+  await expect(page).toHaveURL(/\?id=/);
+  await page.reload();
+  await expect(field(page, 'Place')).toHaveValue('Київ');
 });

@@ -1,5 +1,5 @@
 - id: speeding-over-20
-  title: 'Швидкість у населеному пункті: понад 20 км/год перевищення'
+  title: Перевищення швидкості у населеному пункті більш як на 20 км/год
   offence: speeding-over-20
   part: 'kupap:122#1'
   rules: ['pdr:12.4']
@@ -14,7 +14,7 @@
     device: Прилад і його номер
 
 - id: speeding-over-20-sign
-  title: 'Швидкість під знаком: понад 20 км/год перевищення'
+  title: Перевищення швидкості під знаком більш як на 20 км/год
   offence: speeding-over-20
   part: 'kupap:122#1'
   rules: ['pdr:12.9']
@@ -32,7 +32,7 @@
     device: Прилад і його номер
 
 - id: speeding-over-20-open-road
-  title: 'Швидкість за містом: понад 20 км/год перевищення'
+  title: Перевищення швидкості за містом більш як на 20 км/год
   offence: speeding-over-20
   part: 'kupap:122#1'
   rules: ['pdr:12.6', 'pdr:12.9']

@@ -106,7 +106,6 @@ offences:
   - id: drinking-after-stop
     title: Вживання алкоголю чи наркотиків після зупинки поліцією до огляду
     part: 'kupap:130#4'
-    rules: ['pdr:2.5']
     keywords: [випив після зупинки]
     subject: drivers
     checked:

@@ -63,7 +63,7 @@ offences:
       also: гауптвахта до 10 діб
       decidedBy: [court]
   - id: refusing-commander
-    title: Відмова виконати законну вимогу командира (не наказ)
+    title: Відмова виконати законну вимогу командира
     part: 'kupap:172-10#1'
     checked:
       on: '2026-02-22'

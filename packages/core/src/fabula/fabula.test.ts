@@ -12,7 +12,7 @@ const fill = (values: Filling['values'], sex: Filling['sex'] = 'male') =>
 describe('filling a fabula', () => {
   test('a sample names every gap and shows every option', () => {
     expect(sampleText(template)).toBe(
-      '[дата] о [час] [прізвище, ім’я, по батькові] їхав [повільно / зі швидкістю [швидкість, км/год] км/год], VIN [VIN].',
+      '[дата] о [час] [прізвище, ім’я, по батькові] їхав [повільно / зі швидкістю [швидкість] км/год], VIN [VIN].',
     );
   });
 
@@ -42,6 +42,11 @@ describe('the inputs of a fabula', () => {
     expect(inputs({ how: FAST })).toContainEqual(
       expect.objectContaining({ name: 'speed', numeric: true, filled: false }),
     );
+  });
+
+  test('an option is offered without its gaps’ names', () => {
+    const how = inputs({}).find(({ name }) => name === 'how');
+    expect(how?.options?.[1]).toEqual({ key: FAST, text: 'зі швидкістю … км/год' });
   });
 
   test('spaces do not fill a field', () => {

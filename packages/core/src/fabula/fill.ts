@@ -1,5 +1,5 @@
 import { parseFabula, type Node } from './parse.ts';
-import { labelOf, NO_FILLING, type Filling, type Template } from './template.ts';
+import { labelOf, NO_FILLING, UNIT, type Filling, type Template } from './template.ts';
 
 export interface Segment {
   /** `value` is what the user gave; `gap` stands for what is still to be typed or chosen. */
@@ -18,7 +18,7 @@ export function fillNodes(nodes: readonly Node[], template: Template, filling: F
     if (node.kind === 'forms') return [{ kind: 'text', text: node[filling.sex] }];
     const value = filling.values[node.name]?.trim();
     if (node.kind === 'placeholder') {
-      const gap = `[${lowerFirst(labelOf(template, node.name))}]`;
+      const gap = `[${lowerFirst(labelOf(template, node.name).replace(UNIT, ''))}]`;
       return [value ? { kind: 'value', text: value } : { kind: 'gap', text: gap }];
     }
     const chosen = node.options.find(({ key }) => key === value);

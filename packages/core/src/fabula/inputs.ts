@@ -1,6 +1,6 @@
-import { fillNodes, joinSegments } from './fill.ts';
+import { fillNodes, type Segment } from './fill.ts';
 import { parseFabula, type Node } from './parse.ts';
-import { COMMON_FIELDS, labelOf, type CommonField, type Filling, type Template } from './template.ts';
+import { COMMON_FIELDS, labelOf, UNIT, type CommonField, type Filling, type Template } from './template.ts';
 
 export interface FabulaInput {
   name: string;
@@ -14,8 +14,6 @@ export interface FabulaInput {
 
 type Named = Extract<Node, { name: string }>;
 
-const UNIT = /, (км\/год|м|мм|г|т|‰|грн|осіб)$/;
-
 export const isCommonField = (name: string): name is CommonField => Object.keys(COMMON_FIELDS).includes(name);
 
 function namedNodes(nodes: readonly Node[], enters: (name: string, key: string) => boolean): Named[] {
@@ -27,6 +25,12 @@ function namedNodes(nodes: readonly Node[], enters: (name: string, key: string) 
   });
 }
 
+const optionText = (segments: Segment[]) =>
+  segments
+    .map(({ kind, text }) => (kind === 'gap' ? '…' : text))
+    .join('')
+    .replace(/,$/, '');
+
 /** What a form must ask for, in the order of the text. A placeholder inside an option counts once that option is chosen. */
 export function fabulaInputs(template: Template, filling: Filling): FabulaInput[] {
   const named = namedNodes(parseFabula(template.text), (name, key) => filling.values[name] === key);
@@ -37,7 +41,7 @@ export function fabulaInputs(template: Template, filling: Filling): FabulaInput[
       node.kind === 'choice'
         ? node.options.map(({ key, nodes }) => ({
             key,
-            text: joinSegments(fillNodes(nodes, template, unfilled)),
+            text: optionText(fillNodes(nodes, template, unfilled)),
           }))
         : null;
     const filled = options ? options.some(({ key }) => key === value) : Boolean(value);

@@ -31,6 +31,9 @@ export interface Filling {
   values: Readonly<Record<string, string>>;
 }
 
+/** A label that ends in a unit of measure asks for a number. The text gives the unit itself. */
+export const UNIT = /, (км\/год|м|мм|г|т|‰|грн|осіб)$/;
+
 export const NO_FILLING: Filling = { sex: 'male', values: {} };
 
 const LABELS: Readonly<Record<string, string>> = COMMON_FIELDS;

@@ -1,6 +1,7 @@
 import { useStore } from '@tanstack/react-form';
 import { draftSegments, planOf } from '@traffic-law/core/draft';
 import { joinSegments } from '@traffic-law/core/fabula';
+import { useState } from 'react';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
 import {
@@ -8,28 +9,32 @@ import {
   copyText,
   IconButton,
   Inline,
-  layout,
   Notice,
   Rule,
   Screen,
   Section,
   shareText,
   Stack,
-  Text,
+  Sheet,
+  useLargeText,
 } from '../../ui';
-import { FilledText } from '../fabulas';
 import { useCaseLaw } from './charges';
 import { ChargeSection } from './ChargeSection';
+import { DraftPreview } from './DraftPreview';
 import { FormSections } from './FormSections';
 import { fieldStrings } from './fieldStrings';
 import { strings } from './strings';
 import { useDraftForm } from './useDraftForm';
 import type { StoredDraft } from './useStoredDraft';
 
+const GROW = { flexGrow: 1 };
+
 export function DraftEditor({ stored }: { stored: StoredDraft }) {
   const t = useStrings(strings);
   const words = useStrings(common);
   const { labels } = useStrings(fieldStrings);
+  const largeText = useLargeText();
+  const [previewing, setPreviewing] = useState(false);
   const form = useDraftForm(stored.base, stored.save);
   const draft = useStore(form.store, ({ values }) => values);
   const law = useCaseLaw(draft.charge);
@@ -45,13 +50,14 @@ export function DraftEditor({ stored }: { stored: StoredDraft }) {
     void deliver(joinSegments(segments));
   };
 
+  const preview = <DraftPreview segments={segments} missing={missing} />;
   const actions = stored.status === 'saved' && (
     <>
       <IconButton icon="duplicate-outline" label={t.duplicate} onPress={() => void stored.duplicate(draft)} />
       <IconButton icon="trash-outline" label={words.delete} onPress={() => void stored.remove(draft)} />
     </>
   );
-  const footer = (
+  const buttons = (
     <>
       <Rule />
       <Inline padded>
@@ -59,10 +65,15 @@ export function DraftEditor({ stored }: { stored: StoredDraft }) {
           kind="primary"
           icon="copy-outline"
           label={words.copy}
-          style={layout.fill}
+          style={GROW}
           disabled={law === undefined}
           onPress={() => send(copyText)}
         />
+        {!missing.length ? (
+          <IconButton icon="eye-outline" label={t.text} onPress={() => setPreviewing(true)} />
+        ) : (
+          <Button label={t.empty(missing.length)} onPress={() => setPreviewing(true)} />
+        )}
         <IconButton
           icon="share-outline"
           label={words.share}
@@ -74,7 +85,7 @@ export function DraftEditor({ stored }: { stored: StoredDraft }) {
   );
 
   return (
-    <Screen title={t.draft} actions={actions} footer={footer}>
+    <Screen title={t.draft} actions={actions} footer={!largeText && buttons}>
       {stored.status === 'failed' && (
         <Stack padded>
           <Notice tone="bad" text={t.notSaved}>
@@ -85,18 +96,15 @@ export function DraftEditor({ stored }: { stored: StoredDraft }) {
       <ChargeSection form={form} draft={draft} law={law} plan={plan} />
       <FormSections form={form} draft={draft} plan={plan} />
       <Section title={t.text} aside={stored.status === 'saved' ? t.saved : undefined}>
-        <Stack padded>
-          {missing.length ? (
-            <Notice tone="warn" title={t.missing(missing.length)} text={missing.join(' · ')} />
-          ) : (
-            <Notice tone="good" text={t.complete} />
-          )}
-          <FilledText segments={segments} />
-          <Text variant="caption" color="muted">
-            {t.origin} {t.private}
-          </Text>
-        </Stack>
+        {preview}
+        {/* In large text a fixed footer and the keyboard would leave no room for a field. */}
+        {largeText && buttons}
       </Section>
+      {previewing && (
+        <Sheet title={t.text} onClose={() => setPreviewing(false)}>
+          {preview}
+        </Sheet>
+      )}
     </Screen>
   );
 }

@@ -7,7 +7,18 @@ import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
 import { useCitation } from '../../law';
 import { go } from '../../navigation/go';
-import { Button, Empty, List, Loaded, Row, Screen, SearchField, Stack } from '../../ui';
+import {
+  Button,
+  Empty,
+  IconButton,
+  List,
+  Loaded,
+  Row,
+  Screen,
+  SearchField,
+  Stack,
+  useLargeText,
+} from '../../ui';
 import { drafts } from './store';
 import { strings } from './strings';
 
@@ -58,13 +69,16 @@ export function DraftsScreen() {
     staleTime: Infinity,
     subscribed: useIsFocused(),
   });
-  const footer = (
+  const create = () => go('Draft');
+  const largeText = useLargeText();
+  const action = largeText && <IconButton icon="add" label={t.create} onPress={create} />;
+  const footer = !largeText && (
     <Stack padded>
-      <Button kind="primary" icon="add" label={t.create} onPress={() => go('Draft')} />
+      <Button kind="primary" icon="add" label={t.create} onPress={create} />
     </Stack>
   );
   return (
-    <Screen title={t.drafts} scroll={!query.data?.length} footer={footer}>
+    <Screen title={t.drafts} scroll={!query.data?.length} actions={action} footer={footer}>
       <Loaded query={query}>
         {(all) =>
           all.length ? (

@@ -21,7 +21,7 @@ export function FabulaAnswers({ form, fabulaId, inputs }: FabulaAnswersProps) {
             <Choice
               key={name}
               label={label}
-              options={options.map(({ key, text }) => ({ value: key, label: text.replace(/,$/, '') }))}
+              options={options.map(({ key, text }) => ({ value: key, label: text }))}
               value={value}
               onChange={answer}
             />

@@ -26,16 +26,23 @@ function Sample({ fabula }: { fabula: Fabula }) {
   const segments = fillFabula(fabula, { sex, values: {} });
   return (
     <>
+      <Stack padded gap="xs">
+        <Text variant="kicker" color="muted">
+          {t.unofficial}
+        </Text>
+        <Text variant="title">{title}</Text>
+      </Stack>
+      {offence && (
+        <Row
+          strong
+          title={summaryOf(offence, language) || t.penalty}
+          subtitle={offence.citation}
+          onPress={() => go('Fine', { offenceId })}
+        />
+      )}
       <Stack padded gap="l">
-        <Stack gap="xs">
-          <Text variant="kicker" color="muted">
-            {t.unofficial}
-          </Text>
-          <Text variant="title">{title}</Text>
-        </Stack>
         {fabula.lawChanged && <LawChanged />}
         <FilledText segments={segments} />
-        <SexChoice value={sex} onChange={setSex} />
         <Inline>
           <Button
             kind="primary"
@@ -51,17 +58,8 @@ function Sample({ fabula }: { fabula: Fabula }) {
             onPress={() => void copyText(joinSegments(segments))}
           />
         </Inline>
+        <SexChoice value={sex} onChange={setSex} />
       </Stack>
-      {offence && (
-        <Section title={t.penalty}>
-          <Row
-            strong
-            title={summaryOf(offence, language) || offence.citation}
-            subtitle={offence.title}
-            onPress={() => go('Fine', { offenceId })}
-          />
-        </Section>
-      )}
       <Section title={t.grounds}>
         <RefRows refs={[part, ...rules]} />
       </Section>
