@@ -51,7 +51,7 @@ async function assemble(db: Database.Database, options: BuildOptions, report: Re
   }
   citations.settle();
 
-  const info = writeInfo(db, law, options.missingReason ?? 'No corpus of saved acts was found.');
+  const info = writeInfo(db, law, options.missingReason ?? 'No saved acts were found.');
   db.exec('VACUUM');
   return info;
 }

@@ -1,5 +1,5 @@
 import { formatDate } from '@traffic-law/core/dates';
-import { parseRef, plainNumber } from '@traffic-law/core/ids';
+import { actIdOf, parseRef, plainNumber } from '@traffic-law/core/ids';
 import { getAct, getProvision, headingOf, isInForce, visibleBlocks, type Block } from '@traffic-law/pack/law';
 import type { Sql } from '@traffic-law/pack/sql';
 import type { Command } from 'commander';
@@ -8,7 +8,8 @@ import { packOption, withPack } from '../packOption.ts';
 async function find(pack: Sql, typed: string) {
   const { id, part } = parseRef(plainNumber(typed.trim()));
   const provision = await getProvision(pack, id);
-  const act = provision && (await getAct(pack, provision.actId));
+  const act = await getAct(pack, actIdOf(id));
+if (act && !act.asOf) return { id: typed, error: `The pack lacks the text of ${act.shortName}` };
   if (!provision || !act?.asOf) return { id: typed, error: 'The pack has no such provision' };
   const blocks = visibleBlocks(provision.blocks).filter((block) => !part || block.part === part);
   if (part && !blocks.length) return { id: typed, error: 'The provision has no such part' };
@@ -55,9 +56,9 @@ export function register(program: Command): void {
           if (found.error === undefined)
             console.log(options.json ? JSON.stringify(toJson(found)) : toText(found));
           else if (options.json) console.log(JSON.stringify(found));
-          else missing.push(id);
+          else missing.push(`${id}: ${found.error}`);
         }
-        if (missing.length) throw new Error(`Not in the pack: ${missing.join(', ')}`);
+        if (missing.length) throw new Error(missing.join('; '));
       }),
     );
 }

@@ -83,7 +83,7 @@ function opensPart(pieces: readonly Piece[], at: number, previous: Piece | undef
   const { kind, text } = pieces[at] as Piece;
   if (!previous) return kind === 'text' || kind === 'table';
   if (kind !== 'text' || !/^["«“]?[А-ЯІЇЄҐA-Z]/.test(text)) return false;
-  if (previous.kind === 'sanction' || previous.kind === 'note') return !previous.text.endsWith(';');
+  if (previous.kind === 'sanction') return !previous.text.endsWith(';');
   // A list whose last item was removed ends in a semicolon.
   const listEnded = pieces.slice(pieces.indexOf(previous), at).some(({ note }) => note?.effect === 'removed');
   const runsOn = /:$/.test(previous.text) || (/[;,\-–—]$/.test(previous.text) && !listEnded);
@@ -103,7 +103,7 @@ function countParts(pieces: readonly Piece[], isReused: (part: string) => boolea
       opens.set(piece, String((count = Number(removed))));
       previous = undefined;
     } else if (opensPart(pieces, at, previous)) opens.set(piece, String(++count));
-    if (isWords(piece)) previous = piece;
+    if (isWords(piece) && piece.kind !== 'note') previous = piece;
   }
   return opens;
 }

@@ -6,7 +6,7 @@ const LABEL = /^[{" ]*(?:[СC]таття )?([\d.]*\d) - (\d+(?:-\d+)?) ?[.)]/;
 const CHAIN = /(?<![\d.])\d+(?:\.\d+)*(?: - \d+(?:\.\d+)*(?:-\d+)?)+/g;
 const NAMES_ONE = /(?:статт[яю]|статтею|пункт(?:у|ом|і)?|глав(?:а|и|і|у|ою)|розділ(?:у|ом|і)?) $/i;
 const ROMAN_INDEX = /((?:розділ|глав)\S* [IVXІХ]+) - ?(\d\d?)(?!\d)/gi;
-const SQUARE_OR_CUBE = /(?<![а-яіїє])([скд]?м) - ([23])(?![\d,.]?\d)/g;
+const SQUARE_OR_CUBE = /(?<=\/)([скд]?м) - ([23])(?![,.]?\d)/g;
 
 /** The indexed numbers that an act gives to its own articles and points: `9-27`, `172-1-2`. */
 export function ownNumbers(texts: readonly string[]): Set<string> {
