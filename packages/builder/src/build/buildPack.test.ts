@@ -8,12 +8,16 @@ import { CATALOGUE, corpusOf, folderOf, portalPage } from '../testing/index.ts';
 import { buildPack, reportFileOf } from './index.ts';
 
 const edition = (words = 'Перше.', fields = {}) =>
-  corpusOf({ code: ['Стаття 1. Змії', words, '{Частину другу статті 1 виключено на підставі Закону № 9}'] }, fields);
+  corpusOf(
+    { code: ['Стаття 1. Змії', words, '{Частину другу статті 1 виключено на підставі Закону № 9}'] },
+    fields,
+  );
 
 function project(content = {}) {
   const contentDir = folderOf({ 'acts.yaml': CATALOGUE, 'tips/empty.yaml': '[]', ...content });
   const outFile = join(folderOf({}), 'pack.db');
-  const build = (options = {}) => buildPack({ corpusDir: edition(), contentDir, outFile, steps: {}, ...options });
+  const build = (options = {}) =>
+    buildPack({ corpusDir: edition(), contentDir, outFile, steps: {}, ...options });
   return { outFile, build };
 }
 
@@ -27,12 +31,20 @@ test('the pack can be read, lists the acts that it lacks, and has its report bes
   expect(await getProvision(pack, 'code:1')).toMatchObject({ title: 'Змії', inForce: true });
   expect((await listActs(pack)).map(({ asOf }) => asOf)).toEqual(['2026-03-01', null, null, null, null]);
   pack.close();
-  expect(info).toMatchObject({ version: expect.stringMatching(/^2026\.03\.01-\w{8}$/), actsWithText: 1, missingReason: null });
+  expect(info).toMatchObject({
+    version: expect.stringMatching(/^2026\.03\.01-\w{8}$/),
+    actsWithText: 1,
+    missingReason: null,
+  });
   expect(JSON.parse(readFileSync(reportFileOf(file), 'utf8')).findings).toEqual(report.findings);
 });
 
 test('the same input gives the same bytes, and other words another version', async () => {
-  const [first, second, other] = [await project().build(), await project().build(), await project().build({ corpusDir: edition('Інше.') })];
+  const [first, second, other] = [
+    await project().build(),
+    await project().build(),
+    await project().build({ corpusDir: edition('Інше.') }),
+  ];
   expect(readFileSync(first.file).equals(readFileSync(second.file))).toBe(true);
   expect(other.info.version).not.toBe(first.info.version);
 });
@@ -41,7 +53,10 @@ test.each([
   [{ 'acts/bad.html': '' }, /bad\.html: the file is empty/],
   [{ 'bad.html': portalPage(['Стаття 1. Змії', 'Текст.']).slice(0, -40) }, /bad\.html: the page is cut off/],
   [{ 'bad.html': portalPage(['Документ тимчасово недоступний.']) }, /bad\.html: no article or point/],
-  [{ 'a.html': portalPage(['Стаття 1. Змії']), 'b.html': portalPage(['Стаття 1. Змії']) }, /b\.html: it is the same act as .*a\.html/],
+  [
+    { 'a.html': portalPage(['Стаття 1. Змії']), 'b.html': portalPage(['Стаття 1. Змії']) },
+    /b\.html: it is the same act as .*a\.html/,
+  ],
 ])('a bad corpus fails the build and the previous pack stays: %#', async (files, message) => {
   const { build, outFile } = project();
   await build();
@@ -55,7 +70,10 @@ test('a pack without texts says why, and never replaces a fuller one', async () 
   const { build, outFile } = project();
   writeFileSync(outFile, 'not a pack');
   const bare = await build({ corpusDir: null, missingReason: 'No network.' });
-  expect(bare).toMatchObject({ keptPrevious: false, info: { actsWithText: 0, missingReason: 'No network.' } });
+  expect(bare).toMatchObject({
+    keptPrevious: false,
+    info: { actsWithText: 0, missingReason: 'No network.' },
+  });
   const full = await build();
   expect(await build({ corpusDir: null })).toMatchObject({ keptPrevious: true, info: full.info });
 });
@@ -67,12 +85,16 @@ test('an act outside the catalogue is reported, and a repealed one is not law', 
   });
   const results = [];
   const { report } = await project().build({ corpusDir, steps: citing(['code:1'], results) });
-  expect(report.findings.map(({ kind }) => kind)).toEqual(expect.arrayContaining(['act-repealed', 'act-not-catalogued']));
+  expect(report.findings.map(({ kind }) => kind)).toEqual(
+    expect.arrayContaining(['act-repealed', 'act-not-catalogued']),
+  );
   expect(results[0].inForce).toBe(false);
 });
 
 test('every citation that does not resolve is listed at once', async () => {
-  await expect(project().build({ steps: citing(['code:1#1', 'code:9', 'code:1#7', 'nothing:1', 'law:5']) })).rejects.toThrow(
+  await expect(
+    project().build({ steps: citing(['code:1#1', 'code:9', 'code:1#7', 'nothing:1', 'law:5']) }),
+  ).rejects.toThrow(
     'Citations do not resolve: tips/one cites code:9, which does not exist; tips/one cites code:1#7, which has no such part; tips/one cites nothing:1, which names no catalogued act',
   );
 });
@@ -87,7 +109,10 @@ test('changed words are reported until they are accepted', async () => {
   };
   await cite({ accept: true });
   expect(await cite({})).toEqual({ changed: false, warnings: ['citation-not-in-force'] });
-  expect(await cite({ corpusDir: edition('Інше.') })).toEqual({ changed: true, warnings: ['citation-changed', 'citation-not-in-force'] });
+  expect(await cite({ corpusDir: edition('Інше.') })).toEqual({
+    changed: true,
+    warnings: ['citation-changed', 'citation-not-in-force'],
+  });
   await cite({ corpusDir: edition('Інше.'), accept: 'tips' });
   expect((await cite({ corpusDir: edition('Інше.') })).changed).toBe(false);
 });
@@ -104,10 +129,19 @@ test('an earlier edition may lack what was cited in a later one', async () => {
 const tip = z.object({ id: z.string(), text: z.string() });
 
 test('staff edits replace and add entries', async () => {
-  const { build } = project({ 'tips/a.yaml': '[{id: a, text: one}, {id: b, text: two}]', 'tips/c.yaml': '{id: c, text: three}' });
+  const { build } = project({
+    'tips/a.yaml': '[{id: a, text: one}, {id: b, text: two}]',
+    'tips/c.yaml': '{id: c, text: three}',
+  });
   let texts;
-  const tips = (context) => void (texts = context.applyOverrides('tips', context.readContent('tips', tip), tip).map(({ text }) => text));
-  await build({ steps: { tips }, overrides: { tips: { b: { id: 'b', text: 'edited' }, d: { id: 'd', text: 'new' } } } });
+  const tips = (context) =>
+    void (texts = context
+      .applyOverrides('tips', context.readContent('tips', tip), tip)
+      .map(({ text }) => text));
+  await build({
+    steps: { tips },
+    overrides: { tips: { b: { id: 'b', text: 'edited' }, d: { id: 'd', text: 'new' } } },
+  });
   expect(texts).toEqual(['one', 'edited', 'three', 'new']);
 });
 

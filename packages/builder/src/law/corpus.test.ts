@@ -38,8 +38,8 @@ function packWords({ sections, provisions }) {
     maybe.push(kind === 'article' ? `Стаття ${number}` : number);
     for (const { text } of blocks) {
       // A removed article whose number was given out again had a heading of its own.
-if (text.startsWith(`Статтю ${number} виключено`) && title) maybe.push(number);
-const isSign = kind === 'sign' || kind === 'marking';
+      if (text.startsWith(`Статтю ${number} виключено`) && title) maybe.push(number);
+      const isSign = kind === 'sign' || kind === 'marking';
       (isSign && shared.has(text) ? maybe : sure).push(text);
       if (isSign) shared.add(text);
     }
@@ -64,7 +64,9 @@ describeWith(['corpus'], 'every act', ({ corpus }) => {
         const spare = (source.get(word) ?? 0) - (sure.get(word) ?? 0);
         // The older page misprints the first group of signs as 34, and of markings as 35.
         const isMisprint = act.id === 'pdr' && folder !== corpus && /^3[45]$/.test(word) && spare > 0;
-        return (spare < 0 || spare > (maybe.get(word) ?? 0)) && !isMisprint ? `${act.id}: ${word} ${spare}` : [];
+        return (spare < 0 || spare > (maybe.get(word) ?? 0)) && !isMisprint
+          ? `${act.id}: ${word} ${spare}`
+          : [];
       });
     });
     expect(files.length).toBeGreaterThan(2);
@@ -88,7 +90,10 @@ describeWith(['corpus'], 'every act', ({ corpus }) => {
     const unpunished = ['kupap', 'kk'].flatMap((id) =>
       acts.get(id).provisions.filter(({ kind, blocks }) => {
         const words = blocks.filter((block) => block.kind === 'text' || block.kind === 'sanction');
-        return kind === 'article' && words.some(({ text }, at) => /[-–]$/.test(text) && words[at + 1]?.kind !== 'sanction');
+        return (
+          kind === 'article' &&
+          words.some(({ text }, at) => /[-–]$/.test(text) && words[at + 1]?.kind !== 'sanction')
+        );
       }),
     );
     expect(unpunished.map(({ id }) => id)).toEqual([]);
@@ -101,9 +106,13 @@ describeWith(['corpus'], 'every act', ({ corpus }) => {
     expect(punished('kupap:122-2')).toEqual(['1', '2']);
     expect(punished('kupap:135')).toEqual(['1', '1', '1', '1', '1']);
     expect(punished('kupap:166-6').slice(-3)).toEqual(['6', '9', '10']);
-    expect(['kupap:14', 'kupap:14-1', 'kupap:122-1'].map((id) => get(id).inForce)).toEqual([true, false, false]);
+    expect(['kupap:14', 'kupap:14-1', 'kupap:122-1'].map((id) => get(id).inForce)).toEqual([
+      true,
+      false,
+      false,
+    ]);
     expect(isInForce(get('kupap:258'), '6')).toBe(true);
-expect(get('kupap:255').blocks.find(({ text }) => text.startsWith('2) ')).part).toBe('1');
+    expect(get('kupap:255').blocks.find(({ text }) => text.startsWith('2) ')).part).toBe('1');
     expect(shapeOf(get('kk:185')).filter((shape) => shape.startsWith('sanction'))).toHaveLength(5);
   });
 });
@@ -119,7 +128,9 @@ describeWith(['corpus'], 'the current texts', ({ corpus }) => {
       .get('kupap')
       .provisions.filter(({ number }) => /^(21[89]|22\d|255)(-|$)/.test(number))
       .flatMap((provision) => findArticleMentions(wordsOf(provision)))
-      .flatMap(({ parts, articles: [article] }) => (article ? parts.map(({ number }) => [`kupap:${article.number}`, number]) : []));
+      .flatMap(({ parts, articles: [article] }) =>
+        article ? parts.map(({ number }) => [`kupap:${article.number}`, number]) : [],
+      );
     const missing = cited.filter(([id, part]) => !isInForce(law.get(id), part)).map((ref) => ref.join('#'));
     expect(cited.length).toBeGreaterThan(300);
     // A gap of the source: 221 still names a part that was excluded.
@@ -131,18 +142,28 @@ describeWith(['corpus'], 'the current texts', ({ corpus }) => {
       .flatMap(({ id, blocks }) => blocks.map((block) => ({ ...block, id })))
       .filter(({ derived, text }) => derived && /^Частина \S+ статті \S+ (із змінами|в редакції)/.test(text));
     expect(notes.length).toBeGreaterThan(200);
-    expect(notes.filter(({ text, part }) => findArticleMentions(text)[0].parts[0].number !== part)).toEqual([]);
+    expect(notes.filter(({ text, part }) => findArticleMentions(text)[0].parts[0].number !== part)).toEqual(
+      [],
+    );
   });
 
   test('the statutes and the Constitution have every article', () => {
-    const gaps = law.report.findings.filter(({ kind }) => kind === 'numbering-gap').map(({ message }) => message);
+    const gaps = law.report.findings
+      .filter(({ kind }) => kind === 'numbering-gap')
+      .map(({ message }) => message);
     // Its section VII was removed whole.
-    expect(gaps.filter((gap) => /татут|Конституц/.test(gap))).toEqual(['Конституція України has no articles 121–123']);
+    expect(gaps.filter((gap) => /татут|Конституц/.test(gap))).toEqual([
+      'Конституція України has no articles 121–123',
+    ]);
   });
 
   test('notes that carry law stay in sight', () => {
     for (const id of ['pdr:1.10', 'pdr:2.1', 'pdr:22.5', 'kk:81', 'kupap:204-3']) {
-      expect([id, law.get(id).inForce, law.get(id).blocks.some(({ kind }) => kind === 'notice')]).toEqual([id, true, true]);
+      expect([id, law.get(id).inForce, law.get(id).blocks.some(({ kind }) => kind === 'notice')]).toEqual([
+        id,
+        true,
+        true,
+      ]);
     }
   });
 });

@@ -19,7 +19,8 @@ test('a byte order mark, Windows line ends and unclosed paragraphs change nothin
 });
 
 test('a table of data keeps its cells, and one that only lays text out gives paragraphs', () => {
-  const data = '<div><table><tr><td><p>Вид</p></td><td><p>Маса,<br>кг</p></td></tr><tr><td></td><td>2</td></tr></table></div>';
+  const data =
+    '<div><table><tr><td><p>Вид</p></td><td><p>Маса,<br>кг</p></td></tr><tr><td></td><td>2</td></tr></table></div>';
   const layout = '<table><tr><td></td><td><p>ЗАТВЕРДЖЕНО</p></td></tr></table>';
   expect(readPage(portalPage([data, layout])).paragraphs).toEqual([
     { text: 'Вид\tМаса, кг\n\t2', table: true },
@@ -27,15 +28,24 @@ test('a table of data keeps its cells, and one that only lays text out gives par
   ]);
 });
 
+test('cells stay under their headings where others span rows or columns', () => {
+const table = '<table><tr><td rowspan=2>Вид</td><td colspan="2">Маса</td></tr><tr><td>удень</td><td>уночі</td></tr><tr><td>змій</td><td>1</td><td>2</td></tr></table>';
+expect(readPage(portalPage([table])).paragraphs[0].text).toBe('Вид\tМаса\t\n\tудень\tуночі\nзмій\t1\t2');
+});
+
 test('a page cut off anywhere is refused', () => {
-  for (let length = 0; length < page.length; length++) expect(() => readPage(page.slice(0, length))).toThrow();
+  for (let length = 0; length < page.length; length++)
+    expect(() => readPage(page.slice(0, length))).toThrow();
 });
 
 test.each([
   [' \n', 'the file is empty'],
   [page.slice(0, page.indexOf('нитка')), 'cut off'],
   [`${page.slice(0, page.indexOf('нитка'))}</body></html>`, 'cut off'],
-  ['<html><head><title>429 Too Many Requests</title></head></html>', 'error page or holds no act («429 Too Many Requests»)'],
+  [
+    '<html><head><title>429 Too Many Requests</title></head></html>',
+    'error page or holds no act («429 Too Many Requests»)',
+  ],
   ['{"error":"token"}', 'error page or holds no act'],
   [portalPage([]), 'no text'],
   [portalPage(['Змій'], { asOf: '' }), 'no date'],

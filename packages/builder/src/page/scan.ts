@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { openCell, readTable, type Cell } from './table.ts';
 import type { Paragraph } from './types.ts';
 
 export interface Scan {
@@ -18,29 +19,29 @@ const tidy = (raw: string) =>
     .replace(/ ?\u2028\s*/g, '\n')
     .trim();
 
-/** Gathers the act's text into paragraphs. A table with one cell a row only lays text out, so it gives paragraphs too. */
+/** Gathers the act's text into paragraphs.   */
 class Collector {
   readonly paragraphs: Paragraph[] = [];
   private text = '';
   private tableDepth = 0;
-  private rows: string[][][] = [];
+  private rows: Cell[][] = [];
 
   write(text: string) {
     this.text += text;
   }
 
-  open(tag: string) {
+  open(tag: string, attributes: Record<string, string>) {
     if (tag === 'br') this.write(BREAK);
     if (BLOCKS.has(tag) || tag === 'table') this.flush();
     if (tag === 'table') this.tableDepth++;
     if (this.tableDepth !== 1) return;
     if (tag === 'tr') this.rows.push([]);
-    if (tag === 'td' || tag === 'th') this.rows.at(-1)?.push([]);
+    if (tag === 'td' || tag === 'th') this.rows.at(-1)?.push(openCell(attributes));
   }
 
   close(tag: string) {
     if (BLOCKS.has(tag) || tag === 'td' || tag === 'th' || tag === 'table') this.flush();
-    if (tag === 'table' && --this.tableDepth === 0) this.endTable();
+    if (tag === 'table' && --this.tableDepth === 0) this.paragraphs.push(...readTable(this.rows.splice(0)));
   }
 
   private flush() {
@@ -48,19 +49,8 @@ class Collector {
     this.text = '';
     if (!text) return;
     const cell = this.rows.at(-1)?.at(-1);
-    if (cell) cell.push(text);
+    if (cell) cell.paragraphs.push(text);
     else this.paragraphs.push({ text });
-  }
-
-  private endTable() {
-    const rows = this.rows.filter((row) => row.some((cell) => cell.length));
-    this.rows = [];
-    if (rows.every((row) => row.filter((cell) => cell.length).length === 1)) {
-      for (const text of rows.flat(2)) this.paragraphs.push({ text });
-      return;
-    }
-    const lines = rows.map((row) => row.map((cell) => cell.join(' ').replaceAll('\n', ' ')).join('\t'));
-    this.paragraphs.push({ text: lines.join('\n'), table: true });
   }
 }
 
@@ -71,10 +61,11 @@ export function scan(html: string): Scan {
   let headTag = '';
 
   new Parser({
-    onopentag(tag, { id, name, content }) {
+    onopentag(tag, attributes) {
+const { id, name, content } = attributes;
       if (found.body === 'open') {
         if (tag === 'div') divDepth++;
-        collector.open(tag);
+        collector.open(tag, attributes);
       } else if (found.body === 'absent') {
         headTag = tag;
         if (tag === 'div' && id === 'article') found.body = 'open';

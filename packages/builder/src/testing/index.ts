@@ -15,7 +15,9 @@ export interface PageFields {
 /** Invented paragraphs in the portal's markup. One that begins with a tag is put in as it is. */
 export function portalPage(paragraphs: readonly string[], fields: PageFields = {}): string {
   const { nreg = '1-01', asOf = '01.03.2026', status = 'Чинний' } = fields;
-  const body = paragraphs.map((text, at) => (text.startsWith('<') ? text : `<p><a name="n${at}"></a>\n${text} </p>`));
+  const body = paragraphs.map((text, at) =>
+    text.startsWith('<') ? text : `<p><a name="n${at}"></a>\n${text} </p>`,
+  );
   return `<html><head><meta name="Stan" content="${status}"><meta name="Nreg" content="${nreg}">
 <title>Про вигадку ${nreg}</title></head><body><h3>Текст документа від ${asOf}:</h3>
 <div id=article>\n${body.join('\n')}\n</div><hr></body></html>`;

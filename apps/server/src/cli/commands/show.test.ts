@@ -7,17 +7,38 @@ import { CATALOGUE, corpusOf, folderOf } from '@traffic-law/builder/testing';
 const folder = folderOf({ 'acts.yaml': CATALOGUE, 'junk.db': 'not a pack', 'pages/cut.html': '' });
 const pack = join(folder, 'pack.db');
 const cli = (...args) =>
-  spawnSync(process.execPath, ['--import', 'tsx', join(__dirname, '../main.ts'), ...args], { encoding: 'utf8' });
+  spawnSync(process.execPath, ['--import', 'tsx', join(__dirname, '../main.ts'), ...args], {
+    encoding: 'utf8',
+  });
 
 beforeAll(async () => {
-  const code = ['Стаття 1 - 1 . Змії', 'Запуск змія -', 'тягне за собою штраф.', '{Стаття 1 - 1 в редакції Закону № 9}'];
+  const code = [
+    'Стаття 1 - 1 . Змії',
+    'Запуск змія -',
+    'тягне за собою штраф.',
+    '{Стаття 1 - 1 в редакції Закону № 9}',
+  ];
   await buildPack({ corpusDir: corpusOf({ code }), contentDir: folder, outFile: pack, steps: {} });
 });
 
 test('show --json answers every id on its own line, without the folded history', () => {
-  const { stdout, status } = cli('show', 'code:1-1', 'code:9', 'law:1', 'code:1¹#2', '--json', '--pack', pack);
+  const { stdout, status } = cli(
+    'show',
+    'code:1-1',
+    'code:9',
+    'law:1',
+    'code:1¹#2',
+    '--json',
+    '--pack',
+    pack,
+  );
   expect(status).toBe(0);
-  expect(stdout.trim().split('\n').map((line) => JSON.parse(line))).toEqual([
+  expect(
+    stdout
+      .trim()
+      .split('\n')
+      .map((line) => JSON.parse(line)),
+  ).toEqual([
     {
       id: 'code:1-1',
       title: 'Змії',

@@ -9,7 +9,7 @@ async function find(pack: Sql, typed: string) {
   const { id, part } = parseRef(plainNumber(typed.trim()));
   const provision = await getProvision(pack, id);
   const act = await getAct(pack, actIdOf(id));
-if (act && !act.asOf) return { id: typed, error: `The pack lacks the text of ${act.shortName}` };
+  if (act && !act.asOf) return { id: typed, error: `The pack lacks the text of ${act.shortName}` };
   if (!provision || !act?.asOf) return { id: typed, error: 'The pack has no such provision' };
   const blocks = visibleBlocks(provision.blocks).filter((block) => !part || block.part === part);
   if (part && !blocks.length) return { id: typed, error: 'The provision has no such part' };

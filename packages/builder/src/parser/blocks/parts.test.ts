@@ -3,17 +3,41 @@ import { inventLaw, shapeOf } from '../../testing/index.ts';
 
 const FINE = 'тягне за собою накладення штрафу.';
 const removed = (part) => `{Частину ${part} статті 1 виключено на підставі Закону № 9 }`;
-const article = async (...paragraphs) => (await inventLaw({ code: ['Стаття 1. Змії', ...paragraphs] })).get('code:1');
+const article = async (...paragraphs) =>
+  (await inventLaw({ code: ['Стаття 1. Змії', ...paragraphs] })).get('code:1');
 
 test('a disposition with its list and all its sanctions is one counted part', async () => {
-  const provision = await article('Запуск змія:', 'уночі -', 'тягне за собою штраф;', 'удень -', FINE, 'Те саме вдруге -', FINE, 'Примітка . Змій літає.', 'Нитка теж.');
-  expect(shapeOf(provision)).toEqual(['text 1', 'text 1', 'sanction 1', 'text 1', 'sanction 1', 'text 2', 'sanction 2', 'note', 'note']);
+  const provision = await article(
+    'Запуск змія:',
+    'уночі -',
+    'тягне за собою штраф;',
+    'удень -',
+    FINE,
+    'Те саме вдруге -',
+    FINE,
+    'Примітка . Змій літає.',
+    'Нитка теж.',
+  );
+  expect(shapeOf(provision)).toEqual([
+    'text 1',
+    'text 1',
+    'sanction 1',
+    'text 1',
+    'sanction 1',
+    'text 2',
+    'sanction 2',
+    'note',
+    'note',
+  ]);
   expect(provision.blocks[0].derived).toBe(true);
 });
 
 test('a sanction in its disposition’s paragraph is split off', async () => {
   const { blocks } = await article(`Запуск змія - ${FINE}`);
-  expect(blocks.map(({ kind, text }) => [kind, text])).toEqual([['text', 'Запуск змія -'], ['sanction', FINE]]);
+  expect(blocks.map(({ kind, text }) => [kind, text])).toEqual([
+    ['text', 'Запуск змія -'],
+    ['sanction', FINE],
+  ]);
 });
 
 test('only a penal act has sanctions', async () => {
@@ -22,7 +46,11 @@ test('only a penal act has sanctions', async () => {
 });
 
 test('a removed part keeps its number', async () => {
-  expect(shapeOf(await article('Перше.', removed('другу'), 'Третє.'))).toEqual(['text 1', 'notice 2', 'text 3']);
+  expect(shapeOf(await article('Перше.', removed('другу'), 'Третє.'))).toEqual([
+    'text 1',
+    'notice 2',
+    'text 3',
+  ]);
 });
 
 test.each([
@@ -34,24 +62,55 @@ test.each([
 });
 
 test('a sentence inside a numbered list opens no part', async () => {
-  const provision = await article('Змії бувають:', '1) паперові.', 'Вони легкі;', '2) шовкові.', 'Інших немає.');
+  const provision = await article(
+    'Змії бувають:',
+    '1) паперові.',
+    'Вони легкі;',
+    '2) шовкові.',
+    'Інших немає.',
+  );
   expect(provision.blocks.map(({ part }) => part)).toEqual(['1', '1', '1', '1', '2']);
 });
 
 test('printed parts stand, and the items of a remark are none of them', async () => {
-  const provision = await article('1. Крадіжка змія -', 'карається штрафом.', removed('другу'), '2 - 1 . Звільняється той, хто повернув.', 'Примітка. 1. Змій є річчю.', '2. Нитка теж.', '3. І хвіст.');
-  expect(shapeOf(provision)).toEqual(['text 1', 'sanction 1', 'notice 2', 'text 2-1', 'note', 'note', 'note']);
+  const provision = await article(
+    '1. Крадіжка змія -',
+    'карається штрафом.',
+    removed('другу'),
+    '2 - 1 . Звільняється той, хто повернув.',
+    'Примітка. 1. Змій є річчю.',
+    '2. Нитка теж.',
+    '3. І хвіст.',
+  );
+  expect(shapeOf(provision)).toEqual([
+    'text 1',
+    'sanction 1',
+    'notice 2',
+    'text 2-1',
+    'note',
+    'note',
+    'note',
+  ]);
   expect(provision.blocks.some(({ derived }) => derived)).toBe(false);
 });
 
 test('a list goes on after a remark in its middle', async () => {
-  const provision = await article('1. Зазначають:', '1) колір.', 'Примітка. Будь-який.', '2) вагу.', '2. Інше.');
-  expect(shapeOf(provision)).toEqual(['text 1', 'text 1', 'note', 'text 1', 'text 2']);
+  const provision = await article(
+    '1. Зазначають:',
+    '1) колір.',
+    'Примітка. Будь-який.',
+    '2) вагу.',
+    '2. Інше.',
+  );
+  expect(shapeOf(provision)).toEqual(['text 1', 'text 1', 'note 1', 'text 1', 'text 2']);
 });
 
 test('a first part without a number is counted', async () => {
   const { blocks } = await article('Перше.', '2. Друге.');
-  expect(blocks.map(({ part, derived }) => [part, derived])).toEqual([['1', true], ['2', undefined]]);
+  expect(blocks.map(({ part, derived }) => [part, derived])).toEqual([
+    ['1', true],
+    ['2', undefined],
+  ]);
 });
 
 test('a note that is never closed ends with its line', async () => {

@@ -54,8 +54,9 @@ function markRemarks(pieces: Piece[], isArticle: boolean): void {
     const entry = Number(/^(\d+)\) /.exec(piece.text)?.[1] ?? NaN);
     const resumesList = entry === listed.outer + 1 && entry !== listed.own + 1;
     // A remark between two entries of a list is one paragraph long.
-const wasAside = REMARK.test(words[at - 1]?.text ?? '') && words[at - 2]?.text.endsWith(';');
-if (resumesList || wasAside || piece.kind === 'sanction' || words[at + 1]?.kind === 'sanction') item = null;
+    const wasAside = REMARK.test(words[at - 1]?.text ?? '') && words[at - 2]?.text.endsWith(';');
+    if (resumesList || wasAside || piece.kind === 'sanction' || words[at + 1]?.kind === 'sanction')
+      item = null;
     else if (REMARK.test(piece.text)) item = /^\S+ 1\./.test(piece.text) ? 1 : 0;
     else if (item !== null && (number === item + 1 || (item > 0 && number > item && isArticle)))
       item = number;

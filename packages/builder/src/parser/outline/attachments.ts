@@ -32,8 +32,9 @@ export function splitPieces(lines: Line[], hasCover: boolean): Pieces {
   // A law with articles may have a signed cover too, so its end is looked for after the first article.
   const first = hasCover ? 0 : rest.findIndex(({ text }) => /^Стаття \d/.test(text));
   // «І. Терміни» above a first point is a heading, not a name.
-const signsOff = (line: Line, at: number) => isSigned(line) && !/^(?:Стаття |1\. )/.test(rest[at + 1]?.text ?? '');
-let end = rest.findIndex(
+  const signsOff = (line: Line, at: number) =>
+    isSigned(line) && !/^(?:Стаття |1\. )/.test(rest[at + 1]?.text ?? '');
+  let end = rest.findIndex(
     (line, at) => at > first && (ANNEX.test(line.text) || APPROVED.test(line.text) || signsOff(line, at)),
   );
   if (end < 0) end = rest.length;

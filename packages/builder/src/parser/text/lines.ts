@@ -18,7 +18,8 @@ const ONLY_A_LABEL = new RegExp(
   `^(?:(?:[СC]таття|Глава|Розділ|§) \\S+|[\\d.]*${NUMBER}[.)]?|[а-яґєії]\\))?$`,
 );
 // The portal's marks round an edited passage, a picture's stand-in, and the rule above a footnote.
-const NOT_TEXT = /^\/[*-] ?|(?<=[\s.;:}])[*-]\/$|^\[ image \](?:$|\n)|^\*\*\*$|^_{5,12}(?:$|\s(?=\*|Примітк))/g;
+const NOT_TEXT =
+  /^\/[*-] ?|(?<=[\s.;:}])[*-]\/$|^\[ image \](?:$|\n)|^\*\*\*$|^_{5,12}(?:$|\s(?=\*|Примітк))/g;
 const NOTES_IN_A_TABLE = /^Примітк[аи][.:]\t/;
 
 // Links and emphasis leave spaces behind them: «статті 45 , 46».
