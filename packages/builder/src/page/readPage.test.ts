@@ -29,8 +29,9 @@ test('a table of data keeps its cells, and one that only lays text out gives par
 });
 
 test('cells stay under their headings where others span rows or columns', () => {
-const table = '<table><tr><td rowspan=2>Вид</td><td colspan="2">Маса</td></tr><tr><td>удень</td><td>уночі</td></tr><tr><td>змій</td><td>1</td><td>2</td></tr></table>';
-expect(readPage(portalPage([table])).paragraphs[0].text).toBe('Вид\tМаса\t\n\tудень\tуночі\nзмій\t1\t2');
+  const table =
+    '<table><tr><td rowspan=2>Вид</td><td colspan="2">Маса</td></tr><tr><td>удень</td><td>уночі</td></tr><tr><td>змій</td><td>1</td><td>2</td></tr></table>';
+  expect(readPage(portalPage([table])).paragraphs[0].text).toBe('Вид\tМаса\t\n\tудень\tуночі\nзмій\t1\t2');
 });
 
 test('a page cut off anywhere is refused', () => {

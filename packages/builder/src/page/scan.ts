@@ -62,7 +62,7 @@ export function scan(html: string): Scan {
 
   new Parser({
     onopentag(tag, attributes) {
-const { id, name, content } = attributes;
+      const { id, name, content } = attributes;
       if (found.body === 'open') {
         if (tag === 'div') divDepth++;
         collector.open(tag, attributes);

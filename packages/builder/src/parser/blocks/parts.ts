@@ -29,8 +29,8 @@ function spread(pieces: Piece[], opens: ReadonlyMap<Piece, string>, derived: boo
       piece.note?.effect === 'removed' &&
       !/^(?:point|paragraph)$/.test(piece.note.subject);
     // A remark is the whole article's, unless its part goes on after it.
-const next = piece.kind === 'note' && pieces.slice(at).find(({ kind }) => kind === 'text');
-const isRemark = piece.kind === 'note' && !piece.text.startsWith('*') && (!next || opens.has(next));
+    const next = piece.kind === 'note' && pieces.slice(at).find(({ kind }) => kind === 'text');
+    const isRemark = piece.kind === 'note' && !piece.text.startsWith('*') && (!next || opens.has(next));
     if (!own || isApart || isRemark) continue;
     piece.part = own;
     if (derived) piece.derived = true;
