@@ -13,8 +13,8 @@ export interface Hit extends Shelf {
   id: ProvisionId;
   /** What an offence, a fabula or a memo rests on. */
   restsOn: Ref | null;
-  number: string;
   title: MarkedText;
+  punishes: boolean;
   /** False also where only the paragraph shown is not law. */
   inForce: boolean;
   part: string | null;
@@ -29,7 +29,6 @@ interface Row {
   doc: number;
   id: string;
   restsOn: string | null;
-  number: string | null;
   title: string;
   inForce: number | null;
   windowSize: number;
@@ -61,7 +60,7 @@ function wanted(match: Match, row: Row): (string | number | null)[] {
 }
 
 function toHit(match: Match, row: Row, paragraphs: Paragraph[], findWords: WordFinder): Hit {
-  const { doc, kind, collection, actId } = match;
+  const { doc, kind, collection, actId, punishes } = match;
   const part = partOf(match, row);
   const ofPart = paragraphs.filter((paragraph) => part && paragraph.part === part);
   const options = (ofPart.length ? ofPart : paragraphs).map((paragraph) => {
@@ -74,7 +73,7 @@ function toHit(match: Match, row: Row, paragraphs: Paragraph[], findWords: WordF
   const pointed = best !== undefined && (ofPart.length > 0 || best.weight > weightOfWords(inTitle) * 0.99);
   const deadPart = ofPart.length > 0 && ofPart.every(({ kind, isVoid }) => isVoid || kind === 'notice');
   return {
-    ...{ doc, kind, collection, actId, id: row.id, restsOn: row.restsOn, number: row.number ?? '' },
+    ...{ doc, kind, collection, actId, punishes, id: row.id, restsOn: row.restsOn },
     title: marked(row.title, inTitle),
     inForce: row.inForce !== 0 && !best?.isVoid && !deadPart,
     part: pointed ? best.part : null,
@@ -86,7 +85,7 @@ function toHit(match: Match, row: Row, paragraphs: Paragraph[], findWords: WordF
 
 const readRows = (db: Sql, matches: readonly Match[]) =>
   db.query<Row>(
-    `SELECT doc, d.id, rests_on AS restsOn, number, coalesce(d.title, p.title) AS title, in_force AS inForce,
+    `SELECT doc, d.id, rests_on AS restsOn, coalesce(d.title, p.title) AS title, in_force AS inForce,
        window_size AS windowSize, parts
      FROM search_documents d LEFT JOIN provisions p ON d.title IS NULL AND p.id = d.id WHERE doc IN ${JSON_LIST}`,
     [JSON.stringify(matches.map(({ doc }) => doc))],

@@ -11,6 +11,8 @@ export interface Match extends Shelf {
   doc: number;
   score: number;
   evidence: Evidence;
+  /** It has a sanction. */
+  punishes: boolean;
   /** The part that the query cites. */
   part: string | null;
   /** The block that has the quoted phrase. */
@@ -56,7 +58,14 @@ export function rank(catalogue: Catalogue, question: Question, docs: readonly nu
     if (asCited && citation.firm) score += CITED + asCited.likelihood;
     else if (asCited) score += WEIGHTS.number * catalogue.prior(doc) * evidence.coverage;
     if (score < CITED / 2 && catalogue.has(doc, NOT_IN_FORCE)) score -= CITED;
-    return { ...shelf, doc, score, evidence, part: asCited?.part ?? null };
+    return {
+      ...shelf,
+      doc,
+      score,
+      evidence,
+      punishes: catalogue.has(doc, PUNISHES),
+      part: asCited?.part ?? null,
+    };
   });
   matches.sort((a, b) => b.score - a.score || a.doc - b.doc);
   const least = (matches[0]?.evidence.coverage ?? 0) * LEAST_COVERAGE;

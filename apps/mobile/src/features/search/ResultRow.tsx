@@ -1,0 +1,90 @@
+import { toRef } from '@traffic-law/core/ids';
+import { summaryOf } from '@traffic-law/pack/fines';
+import { isExtra, type ExtraKind, type Match } from '@traffic-law/pack/search';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage, useStrings } from '../../i18n';
+import { MarkedText, useCitation } from '../../law';
+import { GUTTER, space, Span, Text, Touchable, useColors } from '../../ui';
+import { openHit } from './openHit';
+import type { Result, Results } from './results';
+import { strings } from './strings';
+import { useResult } from './useResults';
+
+function useSource({ kind, id, part, restsOn, penalties, offence }: Result): string {
+  const t = useStrings(strings);
+  const citation = useCitation();
+  if (isExtra({ kind })) {
+    const basis = offence?.citation ?? (restsOn && kind !== 'memo' && citation(restsOn));
+    return [t.kinds[kind as ExtraKind], basis].filter(Boolean).join(' · ');
+  }
+  return penalties?.citation ?? citation(toRef(id, kind === 'article' ? part : null));
+}
+
+function Words({ result }: { result: Result }) {
+  const t = useStrings(strings);
+  const language = useLanguage();
+  const source = useSource(result);
+  const { title, snippet, inForce, penaltiesByPart } = result;
+  const punished = result.penalties ?? result.offence;
+  const penalty = punished && summaryOf(punished, language);
+  return (
+    <>
+      <Text variant="label" color="accent">
+        {source}
+        {inForce ? null : <Span color="bad">{` · ${t.notInForce}`}</Span>}
+      </Text>
+      {title.text ? (
+        <Text variant="heading" numberOfLines={3}>
+          <MarkedText {...title} />
+        </Text>
+      ) : null}
+      {snippet && (
+        <Text testID="snippet" variant="law" scale={0.88} color={title.text ? 'muted' : 'ink'}>
+          <MarkedText {...snippet} />
+        </Text>
+      )}
+      {penalty ? (
+        <Text testID="penalty" variant="heading" color="accent">
+          {penalty}
+        </Text>
+      ) : null}
+      {penaltiesByPart && (
+        <Text variant="caption" color="muted">
+          {t.byParts}
+        </Text>
+      )}
+    </>
+  );
+}
+
+interface ResultRowProps {
+  results: Results;
+  match: Match;
+  onOpen: () => void;
+}
+
+/** Where it is, what it is called, the words that answer, and what it costs. */
+export const ResultRow = memo(function ResultRow({ results, match, onOpen }: ResultRowProps) {
+  const colors = useColors();
+  const result = useResult(results, match);
+  if (!result) return <View style={styles.unread} />;
+  const open = () => {
+    onOpen();
+    openHit(result);
+  };
+  return (
+    <Touchable testID="result" onPress={open} style={styles.row}>
+      <View style={[styles.words, { borderColor: colors.rule }]}>
+        <Words result={result} />
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: GUTTER },
+  words: { gap: space.xs, paddingVertical: space.m, borderBottomWidth: 1 },
+  // About a row's height, so that the list reads only the rows in sight.
+  unread: { minHeight: 150 },
+});

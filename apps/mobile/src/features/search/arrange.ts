@@ -1,0 +1,59 @@
+import type { Answer, Match } from '@traffic-law/pack/search';
+
+export type Line =
+  | { type: 'heading'; key: string; title: 'best' | 'practical' }
+  | { type: 'act'; key: string; actId: string; count: number }
+  | { type: 'hit'; key: string; match: Match }
+  | { type: 'more'; key: string; actId: string; count: number };
+
+const BEST = 3;
+const SHOWN_OF_ACT = 2;
+const MOST_EXTRAS = { memo: 1, offence: 2, fabula: 1 };
+/** An extra is offered beside provisions only if it answers nearly as much of the query as the best of them. */
+const LEAST_COVERAGE = 0.75;
+
+const hit = (match: Match): Line => ({ type: 'hit', key: String(match.doc), match });
+
+const section = (title: 'best' | 'practical', matches: Match[]): Line[] =>
+  matches.length ? [{ type: 'heading', key: title, title }, ...matches.map(hit)] : [];
+
+function byAct(matches: readonly Match[], opened: readonly string[]): Line[] {
+  const actIds = [...new Set(matches.map(({ actId }) => actId ?? ''))];
+  return actIds.flatMap((actId): Line[] => {
+    const all = matches.filter((match) => match.actId === actId);
+    const whole = opened.includes(actId) || actIds.length === 1 || all.length === SHOWN_OF_ACT + 1;
+    const shown = whole ? all : all.slice(0, SHOWN_OF_ACT);
+    const count = all.length - shown.length;
+    return [
+      { type: 'act', key: `act ${actId}`, actId, count: all.length },
+      ...shown.map(hit),
+      ...(count ? [{ type: 'more', key: `more ${actId}`, actId, count } as const] : []),
+    ];
+  });
+}
+
+/** The best three, then what is practical, then the rest by act. `opened` are the acts shown in full. */
+export function arrange(
+  { provisions, extras }: Pick<Answer, 'provisions' | 'extras'>,
+  opened: readonly string[],
+): Line[] {
+  const [first] = provisions;
+  if (!first) return section('best', extras);
+
+  const close = extras.filter(
+    ({ evidence }) => evidence.coverage >= first.evidence.coverage * LEAST_COVERAGE,
+  );
+  const practical = Object.entries(MOST_EXTRAS).flatMap(([kind, most]) =>
+    close.filter((extra) => extra.kind === kind && extra.score > first.score / 2).slice(0, most),
+  );
+  // A query that is just an act's name, or that asks for a fabula or a memo, gets it first.
+  const leading = extras.slice(0, 1).filter(({ kind, score }) => kind !== 'offence' && score > first.score);
+  return [
+    ...section('best', [...leading, ...provisions.slice(0, BEST)]),
+    ...section(
+      'practical',
+      practical.filter((extra) => !leading.includes(extra)),
+    ),
+    ...byAct(provisions.slice(BEST), opened),
+  ];
+}
