@@ -10,7 +10,7 @@ const [FIRST_ARTICLE, NEXT_CHAPTER] = [218, 245];
 const HEARS_CASES = /розгляда(?:є|ють) справи/;
 /** A body that hears only the cases of some people: «справи про вчинені водіями військових … правопорушення». */
 const ONLY_BY = /справи про (вчинені .+?) правопорушення/;
-const SLICE = /^(?:[ув] частині|вчинені )/;
+const SLICE = /^[ув] частині/;
 
 const KINDS: Record<string, BodyKind> = { '221': 'court', '221-1': 'court', '222': 'police' };
 
@@ -31,11 +31,13 @@ function grantsOf({ blocks }: Provision): Grant[] {
     });
 }
 
+/** A slice of the cases is an exception only where another body has the rest; some people's cases always are. */
 function markSpecial(deciders: Decider[]): Decider[] {
-  const isSlice = ({ scope }: Decider) => scope !== undefined && SLICE.test(scope);
-  if (deciders.every(isSlice)) return deciders;
+  const isSlice = ({ scope = '' }: Decider) => SLICE.test(scope);
+  const isOfSomePeople = ({ scope = '' }: Decider) => scope.startsWith('вчинені ');
+  const hasRule = deciders.some((decider) => !isSlice(decider) && !isOfSomePeople(decider));
   return deciders.map((decider) =>
-    decider.kind === 'other' && isSlice(decider) ? { ...decider, special: true } : decider,
+    isOfSomePeople(decider) || (hasRule && decider.kind === 'other' && isSlice(decider)) ? { ...decider, special: true } : decider,
   );
 }
 

@@ -1,0 +1,65 @@
+import { expect, goOffline, openApp, screen, test } from './support/index.ts';
+
+test('offline, «червоний» leads to the part, the sum, the rule and the fabula in three taps', async ({ page }) => {
+  await openApp(page);
+  await goOffline(page);
+  await page.reload();
+
+  await screen(page).getByRole('button', { name: /^Fines/ }).click();
+  await screen(page).getByRole('searchbox').fill('червоний');
+  const first = screen(page).getByTestId('offence').filter({ hasText: 'Проїзд на червоний сигнал' });
+  await expect(first).toBeInViewport();
+  await expect(first).toContainText('510 ₴');
+
+  await first.click();
+  await expect(screen(page).getByRole('heading', { level: 1 })).toHaveText('ч. 2 ст. 122 КУпАП');
+  await expect(screen(page).getByTestId('answer')).toContainText(/510\s₴.*Decided by police/);
+  await expect(screen(page).getByRole('button', { name: /п\. 8\.7\.3 ПДР/ })).toBeInViewport();
+
+  await screen(page).getByTestId('fabula-link').first().click();
+  await expect(page).toHaveURL(/fabulas\//);
+  await expect(screen(page)).toContainText(/8\.7\.3/);
+});
+
+test('speeding gives the part, and its page the days to pay and to appeal', async ({ page }) => {
+  await page.clock.setFixedTime('2027-03-05T12:00:00+02:00');
+  await openApp(page, '/fines/speeding');
+  const speed = screen(page).getByLabel('Speed, km/h');
+  const verdict = screen(page).getByTestId('verdict');
+  for (const [typed, expected] of [
+    ['70', /warning.*ст\. 125/],
+    ['101', /1,700\s₴.*ч\. 4 ст\. 122/],
+    ['70,5', /340\s₴.*ч\. 1 ст\. 122/],
+  ] as const) {
+    await speed.fill(typed);
+    await expect(verdict).toContainText(expected);
+  }
+
+  await screen(page).getByRole('button', { name: /^Deadlines/ }).click();
+  const deadline = (kind: string) => screen(page).getByTestId(`deadline-${kind}`);
+  await screen(page).getByLabel('Date of the ruling').fill('1.3.27');
+  await expect(deadline('pay')).toContainText(/340\s₴.*ст\. 307.*16\.03\.2027.*11 days left/);
+  await expect(deadline('appeal')).toContainText('11.03.2027');
+  await expect(deadline('halfPrice')).toHaveCount(0);
+  await expect(screen(page).getByTestId('enforcement')).toContainText(/680\s₴/);
+
+  await screen(page).getByRole('radio', { name: 'Camera or photo' }).click();
+  await expect(deadline('halfPrice')).toContainText(/170\s₴.*11\.03\.2027/);
+  await expect(deadline('pay')).toContainText('31.03.2027');
+
+  await screen(page).getByLabel('Date served').fill('31.02.2027');
+  await expect(screen(page).getByRole('alert')).toHaveText('Enter a date like 05.01.2027');
+  await expect(deadline('pay')).not.toContainText('2027');
+
+  await screen(page).getByRole('button', { name: 'Calculator' }).click();
+  await expect(page).toHaveURL(/nmMin=20/);
+});
+
+test('a part with no entry in the catalogue has a page, and a dead one has no sum', async ({ page }) => {
+  await openApp(page, `/fines/offence?part=${encodeURIComponent('kk:369#2')}`);
+  await expect(screen(page).getByTestId('answer')).toContainText(/prison for 3–6\syears.*\+ fine 8,500–17,000\s₴/);
+
+  await page.goto(`/fines/offence?part=${encodeURIComponent('kupap:133#4')}`);
+  await expect(screen(page)).toContainText('No penalty found');
+  await expect(screen(page)).not.toContainText('₴');
+});
