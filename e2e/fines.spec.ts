@@ -1,11 +1,15 @@
 import { expect, goOffline, openApp, screen, test } from './support/index.ts';
 
-test('offline, «червоний» leads to the part, the sum, the rule and the fabula in three taps', async ({ page }) => {
+test('offline, «червоний» leads to the part, the sum, the rule and the fabula in three taps', async ({
+  page,
+}) => {
   await openApp(page);
   await goOffline(page);
   await page.reload();
 
-  await screen(page).getByRole('button', { name: /^Fines/ }).click();
+  await screen(page)
+    .getByRole('button', { name: /^Fines/ })
+    .click();
   await screen(page).getByRole('searchbox').fill('червоний');
   const first = screen(page).getByTestId('offence').filter({ hasText: 'Проїзд на червоний сигнал' });
   await expect(first).toBeInViewport();
@@ -35,7 +39,9 @@ test('speeding gives the part, and its page the days to pay and to appeal', asyn
     await expect(verdict).toContainText(expected);
   }
 
-  await screen(page).getByRole('button', { name: /^Deadlines/ }).click();
+  await screen(page)
+    .getByRole('button', { name: /^Deadlines/ })
+    .click();
   const deadline = (kind: string) => screen(page).getByTestId(`deadline-${kind}`);
   await screen(page).getByLabel('Date of the ruling').fill('1.3.27');
   await expect(deadline('pay')).toContainText(/340\s₴.*ст\. 307.*16\.03\.2027.*11 days left/);
@@ -57,7 +63,9 @@ test('speeding gives the part, and its page the days to pay and to appeal', asyn
 
 test('a part with no entry in the catalogue has a page, and a dead one has no sum', async ({ page }) => {
   await openApp(page, `/fines/offence?part=${encodeURIComponent('kk:369#2')}`);
-  await expect(screen(page).getByTestId('answer')).toContainText(/prison for 3–6\syears.*\+ fine 8,500–17,000\s₴/);
+  await expect(screen(page).getByTestId('answer')).toContainText(
+    /prison for 3–6\syears.*\+ fine 8,500–17,000\s₴/,
+  );
 
   await page.goto(`/fines/offence?part=${encodeURIComponent('kupap:133#4')}`);
   await expect(screen(page)).toContainText('No penalty found');

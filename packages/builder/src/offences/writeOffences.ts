@@ -46,14 +46,15 @@ export function writeOffences(
     addTopic.run(topic);
     for (const { entry, citation, standing, liabilities, decidedBy, links } of offences) {
       if (entry.topic !== topic.id) continue;
-      const { id, title, part, keywords = [], checked } = entry;
+      const { id, title, part, rules = [], signs = [], keywords = [], checked } = entry;
+      const numbers = [part, ...rules, ...signs].map((ref) => parseRef(ref).number);
       const code = citation.split(' ').filter((word) => /^[А-ЯІ]/.test(word));
       addOffence.run({
         ...{ id, title, part, citation, standing, topic: topic.id, on: checked.on },
         keywords: JSON.stringify(keywords),
         liabilities: JSON.stringify(liabilities),
         decidedBy: JSON.stringify(decidedBy),
-        filterText: toFilterText([title, ...keywords, parseRef(part).number, ...code]),
+        filterText: toFilterText([title, ...keywords, ...numbers, ...code]),
       });
       for (const [kind, ref] of links) addLink.run(id, kind, ref);
     }

@@ -5,7 +5,7 @@ import type { Offence } from './types.ts';
 const FILLERS = new Set('штраф штрафи за на в у з із і та до по для при ст стаття статті'.split(' '));
 const PART = /(?:^|[\s\d])(?:ч|частина|частини)\.?\s*(\d+)/;
 const ARTICLE = /^\d{2,3}(?:-\d+)*$/;
-const ENDING = /(?:ого|ому|ими|ами|ями|ий|ій|ою|ею|ом|ем|ів|их|ах|ях|[аеєиіїоуюяь])$/;
+const ENDING = /(?:ість|ості|ого|ому|ими|ами|ями|ий|ій|ою|ею|ом|ем|ів|их|ах|ях|[аеєиіїоуюяь])$/;
 const MIN_STEM = 4;
 
 const wordsIn = (text: string) => text.match(/[a-zа-яёєіїґ]+|\d+(?:[-.]\d+)*/g) ?? [];

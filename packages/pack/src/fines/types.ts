@@ -32,7 +32,7 @@ export interface Offence extends Punished {
   title: string;
   standing: Standing;
   checkedOn: IsoDate;
-  /** Its title, keywords, topic and citation, folded for `filterOffences`. */
+  /** Its title, keywords and the numbers that it cites, folded for `filterOffences`. */
   filterText: string;
 }
 

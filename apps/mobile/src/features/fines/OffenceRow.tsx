@@ -17,9 +17,8 @@ export const OffenceRow = memo(function OffenceRow({ offence }: { offence: Offen
   const [first] = liabilities;
   const whom =
     first && liabilities.some(({ subject }) => subject !== first.subject) && describeSubject(first, language);
-  const rest = brief
-    ? [brief.isSum ? '' : brief.headline, ...brief.rest].filter(Boolean).join(' ')
-    : t.readTheText;
+  const lines = brief ? [...(brief.isSum ? [] : [brief.headline]), ...brief.rest] : [t.readTheText];
+  const rest = lines.join(', ').replaceAll(', +', ' +');
   return (
     <Row
       testID="offence"

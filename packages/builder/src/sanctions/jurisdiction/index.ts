@@ -37,7 +37,9 @@ function markSpecial(deciders: Decider[]): Decider[] {
   const isOfSomePeople = ({ scope = '' }: Decider) => scope.startsWith('вчинені ');
   const hasRule = deciders.some((decider) => !isSlice(decider) && !isOfSomePeople(decider));
   return deciders.map((decider) =>
-    isOfSomePeople(decider) || (hasRule && decider.kind === 'other' && isSlice(decider)) ? { ...decider, special: true } : decider,
+    isOfSomePeople(decider) || (hasRule && decider.kind === 'other' && isSlice(decider))
+      ? { ...decider, special: true }
+      : decider,
   );
 }
 

@@ -12,12 +12,12 @@ import {
   UNCONTESTED_SOURCE,
   type RulingKind,
 } from '@traffic-law/core/deadlines';
-import { describeAmount, fineOf } from '@traffic-law/core/sanctions';
+import { describeAmount, describeSubject, fineOf } from '@traffic-law/core/sanctions';
 import type { PartPenalties } from '@traffic-law/pack/fines';
 import { useState } from 'react';
 import { useLanguage, useStrings } from '../../../i18n';
 import { previewRef, RefLinks, useCitation } from '../../../law';
-import { Button, Choice, Field, Row, Section, Stack, Text } from '../../../ui';
+import { Button, Choice, Field, Row, Section, Stack, Text, useLargeText } from '../../../ui';
 import { DeadlineRow } from './DeadlineRow';
 import { strings } from './strings';
 
@@ -43,6 +43,7 @@ export function Deadlines({ penalties: { ref, liabilities, decidedBy } }: { pena
   const t = useStrings(strings);
   const language = useLanguage();
   const citation = useCitation();
+  const largeText = useLargeText();
   const kinds = rulingKindsOf(ref, decidedBy);
   const [kind, setKind] = useState(kinds[0]);
   const [date, setDate] = useState('');
@@ -59,9 +60,13 @@ export function Deadlines({ penalties: { ref, liabilities, decidedBy } }: { pena
   const mayBeFined =
     !first || liabilities.some((liability) => fineOf(liability) || liability.also?.includes('штраф'));
   const deadlines = deadlinesOf(ruling).filter((deadline) => mayBeFined || deadline.kind === 'appeal');
+  const todayButton = !date && (
+    <Button kind="plain" label={t.today} onPress={() => setDate(formatDate(today))} />
+  );
+  const whom = first && fine && liabilities.length > 1 ? describeSubject(first, language) : undefined;
 
   return (
-    <Section title={t.title}>
+    <Section title={t.title} aside={whom}>
       <Stack padded>
         {kinds.length > 1 && (
           <Choice
@@ -78,8 +83,9 @@ export function Deadlines({ penalties: { ref, liabilities, decidedBy } }: { pena
           value={date}
           onChangeText={setDate}
           error={problems.date && t[problems.date]}
-          after={!date && <Button kind="plain" label={t.today} onPress={() => setDate(formatDate(today))} />}
+          after={!largeText && todayButton}
         />
+        {largeText && todayButton}
         {mayBeFined && asksForService(kind) && (ruling.date || served) ? (
           <Field
             {...DATE_INPUT}

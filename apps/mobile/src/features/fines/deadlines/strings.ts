@@ -4,11 +4,11 @@ import { countEn, countUk, defineStrings } from '../../../i18n';
 export const strings = defineStrings({
   uk: {
     title: 'Сплата й оскарження',
-    kind: 'Який у вас документ',
+    kind: 'Яка у вас постанова',
     kinds: {
-      inPerson: 'Звичайна постанова',
-      court: 'Постанова суду',
-      camera: 'З камери чи за фото',
+      inPerson: 'Звичайна',
+      court: 'Судова',
+      camera: 'З камери чи фото',
       windscreen: 'Повідомлення на склі',
       uncontested: 'За моєю заявою про згоду',
       haulage: 'Вантажоперевезення, за фото чи накладною',
@@ -48,10 +48,10 @@ export const strings = defineStrings({
   },
   en: {
     title: 'Paying and appealing',
-    kind: 'Which paper you have',
+    kind: 'Which ruling you have',
     kinds: {
-      inPerson: 'Ordinary ruling',
-      court: 'Court ruling',
+      inPerson: 'Ordinary',
+      court: 'From a court',
       camera: 'Camera or photo',
       windscreen: 'Windscreen notice',
       uncontested: 'On my own admission',

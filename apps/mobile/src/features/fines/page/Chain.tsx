@@ -12,12 +12,12 @@ export function Chain({ fine: { links, repeat, fabulas } }: { fine: Fine }) {
   const t = useStrings(strings);
   const language = useLanguage();
   const repeatBodies = useBodies(repeat?.decidedBy ?? []);
-  const broken = links ? [...links.rules, ...links.signs] : [];
+  const { rules = [], signs = [] } = links ?? {};
   return (
     <>
-      {broken.length > 0 && (
+      {rules.length > 0 && (
         <Section title={t.rules}>
-          <RefRows refs={broken} />
+          <RefRows refs={rules} />
         </Section>
       )}
       {fabulas.length > 0 && (
@@ -41,6 +41,11 @@ export function Chain({ fine: { links, repeat, fabulas } }: { fine: Fine }) {
             subtitle={[repeat.citation, repeatBodies].filter(Boolean).join(' · ')}
             onPress={() => go('Fine', { part: repeat.ref })}
           />
+        </Section>
+      )}
+      {signs.length > 0 && (
+        <Section title={t.signs}>
+          <RefRows refs={signs} />
         </Section>
       )}
     </>

@@ -1,0 +1,28 @@
+import { parseRef } from '@traffic-law/core/ids';
+import { filterOffences, toFilterText } from './filter.ts';
+
+const offences = [
+  ['red', 'kupap:122#2', 'Проїзд на червоне світло', '8.7.3'],
+  ['speed', 'kupap:122#4', 'Перевищення швидкості на 50 км/год'],
+  ['stop', 'kupap:122-2#1', 'Невиконання вимоги про зупинку'],
+  ['drunk', 'kupap:130#1', 'Керування у стані сп’яніння'],
+].map(([id, ref, ...words]) => ({ id, ref, filterText: toFilterText([...words, parseRef(ref).number]) }));
+
+test.each([
+  ['', ['red', 'speed', 'stop', 'drunk']],
+  ['червоний', ['red']],
+  ['  Штраф за ЧЕРВ', ['red']],
+  ['швидкість 50', ['speed']],
+  ["сп'яніння", ['drunk']],
+  ['122', ['red', 'speed']],
+  ['12', ['red', 'speed', 'stop']],
+  ['122²', ['stop']],
+  ['ст. 122 ч. 4', ['speed']],
+  ['122ч2', ['red']],
+  ['ч.2 ст.122', ['red']],
+  ['8.7.3', ['red']],
+  ['воне', []],
+  ['%_(', ['red', 'speed', 'stop', 'drunk']],
+])('«%s» finds %j', (typed, ids) => {
+  expect(filterOffences(offences, typed).map(({ id }) => id)).toEqual(ids);
+});
