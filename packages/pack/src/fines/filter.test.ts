@@ -5,7 +5,7 @@ const offences = [
   ['red', 'kupap:122#2', 'Проїзд на червоне світло', '8.7.3'],
   ['speed', 'kupap:122#4', 'Перевищення швидкості на 50 км/год'],
   ['stop', 'kupap:122-2#1', 'Невиконання вимоги про зупинку'],
-  ['drunk', 'kupap:130#1', 'Керування у стані сп’яніння'],
+  ['drunk', 'kupap:130#1', 'Керування у стані сп’яніння', 'зупинка поліцією'],
 ].map(([id, ref, ...words]) => ({ id, ref, filterText: toFilterText([...words, parseRef(ref).number]) }));
 
 test.each([
@@ -21,6 +21,7 @@ test.each([
   ['122ч2', ['red']],
   ['ч.2 ст.122', ['red']],
   ['8.7.3', ['red']],
+  ['зупинка', ['drunk', 'stop']],
   ['воне', []],
   ['%_(', ['red', 'speed', 'stop', 'drunk']],
 ])('«%s» finds %j', (typed, ids) => {

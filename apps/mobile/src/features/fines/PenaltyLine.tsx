@@ -8,7 +8,7 @@ import { Icon, layout, space, Text, Touchable } from '../../ui';
 import { strings } from './strings';
 import { useBodies } from './useBodies';
 
-/** Stands under a part's sanction: its penalty in hryvnia and who decides. A tap opens the fine. */
+/** Stands beside a part in the reader: its penalty in hryvnia and who decides. A tap opens the fine. */
 export function PenaltyLine({ part }: { part: Ref }) {
   const t = useStrings(strings);
   const language = useLanguage();

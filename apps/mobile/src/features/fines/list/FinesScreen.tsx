@@ -31,7 +31,7 @@ export function FinesScreen({ params }: ScreenProps<'Fines'>) {
         />
       )}
       <Loaded query={catalogue}>
-        {(loaded) => <OffenceList {...loaded} query={query} topicId={query.trim() ? null : topicId} />}
+        {(loaded) => <OffenceList {...loaded} query={query} topicId={topicId} />}
       </Loaded>
     </Screen>
   );

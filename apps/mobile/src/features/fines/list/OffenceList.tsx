@@ -47,14 +47,13 @@ export function OffenceList({ topics, offences, query, topicId }: OffenceListPro
   const t = useStrings(strings);
   const { nothingFound } = useStrings(common);
   const list = useRef<ListHandle<Item>>(null);
-  const items = useMemo(() => {
-    const found = filterOffences(offences, query);
-    return topics.flatMap((topic): Item[] => {
-      const within =
-        topicId && topicId !== topic.id ? [] : found.filter((offence) => offence.topicId === topic.id);
-      return within.length ? [topic, ...within] : [];
-    });
+  const items = useMemo((): Item[] => {
+    if (query.trim()) return filterOffences(offences, query);
+    return topics
+      .filter(({ id }) => !topicId || id === topicId)
+      .flatMap((topic) => [topic, ...offences.filter((offence) => offence.topicId === topic.id)]);
   }, [topics, offences, query, topicId]);
+  const offersSpeeding = items[0] && isOffence(items[0]) && items[0].topicId === SPEED_TOPIC;
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, topicId]);
   const recorded = offences.find(({ standing }) => standing === 'recorded');
 
@@ -74,11 +73,14 @@ export function OffenceList({ topics, offences, query, topicId }: OffenceListPro
       getItemType={typeOf}
       drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
-        recorded && (
-          <Stack padded>
-            <Notice tone="warn" text={t.recorded(formatDate(recorded.checkedOn))} />
-          </Stack>
-        )
+        <>
+          {recorded && (
+            <Stack padded>
+              <Notice tone="warn" text={t.recorded(formatDate(recorded.checkedOn))} />
+            </Stack>
+          )}
+          {offersSpeeding && <SpeedingRow />}
+        </>
       }
     />
   );
