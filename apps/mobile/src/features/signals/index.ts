@@ -1,2 +1,2 @@
-export const useUnreadSignals = (): number => 0;
-export const SignalsRow = (): null => null;
+export { useUnreadSignals } from './news';
+export { SignalsRow } from './SignalsRow';

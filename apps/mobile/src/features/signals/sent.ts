@@ -1,0 +1,40 @@
+import { queryOptions } from '@tanstack/react-query';
+import { mySignals, signalSchema, type Signal } from '@traffic-law/api/signals';
+import { api } from '../../data/api';
+import { keptOffline, queryClient } from '../../data/queryClient';
+import { knownDeviceId } from './deviceId';
+
+/** The cache is plain storage, and the server's reply repeats the device id. */
+const withoutSecret = (signal: Signal): Signal => signalSchema.parse(signal);
+
+/** The signals that the server has, newest first. */
+export const sentSignals = queryOptions({
+  queryKey: ['signals'],
+  async queryFn(): Promise<Signal[]> {
+    const deviceId = await knownDeviceId();
+    return deviceId ? (await api.call(mySignals, { deviceId })).map(withoutSecret) : [];
+  },
+  ...keptOffline,
+});
+
+export const refreshSent = (): Promise<void> =>
+  queryClient.invalidateQueries({ queryKey: sentSignals.queryKey });
+
+export async function addToSent(signal: Signal): Promise<void> {
+  // A list that was asked for earlier would arrive without it.
+  await queryClient.cancelQueries({ queryKey: sentSignals.queryKey });
+  queryClient.setQueryData(sentSignals.queryKey, (known = []) => [
+    withoutSecret(signal),
+    ...known.filter(({ id }) => id !== signal.id),
+  ]);
+}
+
+const MINUTE_MS = 60_000;
+
+/** How often an open app looks for answers: briskly just after a change, rarely later, and never once all is settled. */
+export function pollingInterval(signals: readonly Signal[] = [], now = Date.now()): number | false {
+  const open = signals.filter(({ status }) => status === 'new' || status === 'answered');
+  if (open.length === 0) return false;
+  const age = now - Math.max(...open.map(({ updatedAt }) => Date.parse(updatedAt)));
+  return Math.min(Math.max(age / 10, 5000), 10 * MINUTE_MS);
+}
