@@ -22,6 +22,12 @@
       #root {
         display: flex;
       }
+      /* The navigator hides a covered screen with display: none, in which a list measures its rows as empty and loses its place. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #171412;

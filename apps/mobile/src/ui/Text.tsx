@@ -27,7 +27,12 @@ export function Text({
   return (
     <NativeText
       allowFontScaling={false}
-      style={[look, { color: colors[color], flexShrink: 1 }, center && { textAlign: 'center' }, style]}
+      style={[
+        look,
+        { color: colors[color], flexShrink: 1, maxWidth: '100%' },
+        center && { textAlign: 'center' },
+        style,
+      ]}
       {...rest}
     />
   );
