@@ -1,7 +1,10 @@
+import { isSignRef } from '@traffic-law/core/ids';
 import type { Link } from '@traffic-law/pack/law';
+import { Fragment } from 'react';
 import { Span } from '../ui';
 import { previewRef } from './previewState';
 import { segmentsOf, type Range } from './segments';
+import { InlineSign } from './SignPicture';
 
 /** A highlighted stretch. `current` is the one in focus, such as the match that find in page is on. */
 export interface Mark extends Range {
@@ -24,18 +27,20 @@ export function MarkedText({ text, links = [], marks = [] }: MarkedTextProps) {
     const marked = within.some((range) => !('to' in range));
     const current = within.some((range) => 'current' in range && range.current);
     return (
-      <Span
-        key={start}
-        color={current ? 'paper' : link && 'accent'}
-        background={current ? 'accent' : marked ? 'mark' : undefined}
-        {...(link && {
-          role: 'link',
-          onPress: () => previewRef(link.to),
-          style: { textDecorationLine: 'underline' },
-        })}
-      >
-        {words}
-      </Span>
+      <Fragment key={start}>
+        <Span
+          color={current ? 'paper' : link && 'accent'}
+          background={current ? 'accent' : marked ? 'mark' : undefined}
+          {...(link && {
+            role: 'link',
+            onPress: () => previewRef(link.to),
+            style: { textDecorationLine: 'underline' },
+          })}
+        >
+          {words}
+        </Span>
+        {link?.end === end && isSignRef(link.to) && <InlineSign id={link.to} />}
+      </Fragment>
     );
   });
 }

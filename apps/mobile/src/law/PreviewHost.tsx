@@ -1,7 +1,9 @@
+import { isSignRef } from '@traffic-law/core/ids';
 import { useStrings } from '../i18n';
 import { Button, Sheet, Stack } from '../ui';
 import { closePreview, openRef, usePreviewed } from './previewState';
 import { ProvisionText } from './ProvisionText';
+import { SignPicture } from './SignPicture';
 import { strings } from './strings';
 import { useCitation } from './useCitation';
 
@@ -24,6 +26,7 @@ export function PreviewHost() {
       }
     >
       <Stack padded>
+        {isSignRef(target) && <SignPicture id={target} size={112} />}
         <ProvisionText target={target} withTitle limit={PARAGRAPHS} />
       </Stack>
     </Sheet>

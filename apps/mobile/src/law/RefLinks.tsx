@@ -1,10 +1,11 @@
-import { parseRef, type Ref } from '@traffic-law/core/ids';
+import { isSignRef, parseRef, type Ref } from '@traffic-law/core/ids';
 import { getHeads } from '@traffic-law/pack/law';
 import { StyleSheet } from 'react-native';
 import { usePackQuery } from '../data/pack';
 import { useStrings } from '../i18n';
 import { Inline, Row, space, Text, Touchable } from '../ui';
 import { openRef, previewRef } from './previewState';
+import { SignPicture } from './SignPicture';
 import { strings } from './strings';
 import { useCitation } from './useCitation';
 
@@ -36,7 +37,14 @@ export function RefRows({ refs }: { refs: readonly Ref[] }) {
       .filter(Boolean)
       .join(' · ');
     return (
-      <Row key={target} strong title={citation(target)} subtitle={about} onPress={() => openRef(target)} />
+      <Row
+        key={target}
+        strong
+        leading={isSignRef(target) && <SignPicture id={target} size={44} />}
+        title={citation(target)}
+        subtitle={about}
+        onPress={() => openRef(target)}
+      />
     );
   });
 }

@@ -6,3 +6,4 @@ export { openRef, previewRef } from './previewState';
 export { ProvisionText, useProvision } from './ProvisionText';
 export { RefLinks, RefRows } from './RefLinks';
 export { useCitation } from './useCitation';
+export { PictureFrame, SignPicture } from './SignPicture';

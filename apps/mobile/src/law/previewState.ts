@@ -1,4 +1,4 @@
-import { parseRef, type Ref } from '@traffic-law/core/ids';
+import { isSignRef, parseRef, type Ref } from '@traffic-law/core/ids';
 import { create } from 'zustand';
 import { go } from '../navigation/go';
 
@@ -11,8 +11,8 @@ export const closePreview = (): void => usePreviewed.setState({ target: null });
 
 /** Opens a provision at its part, or a sign's own page. */
 export function openRef(target: Ref): void {
-  const { id, prefix, part } = parseRef(target);
+  const { id, part } = parseRef(target);
   closePreview();
-  if (prefix === 'sign' || prefix === 'marking') go('Sign', { id });
+  if (isSignRef(id)) go('Sign', { id });
   else go('Reader', part ? { id, part } : { id });
 }

@@ -1,3 +1,1 @@
-import type { BuildStep } from '../context/index.ts';
-
-export const signsStep: BuildStep = () => undefined;
+export { signsStep } from './signsStep.ts';

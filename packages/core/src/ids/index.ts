@@ -22,11 +22,10 @@ export function parseRef(ref: Ref): ParsedRef {
 
 export const toRef = (id: ProvisionId, part: string | null | undefined): Ref => (part ? `${id}#${part}` : id);
 
+export const isSignRef = (ref: Ref): boolean => /^(sign|marking):/.test(ref);
+
 /** Signs and markings are sections 33 and 34 of the road rules. */
-export function actIdOf(ref: Ref): string {
-  const { prefix } = parseRef(ref);
-  return prefix === 'sign' || prefix === 'marking' ? 'pdr' : prefix;
-}
+export const actIdOf = (ref: Ref): string => (isSignRef(ref) ? 'pdr' : parseRef(ref).prefix);
 
 const SUPERSCRIPTS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 

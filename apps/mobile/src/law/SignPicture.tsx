@@ -1,0 +1,70 @@
+import { getPicture } from '@traffic-law/pack/signs';
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+import { usePackQuery } from '../data/pack';
+import { Icon, RADIUS, useColors, useLook } from '../ui';
+
+interface PictureFrameProps {
+  /** Null shows a placeholder; undefined, an empty frame while the picture is read. */
+  uri: string | null | undefined;
+  size: number;
+}
+
+/** Decoration: the sign's number and name always stand beside it. */
+export function PictureFrame({ uri, size }: PictureFrameProps) {
+  const colors = useColors();
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        {
+          width: size,
+          height: size,
+          padding: size / 24,
+          backgroundColor: uri === null ? colors.inset : colors.plate,
+        },
+      ]}
+    >
+      {uri === null && <Icon name="image-outline" color="muted" size={size / 2.5} />}
+      {uri ? (
+        <Image
+          source={{ uri }}
+          recyclingKey={uri.slice(-64)}
+          contentFit="contain"
+          cachePolicy="memory"
+          loading="eager"
+          alt=""
+          accessibilityLabel=""
+          style={styles.picture}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+const usePicture = (id: string) => usePackQuery(['picture', id], (db) => getPicture(db, id)).data;
+
+export function SignPicture({ id, size }: { id: string; size: number }) {
+  return <PictureFrame uri={usePicture(id)} size={size} />;
+}
+
+const INLINE_SIZE = 24;
+
+/** A small picture that sits in a line of text, after the sign's number. */
+export function InlineSign({ id }: { id: string }) {
+  const size = INLINE_SIZE * Math.min(useLook().fontScale, 2.5);
+  return (
+    <View testID="inline-sign" style={styles.inline}>
+      <View style={{ width: size, height: size * 0.7 }}>
+        <SignPicture id={id} size={size} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
+  picture: { width: '100%', height: '100%' },
+  inline: { paddingLeft: 4 },
+});

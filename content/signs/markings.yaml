@@ -1,0 +1,41 @@
+# Short names, model-written from section 34 of the road rules, for the markings that it leaves unnamed.
+- { name: Поділ зустрічних потоків на багатосмуговій дорозі, ids: ['marking:1.3'] }
+- { name: Зупинку заборонено, ids: ['marking:1.4'] }
+- { name: Поділ потоків і межі смуг, ids: ['marking:1.5'] }
+- { name: Межі реверсивних смуг, ids: ['marking:1.9'] }
+- { name: Стоянку заборонено, ids: ['marking:1.10.1', 'marking:1.10.2'] }
+- { name: Перестроювання лише з однієї смуги, ids: ['marking:1.11'] }
+- { name: Дати дорогу, ids: ['marking:1.13'] }
+- { name: Напрямний острівець, ids: ['marking:1.16.1', 'marking:1.16.2', 'marking:1.16.3'] }
+- { name: Острівець безпеки, ids: ['marking:1.16.4'] }
+- { name: Зупинка маршрутного транспорту, ids: ['marking:1.17.1'] }
+- { name: Зупинка трамвая, ids: ['marking:1.17.2'] }
+- { name: Стоянка таксі, ids: ['marking:1.17.3'] }
+- { name: Напрямки руху по смугах, ids: ['marking:1.18'] }
+- { name: Наближення до звуження, ids: ['marking:1.19'] }
+- { name: Наближення до розмітки 1.13, ids: ['marking:1.20'] }
+- { name: Наближення до дорожнього пагорба, ids: ['marking:1.22'] }
+- { name: Дорожній пагорб, ids: ['marking:1.23'] }
+- { name: Номер дороги, ids: ['marking:1.26'] }
+- { name: Смуга маршрутного транспорту, ids: ['marking:1.27'] }
+- { name: Смуга маршрутного транспорту й велосипедистів, ids: ['marking:1.28.1'] }
+- { name: Доріжка пішоходів і велосипедистів, ids: ['marking:1.28.2'] }
+- { name: Змішаний рух із велосипедистами, ids: ['marking:1.28.3'] }
+- { name: Дублює знак 1.32, ids: ['marking:1.29'] }
+- { name: Дублює знак 1.39, ids: ['marking:1.30'] }
+- { name: Дублює знак 3.29, ids: ['marking:1.31'] }
+- { name: Дублює знак 5.43, ids: ['marking:1.32'] }
+- { name: Паркування за певних умов, ids: ['marking:1.33'] }
+- { name: Межі місць для паркування, ids: ['marking:1.34'] }
+- { name: Паркування для осіб з інвалідністю, ids: ['marking:1.35'] }
+- { name: Велосипедна доріжка або смуга, ids: ['marking:1.36'] }
+- { name: Напрямки руху велосипедистів, ids: ['marking:1.37'] }
+- { name: Місце заправки електромобілів, ids: ['marking:1.38'] }
+- { name: Наближення до виходу зі школи, ids: ['marking:1.39.1', 'marking:1.39.2'] }
+- { name: Паркування з дітьми до трьох років, ids: ['marking:1.40'] }
+- { name: Торці споруд і масивні перешкоди, ids: ['marking:2.1.1', 'marking:2.1.2', 'marking:2.1.3', 'marking:2.1.4', 'marking:2.1.5', 'marking:2.1.6'] }
+- { name: Нижній край прогону або тунелю, ids: ['marking:2.2.1', 'marking:2.2.2'] }
+- { name: Щити під знаками й торці огороджень, ids: ['marking:2.3.1', 'marking:2.3.2', 'marking:2.3.3'] }
+- { name: Сигнальна тумба, ids: ['marking:2.4'] }
+- { name: Напрямний стовпчик, ids: ['marking:2.5'] }
+- { name: Бордюр на небезпечній ділянці, ids: ['marking:2.6'] }
