@@ -26,7 +26,7 @@ test('offline, «червоний» leads to the part, the sum, the rule and the
 });
 
 test('speeding gives the part, and its page the days to pay and to appeal', async ({ page }) => {
-  await page.clock.setFixedTime('2027-03-05T12:00:00+02:00');
+  await page.clock.setFixedTime('2026-03-05T12:00:00+02:00');
   await openApp(page, '/fines/speeding');
   const speed = screen(page).getByLabel('Speed, km/h');
   const verdict = screen(page).getByTestId('verdict');
@@ -43,19 +43,19 @@ test('speeding gives the part, and its page the days to pay and to appeal', asyn
     .getByRole('button', { name: /^Deadlines/ })
     .click();
   const deadline = (kind: string) => screen(page).getByTestId(`deadline-${kind}`);
-  await screen(page).getByLabel('Date of the ruling').fill('1.3.27');
-  await expect(deadline('pay')).toContainText(/340\s₴.*ст\. 307.*16\.03\.2027.*11 days left/);
-  await expect(deadline('appeal')).toContainText('11.03.2027');
+  await screen(page).getByLabel('Date of the ruling').fill('1.3.26');
+  await expect(deadline('pay')).toContainText(/340\s₴.*ст\. 307.*16\.03\.2026.*11 days left/);
+  await expect(deadline('appeal')).toContainText('11.03.2026');
   await expect(deadline('halfPrice')).toHaveCount(0);
   await expect(screen(page).getByTestId('enforcement')).toContainText(/680\s₴/);
 
   await screen(page).getByRole('radio', { name: 'Camera or photo' }).click();
-  await expect(deadline('halfPrice')).toContainText(/170\s₴.*11\.03\.2027/);
-  await expect(deadline('pay')).toContainText('31.03.2027');
+  await expect(deadline('halfPrice')).toContainText(/170\s₴.*11\.03\.2026/);
+  await expect(deadline('pay')).toContainText('31.03.2026');
 
-  await screen(page).getByLabel('Date served').fill('31.02.2027');
+  await screen(page).getByLabel('Date served').fill('31.02.2026');
   await expect(screen(page).getByRole('alert')).toHaveText('Enter a date like 05.01.2027');
-  await expect(deadline('pay')).not.toContainText('2027');
+  await expect(deadline('pay')).not.toContainText('2026');
 
   await grantPremium(page);
   await screen(page).getByRole('button', { name: 'Calculator' }).click();

@@ -5,6 +5,7 @@ import { formatDecimal } from '@traffic-law/core/numbers';
 import {
   amountOf,
   answerOf,
+  describeSubject,
   isBoundByDamage,
   DAMAGE_FLOOR_SOURCE,
   type Liability,
@@ -23,12 +24,15 @@ function LiabilityView({ liability, leading }: { liability: Liability; leading: 
   const t = useStrings(strings);
   const language = useLanguage();
   const { headline, isSum, rest } = answerOf(liability, language);
-  const { subjectWords, condition } = liability;
+  const { subject, subjectWords, condition } = liability;
   const { nmMin, nmMax } = amountOf(liability);
   const bounds = [nmMin, nmMax]
     .flatMap((bound) => (bound === null ? [] : formatDecimal(bound, language)))
     .join('–');
-  const caseWords = [subjectWords && `на ${subjectWords}`, condition].filter(Boolean).join(', ');
+  const whom = subjectWords
+    ? `на ${subjectWords}`
+    : subject !== 'all' && describeSubject(liability, language);
+  const caseWords = [whom, condition].filter(Boolean).join(', ');
   return (
     <Stack gap="xs">
       {caseWords ? <Text color="muted">{caseWords}</Text> : null}
