@@ -4,15 +4,19 @@ import { paths } from '../../paths.ts';
 import { defineResource } from '../../resource.ts';
 import { releases, storedPacks } from './collections.ts';
 import { addContentRoutes } from './contentRoutes.ts';
+import { draftJob } from './drafts/draftJob.ts';
+import { edits } from './drafts/edits.ts';
 import { createLatest } from './latest.ts';
 import { compressPack } from './packFiles.ts';
 import { publishLocal } from './publishLocal.ts';
 import { findPublished } from './releases.ts';
+import { keepCorpus } from './sources/index.ts';
+import { addStaffRoutes } from './staffRoutes.ts';
 
 export const packs = defineResource({
   /** `none` publishes no local pack. */
   settings: z.object({ PACK_FILE: z.string().optional() }),
-  collections: [storedPacks, releases],
+  collections: [storedPacks, releases, edits],
 
   async setup(services, { PACK_FILE }) {
     const file = PACK_FILE ?? (existsSync(paths.lastBuiltPack) ? paths.lastBuiltPack : 'none');
@@ -22,7 +26,13 @@ export const packs = defineResource({
       });
     }
     const published = await findPublished(services.store);
+    const { corpus } = services.core;
     if (published) services.inBackground((stop) => compressPack(services, published.pack.id, stop));
-    addContentRoutes(services, createLatest(services.store));
+    if (published && corpus) services.inBackground((stop) => keepCorpus(services.files, corpus, stop));
+
+    const latest = createLatest(services.store);
+    addContentRoutes(services, latest);
+    addStaffRoutes(services, latest);
+    services.jobs.add(draftJob(services));
   },
 });

@@ -1,27 +1,44 @@
 import { createHash } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import { addAbortSignal } from 'node:stream';
+import { setImmediate } from 'node:timers/promises';
 import { constants, createBrotliCompress } from 'node:zlib';
+import type { PackReport } from '@traffic-law/api/packs';
 import { readPackInfo } from '@traffic-law/pack/manifest';
 import type { Sql } from '@traffic-law/pack/sql';
 import Database from 'better-sqlite3';
+import type { FileStore } from '../../files/index.ts';
 import type { Storage } from '../../storage.ts';
 import { withLease } from '../../store/index.ts';
 import { storedPacks, type StoredPack } from './collections.ts';
+import { writeJsonFile } from './jsonFile.ts';
 
 export const packKey = (checksum: string): string => `packs/${checksum}.db`;
 export const compressedKey = (checksum: string): string => `${packKey(checksum)}.br`;
 
-/** Opens a copy in memory for as long as `read` takes. */
+export const reportKey = (checksum: string): string => `packs/${checksum}/report.json`;
+export const changesKey = (checksum: string, against: string): string =>
+  `packs/${checksum}/since-${against}.json`;
+
+/** Opens a copy in memory for as long as `read` takes. Requests are served between its queries. */
 export async function readPack<Result>(bytes: Buffer, read: (db: Sql) => Promise<Result>): Promise<Result> {
   const db = new Database(bytes, { readonly: true });
   try {
     return await read({
-      query: async <Row>(sql: string, args: readonly unknown[] = []) => db.prepare(sql).all(...args) as Row[],
+      async query<Row>(sql: string, args: readonly unknown[] = []) {
+        await setImmediate();
+        return db.prepare(sql).all(...args) as Row[];
+      },
     });
   } finally {
     db.close();
   }
+}
+
+export async function packBytes(files: FileStore, checksum: string): Promise<Buffer> {
+  const bytes = await files.get(packKey(checksum));
+  if (!bytes) throw new Error(`The file of pack ${checksum} is missing`);
+  return bytes;
 }
 
 /** Rejects for bytes that are no pack of this format. */
@@ -35,7 +52,13 @@ export async function describePack(bytes: Buffer): Promise<StoredPack> {
 }
 
 /** The file goes first, so that no record names a file that is missing. */
-export async function storePack({ store, files }: Storage, pack: StoredPack, bytes: Buffer): Promise<void> {
+export async function storePack(
+  { store, files }: Storage,
+  pack: StoredPack,
+  bytes: Buffer,
+  report: PackReport | null,
+): Promise<void> {
+  if (report) await writeJsonFile(files, reportKey(pack.id), report);
   if (!(await files.has(packKey(pack.id)))) await files.put(packKey(pack.id), bytes);
   await store.collection(storedPacks).insert(pack);
 }
@@ -48,8 +71,7 @@ export async function compressPack(
 ): Promise<void> {
   await withLease(store, `compress:${checksum}`, async () => {
     if (await files.has(compressedKey(checksum))) return;
-    const bytes = await files.get(packKey(checksum));
-    if (!bytes) throw new Error(`The file of pack ${checksum} is missing`);
+    const bytes = await packBytes(files, checksum);
     // The highest quality takes ten times as long for a tenth less.
     const params = { [constants.BROTLI_PARAM_QUALITY]: 9, [constants.BROTLI_PARAM_LGWIN]: 24 };
     const compressor = addAbortSignal(stop, createBrotliCompress({ params }));

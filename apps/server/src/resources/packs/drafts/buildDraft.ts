@@ -1,0 +1,34 @@
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { buildPack } from '@traffic-law/builder/build';
+import { paths } from '../../../paths.ts';
+import type { Storage } from '../../../storage.ts';
+import { storedPacks } from '../collections.ts';
+import { describePack, storePack } from '../packFiles.ts';
+import { layOutSources } from '../sources/index.ts';
+import { edits, overridesOf } from './edits.ts';
+import { citeLiveLaw, stepsCiting } from './steps.ts';
+
+export interface Draft {
+  version: string;
+  /** False when the sources gave a pack that is stored already. */
+  isNew: boolean;
+}
+
+/** Builds a pack from everything that the server keeps, and stores it unpublished. */
+export async function buildDraft(storage: Storage, folder: string): Promise<Draft> {
+  const all = await storage.store.collection(edits).find();
+  const { file, report } = await buildPack({
+    ...(await layOutSources(storage.files, folder)),
+    contentDir: paths.content,
+    outFile: join(folder, 'draft.db'),
+    overrides: overridesOf(all),
+    steps: stepsCiting(citeLiveLaw(all)),
+    missingReason: 'The server has no saved acts, and has fetched none from the portal.',
+  });
+  const bytes = await readFile(file);
+  const pack = await describePack(bytes);
+  const isNew = !(await storage.store.collection(storedPacks).get(pack.id));
+  await storePack(storage, pack, bytes, report);
+  return { version: pack.version, isNew };
+}

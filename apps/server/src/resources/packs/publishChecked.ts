@@ -1,0 +1,46 @@
+import { findLosses, type Loss } from '@traffic-law/pack/changes';
+import { Refusal } from '../../http/refusal.ts';
+import type { Storage } from '../../storage.ts';
+import { withLease } from '../../store/index.ts';
+import { changesBetween } from './changes.ts';
+import type { StoredPack } from './collections.ts';
+import { findPublished, publish } from './releases.ts';
+
+interface Consent {
+  against: string | null;
+  acceptLosses: boolean;
+}
+
+const describeLoss = ({ act, whole, provisions }: Loss) =>
+  `${act}: ${whole ? 'the whole text' : `${provisions} provisions`}`;
+
+const overtaken = () =>
+  new Refusal(409, 'pack-overtaken', 'Another pack was published since this one was compared');
+
+/** Publishes for a member of staff, and gives the losses that they accepted, in words. */
+export async function publishChecked(
+  { store, files }: Storage,
+  pack: StoredPack,
+  login: string,
+  { against, acceptLosses }: Consent,
+): Promise<string | undefined> {
+  let lost = '';
+  const ran = await withLease(store, 'publish', async () => {
+    const current = (await findPublished(store))?.pack;
+    if (current?.id === pack.id) throw new Refusal(409, 'pack-published', 'This pack is the published one');
+    if ((current?.id ?? null) !== against) throw overtaken();
+    if (current?.actsWithText && !pack.actsWithText) {
+      throw new Refusal(
+        409,
+        'pack-without-texts',
+        'A pack with no legal texts never replaces one that has them',
+      );
+    }
+    const losses = current ? findLosses(await changesBetween(files, current.id, pack.id)) : [];
+    lost = losses.map(describeLoss).join('; ');
+    if (lost && !acceptLosses) throw new Refusal(409, 'pack-losses', `The pack has lost text. ${lost}`);
+    await publish(store, pack.id, login);
+  });
+  if (!ran) throw overtaken();
+  return lost ? `Accepted losses. ${lost}` : undefined;
+}

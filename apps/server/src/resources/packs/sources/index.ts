@@ -1,0 +1,5 @@
+export { keepCorpus } from './keepCorpus.ts';
+export { pageKey, PROPOSALS, SOURCES } from './layout.ts';
+export { layOutSources } from './layOutSources.ts';
+export { readPortalState, savePortalState, type PortalState } from './portalState.ts';
+export { uploadedBanks } from './uploadedBanks.ts';

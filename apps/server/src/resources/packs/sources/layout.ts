@@ -1,0 +1,14 @@
+/** What packs are built from. Each is a folder of the file store, laid out like a corpus: `acts/`, `pictures/`, `questions/`. */
+export const SOURCES = {
+  corpus: 'sources/corpus',
+  portal: 'sources/portal',
+  commons: 'sources/commons',
+  uploads: 'sources/uploads',
+} as const;
+
+/** Pictures from Commons that nobody has looked at yet, and so in no pack. */
+export const PROPOSALS = 'sources/proposals';
+
+/** One name for an act in every source, in the letters that a key may hold. */
+export const pageKey = (nreg: string): string =>
+  `acts/${encodeURIComponent(nreg.toLowerCase()).replace(/[^\w.-]/g, '_')}.html`;

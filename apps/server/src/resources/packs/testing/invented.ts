@@ -1,0 +1,45 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { buildPack, STEPS } from '@traffic-law/builder/build';
+import { formatDate } from '@traffic-law/core/dates';
+import { paths } from '../../../paths.ts';
+
+/** A page in the portal's markup. */
+export const inventedPage = (nreg: string, asOf: string, paragraphs: string[]): string =>
+  `<html><head><meta name="Stan" content="Чинний">\n<meta name="Nreg" content="${nreg}">
+<title>Вигаданий акт</title></head><body><h3>Текст документа від ${formatDate(asOf)}:</h3>
+<div id=article>${paragraphs.map((text, at) => `<p><a name="n${at}"></a>\n${text}</p>`).join('\n')}</div></body></html>`;
+
+export const inventedArticles = (count: number): string[] =>
+  Array.from({ length: count }, (_, at) => [
+    `Стаття ${at + 1}. Про човен ${at + 1}`,
+    'Човен тримають сухим.',
+  ]).flat();
+
+/** A code of one offence, whose fine is given in words. */
+export const inventedCode = (asOf: string, fine: string, ...more: string[]): string =>
+  inventedPage('8073-10', asOf, [
+    'Стаття 122. Катання на хмарі',
+    'Катання на хмарі без парасолі -',
+    `тягне за собою накладення штрафу в розмірі ${fine} неоподатковуваних мінімумів доходів громадян.`,
+    ...more,
+  ]);
+
+export async function writeCorpus(folder: string, pages: string[]): Promise<string> {
+  await mkdir(join(folder, 'acts'), { recursive: true });
+  for (const [at, page] of pages.entries()) await writeFile(join(folder, 'acts', `${at}.html`), page);
+  return folder;
+}
+
+/** A pack of the pages' law and sanctions alone, which builds in a moment. */
+export async function inventedPack(folder: string, pages: string[]): Promise<string> {
+  const steps = Object.fromEntries(Object.entries(STEPS).filter(([name]) => name === 'sanctions'));
+  const [corpusDir, outFile] = [await writeCorpus(folder, pages), join(folder, 'pack.db')];
+  return (await buildPack({ corpusDir, contentDir: paths.content, outFile, steps })).file;
+}
+
+/** One pixel. */
+export const PNG = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  'base64',
+);

@@ -1,0 +1,67 @@
+import { z } from 'zod';
+import { defineEndpoint } from '../client/index.ts';
+import { defineList, STAFF_API } from '../staff/index.ts';
+
+export const ENTRY_KINDS = ['memos', 'fabulas', 'offences'] as const;
+export type EntryKind = (typeof ENTRY_KINDS)[number];
+
+/** An edit is tried out in a build before it is stored. */
+export const SAVE_TIMEOUT_MS = 120_000;
+
+export const entryIdSchema = z
+  .string()
+  .max(100)
+  .regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'Use lower-case Latin letters, digits and hyphens');
+
+const entryRowSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  /** `file`: as the repository has it; `overridden`: edited by staff; `added`: written by staff. */
+  origin: z.enum(['file', 'overridden', 'added']),
+  editedAt: z.string().nullable(),
+  editedBy: z.string().nullable(),
+});
+export type EntryRow = z.infer<typeof entryRowSchema>;
+
+/** The fields of an entry are the builder's to check. */
+const fieldsSchema = z.record(z.string(), z.unknown());
+
+const entrySchema = entryRowSchema.extend({
+  fields: fieldsSchema,
+  /** What the builder said of the edit when it was saved. */
+  warnings: z.array(z.string()),
+});
+export type Entry = z.infer<typeof entrySchema>;
+
+export function entryEndpoints(kind: EntryKind) {
+  const path = `${STAFF_API}/${kind}/:id`;
+  const request = z.object({ id: entryIdSchema });
+  return {
+    list: defineList(kind, {
+      row: entryRowSchema,
+      sortable: ['id'],
+      filters: { q: z.string().max(200).optional(), edited: z.stringbool().optional() },
+    }),
+    get: defineEndpoint({ method: 'GET', path, request, reply: entrySchema }),
+    create: defineEndpoint({
+      method: 'POST',
+      path: `${STAFF_API}/${kind}`,
+      request: request.extend({ fields: fieldsSchema }),
+      reply: entrySchema,
+    }),
+    /** `editedAt` is that of the version that was opened: a colleague's later edit is never overwritten. */
+    save: defineEndpoint({
+      method: 'PUT',
+      path,
+      request: request.extend({ fields: fieldsSchema, editedAt: z.string().nullable() }),
+      reply: entrySchema,
+    }),
+    revert: defineEndpoint({ method: 'DELETE', path, request, reply: request }),
+  };
+}
+
+export const listOffenceTopics = defineList('offence-topics', {
+  row: z.object({ id: z.string(), title: z.string() }),
+  sortable: ['id'],
+  filters: {},
+});
