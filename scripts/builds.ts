@@ -1,22 +1,21 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { folderFiles } from '../apps/server/src/files/folderFiles.ts';
 import { paths } from '../apps/server/src/paths.ts';
+import { hasReadPortal } from '../apps/server/src/resources/packs/sources/portalState.ts';
 import { root, run } from './run.ts';
 import { whenChanged } from './whenChanged.ts';
 
 const sourcesOf = (...packages: string[]) => packages.map((name) => `packages/${name}/src`);
 
-export const buildPack = (): Promise<void> =>
-  whenChanged({
-    name: 'pack',
-    inputs: [
-      ...sourcesOf('core', 'pack', 'builder'),
-      'content',
-      process.env.CORPUS_DIR ?? paths.defaultCorpus,
-    ],
-    output: paths.lastBuiltPack,
-    make: () => run('tsx apps/server/src/cli/main.ts build'),
-  });
+export async function buildPack(): Promise<void> {
+  const corpus = process.env.CORPUS_DIR || paths.defaultCorpus;
+  const make = () => run('tsx apps/server/src/cli/main.ts build');
+  // With no corpus, each start tries the portal again until one reading of it has reached the end.
+  if (!existsSync(corpus) && !(await hasReadPortal(folderFiles(join(paths.data, 'files'))))) return make();
+  const inputs = [...sourcesOf('core', 'pack', 'builder'), 'content', corpus];
+  await whenChanged({ name: 'pack', inputs, output: paths.lastBuiltPack, make });
+}
 
 export const buildWebApp = (): Promise<void> =>
   whenChanged({

@@ -1,26 +1,33 @@
 import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { buildPack, reportFileOf, type BuildResult } from '@traffic-law/builder/build';
-import type { Command } from 'commander';
+import { readPackInfo } from '@traffic-law/pack/manifest';
+import { Option, type Command } from 'commander';
 import { paths } from '../../paths.ts';
+import { withPack } from '../packOption.ts';
 
 interface Options {
   corpus?: string;
   out: string;
   accept?: string | true;
+  forServer?: true;
 }
 
 const HOW_TO_GET_TEXTS =
-  'Name a folder of saved acts with --corpus or CORPUS_DIR, or run the command "fetch".';
+  'Name a folder of saved acts with --corpus or CORPUS_DIR, or build again once the portal can be reached.';
 
 function findCorpus(named = process.env.CORPUS_DIR): string | null {
   if (named) return resolve(named);
   return existsSync(paths.defaultCorpus) ? paths.defaultCorpus : null;
 }
 
+const keeping = (version: string, file: string) => [
+  `Not all of the texts are at hand, so the fuller pack ${version} stays at ${file}.`,
+  HOW_TO_GET_TEXTS,
+];
+
 function summarise({ file, info, report, keptPrevious }: BuildResult): string[] {
-  if (keptPrevious)
-    return [`There is no corpus, so the fuller pack ${info.version} stays at ${file}.`, HOW_TO_GET_TEXTS];
+  if (keptPrevious) return keeping(info.version, file);
   const counts = Object.entries(report.counts).map(([things, count]) => `${count} ${things}`);
   return [
     `Pack ${info.version}: ${file}`,
@@ -33,6 +40,19 @@ function summarise({ file, info, report, keptPrevious }: BuildResult): string[] 
   ];
 }
 
+async function build({ corpus, out, accept }: Options): Promise<string[]> {
+  const onProgress = (message: string) => console.error(message);
+  const options = { contentDir: paths.content, outFile: resolve(out), accept, onProgress };
+  const corpusDir = findCorpus(corpus);
+  if (corpusDir) return summarise(await buildPack({ ...options, corpusDir }));
+
+  const { fetchLocalTexts } = await import('../../resources/portal/localTexts.ts');
+  const { actCount, sources } = await fetchLocalTexts(onProgress);
+  const previous = await withPack(options.outFile, readPackInfo).catch(() => null);
+  if (previous && previous.actsWithText > actCount) return keeping(previous.version, options.outFile);
+  return summarise(await buildPack({ ...options, ...sources }));
+}
+
 export function register(program: Command): void {
   program
     .command('build')
@@ -40,14 +60,9 @@ export function register(program: Command): void {
     .option('--corpus <dir>', 'a folder of saved acts (default: CORPUS_DIR, else ../shared/corpus)')
     .option('--out <file>', 'where to write the pack', paths.lastBuiltPack)
     .option('--accept [folder]', 'record the words that the content cites as checked, for one folder or all')
-    .action(async ({ corpus, out, accept }: Options) => {
-      const result = await buildPack({
-        corpusDir: findCorpus(corpus),
-        contentDir: paths.content,
-        outFile: resolve(out),
-        accept,
-        onProgress: (message) => console.error(message),
-      });
-      console.log(summarise(result).join('\n'));
+    .addOption(new Option('--for-server').hideHelp())
+    .action(async (options: Options) => {
+      if (options.forServer) await (await import('../../resources/packs/drafts/takeOrder.ts')).takeOrder();
+      else console.log((await build(options)).join('\n'));
     });
 }

@@ -1,3 +1,8 @@
 import { defineResource } from '../../resource.ts';
+import { portalJob } from './portalJob.ts';
+import { portalSettings } from './settings.ts';
 
-export const portal = defineResource({ setup: () => undefined });
+export const portal = defineResource({
+  settings: portalSettings,
+  setup: (services, settings) => services.jobs.add(portalJob(services, settings)),
+});

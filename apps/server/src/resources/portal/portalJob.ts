@@ -1,0 +1,66 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { DRAFT_JOB } from '@traffic-law/api/packs';
+import { readCatalogue } from '@traffic-law/builder/law';
+import type { Job } from '../../jobs/runJob.ts';
+import { paths } from '../../paths.ts';
+import type { Services } from '../../resource.ts';
+import { readPictured } from '../editing/pictures/pictured.ts';
+import { keepCorpus, SOURCES } from '../packs/sources/index.ts';
+import { fetchPictures } from './commons/fetchPictures.ts';
+import { fileForSign, readCommonsList } from './commons/list.ts';
+import { describeFetch, fetchActs } from './fetchActs.ts';
+import type { CommonsSettings, PortalSettings } from './settings.ts';
+
+async function completePictures(
+  services: Services,
+  commons: CommonsSettings,
+  signal: AbortSignal,
+): Promise<string> {
+  const { files, core } = services;
+  if (core.corpus) await keepCorpus(files, core.corpus, signal);
+  const list = readCommonsList(paths.content);
+  const signs = (await readPictured(services)).filter(({ kind }) => kind === 'sign');
+  const wanted = signs.map(({ number }) => fileForSign(list, number));
+  // The law's texts do not wait for pictures.
+  return fetchPictures({ commons, files, wanted, signal }).catch(
+    (error: Error) => `Pictures from Commons were not all fetched: ${error.message}.`,
+  );
+}
+
+async function buildDraft({ jobs }: Services, signal: AbortSignal): Promise<string> {
+  for (;;) {
+    signal.throwIfAborted();
+    const outcome = await jobs.run(DRAFT_JOB);
+    if (outcome.state === 'failed') throw new Error(`The draft was not built: ${outcome.error}`);
+    if (outcome.state === 'done') return outcome.result ?? '';
+    // A build that is under way began without the new pages.
+    await sleep(2000, undefined, { signal });
+  }
+}
+
+/** Brings the stored texts up to date and builds a draft from them. An act that was not obtained makes it a failure. */
+export const portalJob = (
+  services: Services,
+  portal: PortalSettings,
+  onProgress?: (line: string) => void,
+): Job => ({
+  name: 'portal',
+  schedule: portal.schedule,
+  outside: true,
+  async run({ signal, log }) {
+    const result = await fetchActs({
+      portal,
+      catalogue: readCatalogue(paths.content),
+      files: services.files,
+      folder: SOURCES.portal,
+      signal,
+      onProgress: onProgress ?? ((line) => log.debug(line)),
+    });
+    const lines = [describeFetch(result)];
+    if (portal.commons && !result.stoppedBy)
+      lines.push(await completePictures(services, portal.commons, signal));
+    if (!result.stoppedBy || result.fetched.length > 0) lines.unshift(await buildDraft(services, signal));
+    if (result.stoppedBy || result.faults.length > 0) throw new Error(lines.join('\n'));
+    return lines.join('\n');
+  },
+});
