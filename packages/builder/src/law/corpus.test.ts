@@ -3,12 +3,15 @@ import { join } from 'node:path';
 import { beforeAll, expect, test } from '@jest/globals';
 import { parseRef, plainNumber, REF_PATTERN } from '@traffic-law/core/ids';
 import { isInForce, wordsOf } from '@traffic-law/pack/law';
+import { parse } from 'yaml';
 import { describeWith } from '../../../../testing/describeWith.ts';
 import { findArticleMentions, latinRoman } from '../parser/index.ts';
 import { lawIn, shapeOf } from '../testing/index.ts';
 import { listPages } from './corpus.ts';
 
 const contentDir = join(__dirname, '../../../../content');
+// Notices that we add ourselves.
+const rulings = parse(readFileSync(join(contentDir, 'rulings.yaml'), 'utf8')).map(({ notice }) => notice);
 const parsed = new Map();
 const lawOf = (folder) => parsed.get(folder) ?? parsed.set(folder, lawIn(folder, contentDir)).get(folder);
 
@@ -36,7 +39,7 @@ function packWords({ sections, provisions }) {
   for (const { kind, number, title, blocks } of provisions) {
     (kind === 'article' ? sure : maybe).push(title);
     maybe.push(kind === 'article' ? `Стаття ${number}` : number);
-    for (const { text } of blocks) {
+    for (const { text } of blocks.filter((block) => !rulings.includes(block.text))) {
       // A removed article whose number was given out again had a heading of its own.
       if (text.startsWith(`Статтю ${number} виключено`) && title) maybe.push(number);
       const isSign = kind === 'sign' || kind === 'marking';

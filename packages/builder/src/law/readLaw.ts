@@ -5,6 +5,7 @@ import { parseAct, type ParsedAct } from '../parser/index.ts';
 import { readCatalogue, type CatalogueEntry } from './catalogue.ts';
 import { listPages, loadPage } from './corpus.ts';
 import { reportLaw } from './reportLaw.ts';
+import { applyRulings } from './rulings.ts';
 import type { Law, LawAct } from './types.ts';
 
 interface LawSources {
@@ -96,6 +97,7 @@ export async function readLaw(sources: LawSources): Promise<Law> {
   const catalogue = readCatalogue(sources.contentDir);
   const law = assemble(catalogue, await readTexts(catalogue, sources));
   addLinks(law, catalogue);
+  applyRulings(law, sources.contentDir, sources.report);
   reportLaw(law, sources.report);
   return law;
 }
