@@ -50,13 +50,14 @@ export function SignPicture({ id, size }: { id: string; size: number }) {
 }
 
 const INLINE_SIZE = 24;
+const INLINE_GAP = 4;
 
 /** A small picture that sits in a line of text, after the sign's number. */
 export function InlineSign({ id }: { id: string }) {
   const size = INLINE_SIZE * Math.min(useLook().fontScale, 2.5);
   return (
-    <View testID="inline-sign" style={styles.inline}>
-      <View style={{ width: size, height: size * 0.7 }}>
+    <View testID="inline-sign" style={{ width: size + INLINE_GAP, height: size * 0.75 }}>
+      <View style={styles.inline}>
         <SignPicture id={id} size={size} />
       </View>
     </View>
@@ -66,5 +67,6 @@ export function InlineSign({ id }: { id: string }) {
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center', borderRadius: RADIUS },
   picture: { width: '100%', height: '100%' },
-  inline: { paddingLeft: 4 },
+  // Out of the flow, so that the picture hangs a little below the baseline and the line keeps its height.
+  inline: { position: 'absolute', top: 0, left: INLINE_GAP },
 });

@@ -71,3 +71,8 @@ test.each([
   const read = readRuling({ kind: 'inPerson', date, served }, '2027-01-05');
   expect([read.ruling.date, read.problems]).toEqual([from, problems]);
 });
+
+test('a windscreen notice is for parking, not for speeding under the same part', () => {
+  expect(rulingKindsOf('kupap:122#1', ['police'], false)).toEqual(['inPerson', 'camera']);
+  expect(rulingKindsOf('kupap:122#1', ['police'], true)).toEqual(['inPerson', 'camera', 'windscreen']);
+});

@@ -38,13 +38,19 @@ function TakingForce({ kind }: { kind: RulingKind }) {
   );
 }
 
+interface DeadlinesProps {
+  penalties: PartPenalties;
+  /** The offence's topic; none when the page is about a whole part. */
+  topic: string | undefined;
+}
+
 /** The days to pay and to appeal, for the kind of ruling that a person holds. */
-export function Deadlines({ penalties: { ref, liabilities, decidedBy } }: { penalties: PartPenalties }) {
+export function Deadlines({ penalties: { ref, liabilities, decidedBy }, topic }: DeadlinesProps) {
   const t = useStrings(strings);
   const language = useLanguage();
   const citation = useCitation();
   const largeText = useLargeText();
-  const kinds = rulingKindsOf(ref, decidedBy);
+  const kinds = rulingKindsOf(ref, decidedBy, !topic || topic === 'parking');
   const [kind, setKind] = useState(kinds[0]);
   const [date, setDate] = useState('');
   const [served, setServed] = useState('');

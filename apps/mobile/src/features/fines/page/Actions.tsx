@@ -13,7 +13,8 @@ export function Actions({ fine: { part, offence, penalties, fabulas } }: { fine:
     amounts
       .map((amount) => [amount.nmMin, amount.nmMax].filter(Boolean).map(String))
       .find(({ length }) => length) ?? [];
-  const fabulaId = offence && fabulas[0]?.id;
+  // Of several fabulas the officer chooses one in the draft.
+  const fabulaId = offence && fabulas.length === 1 && fabulas[0]?.id;
   const draft = { part, ...(offence && { offenceId: offence.id }), ...(fabulaId && { fabulaId }) };
   return (
     <Inline>

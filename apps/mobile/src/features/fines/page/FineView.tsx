@@ -46,7 +46,7 @@ export function FineView({ fine }: { fine: Fine }) {
         <>
           <Chain fine={fine} />
           {!offence && <RelatedOffences target={part} title={t.inPart} />}
-          <Deadlines penalties={penalties} />
+          <Deadlines penalties={penalties} topic={offence?.topic} />
           {asOf && (
             <>
               <Section title={t.lawsWords} aside={t.asOf(formatDate(asOf))}>
