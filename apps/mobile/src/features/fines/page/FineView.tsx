@@ -46,7 +46,7 @@ export function FineView({ fine }: { fine: Fine }) {
         <>
           <Chain fine={fine} />
           {!offence && <RelatedOffences target={part} title={t.inPart} />}
-          <Deadlines penalties={penalties} topic={offence?.topic} />
+          <Deadlines penalties={penalties} topic={offence?.topicId} />
           {asOf && (
             <>
               <Section title={t.lawsWords} aside={t.asOf(formatDate(asOf))}>
