@@ -1,0 +1,59 @@
+import { z } from 'zod';
+import { isRight, type Answer } from './attempt.ts';
+import { questionKey, questionSchema } from './question.ts';
+
+/** So many right answers in a row take a question out of Mistakes. */
+export const RIGHT_TO_CLEAR = 2;
+export const ROUND_LENGTH = 20;
+
+/** How one question has gone so far. Its id is the question's key. */
+export const progressSchema = z.object({
+  id: z.string(),
+  bankId: z.string(),
+  topic: z.string(),
+  asked: z.int(),
+  right: z.int(),
+  /** Right answers since the last wrong one. */
+  streak: z.int(),
+  answeredAt: z.number(),
+  attemptId: z.string(),
+  /** A copy of the question, for as long as it is among the mistakes. */
+  mistake: questionSchema.nullable(),
+});
+export type Progress = z.infer<typeof progressSchema>;
+
+/** An attempt asks a question once, so counting its answer a second time changes nothing. */
+export function withAnswer(
+  before: Progress | null,
+  answer: Answer,
+  attemptId: string,
+  now: number,
+): Progress {
+  if (before?.attemptId === attemptId) return before;
+  const { question } = answer;
+  const right = isRight(answer);
+  const streak = right ? (before?.streak ?? 0) + 1 : 0;
+  const isMistake = !right || (Boolean(before?.mistake) && streak < RIGHT_TO_CLEAR);
+  return {
+    id: questionKey(question),
+    bankId: question.bankId,
+    topic: question.topic,
+    asked: (before?.asked ?? 0) + 1,
+    right: (before?.right ?? 0) + Number(right),
+    streak,
+    answeredAt: now,
+    attemptId,
+    mistake: isMistake ? question : null,
+  };
+}
+
+/** A round's keys: the unseen in the bank's order, then those last answered wrongly, then the longest unseen. */
+export function nextRound(keys: readonly string[], progress: readonly Progress[]): string[] {
+  const inTopic = new Set(keys);
+  const seen = progress
+    .filter(({ id }) => inTopic.has(id))
+    .sort((a, b) => Math.sign(a.streak) - Math.sign(b.streak) || a.answeredAt - b.answeredAt)
+    .map(({ id }) => id);
+  for (const key of seen) inTopic.delete(key);
+  return [...inTopic, ...seen].slice(0, ROUND_LENGTH);
+}

@@ -1,0 +1,3 @@
+export * from './banks.ts';
+export * from './questions.ts';
+export * from './schema.ts';
