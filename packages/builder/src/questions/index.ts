@@ -1,3 +1,1 @@
-import type { BuildStep } from '../context/index.ts';
-
-export const questionsStep: BuildStep = () => undefined;
+export { questionsStep } from './step.ts';

@@ -1,0 +1,30 @@
+import { causes, Unreadable } from './faults.ts';
+import type { Header } from './header.ts';
+import { LIMITS } from './limits.ts';
+import type { Cell } from './types.ts';
+
+/** Question marks in place of letters, and signs that Ukrainian text has only when its encoding went wrong. */
+const GARBLED = /[\uFFFDЂЃѓЉЊЌЋЏђљњќћџЎўЈјЅѕ¤]|\?{4}|[ÐÑ][\u0080-\u00bf]/;
+const FORMULA_ERROR = /^#(N\/A|Н\/Д|[\p{L}/0]+[!?]|ERROR_.*)$/u;
+
+export const tidy = (cell: Cell | undefined): string =>
+  String(cell ?? '')
+    .normalize()
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/\s+/g, (space) => (/[\r\n]/.test(space) ? '\n' : ' '))
+    .trim();
+
+/** A cell's text, unless saving has changed what was typed. */
+export function textOf(row: readonly Cell[], column: number | undefined, header: Header): string {
+  if (column === undefined) return '';
+  const cell = row[column];
+  const name = header.names[column] ?? '';
+  // 0.5 may have been typed as 50% or 12:00, and the reader does not give the cell's format.
+  const isFraction = typeof cell === 'number' && !Number.isInteger(cell) && column !== header.fields.id;
+  if (cell instanceof Date || isFraction) throw new Unreadable(causes.converted(name));
+  const text = tidy(cell);
+  if (text.length > LIMITS.cellLength) throw new Unreadable(causes.tooLong);
+  if (GARBLED.test(text)) throw new Unreadable(causes.garbled);
+  if (FORMULA_ERROR.test(text)) throw new Unreadable(causes.formulaError(name));
+  return text;
+}

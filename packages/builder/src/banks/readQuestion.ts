@@ -1,0 +1,57 @@
+import { createHash } from 'node:crypto';
+import { REF_PATTERN } from '@traffic-law/core/ids';
+import { textOf, tidy } from './cells.ts';
+import { causes, Unreadable } from './faults.ts';
+import type { Field, Header } from './header.ts';
+import { hasLookAlike, readLabel } from './letters.ts';
+import type { BankQuestion, Cell } from './types.ts';
+
+function readOptions(cells: string[]): string[] {
+  const options = cells.slice(0, cells.map(Boolean).lastIndexOf(true) + 1);
+  if (options.length === 0) throw new Unreadable(causes.noOptions);
+  if (options.includes('')) throw new Unreadable(causes.emptyOption(options.indexOf('') + 1));
+  return options;
+}
+
+function readAnswer(answer: string, count: number, mixesAlphabets: boolean): number {
+  if (!answer && count === 1) return 0;
+  if (!answer) throw new Unreadable(causes.noAnswer);
+  const label = readLabel(answer);
+  if (label && mixesAlphabets && hasLookAlike(label)) throw new Unreadable(causes.mixedLetters(answer));
+  if (!label || label.index < 0 || label.index >= count)
+    throw new Unreadable(causes.badAnswer(answer, count));
+  return label.index;
+}
+
+/** Stands in for a missing id, so that progress stays with a question when the rows are reordered. */
+export const idFromWords = ({ text, options }: Pick<BankQuestion, 'text' | 'options'>): string =>
+  createHash('sha256')
+    .update(JSON.stringify([text, options]))
+    .digest('hex')
+    .slice(0, 12);
+
+/** One row. With no option columns it is a card, and its answer is a text. */
+export function readQuestion(row: readonly Cell[], header: Header, mixesAlphabets: boolean): BankQuestion {
+  const stray = row.find((cell, column) => !header.names[column] && tidy(cell));
+  if (stray !== undefined) throw new Unreadable(causes.strayCell(tidy(stray)));
+
+  const field = (name: Field) => textOf(row, header.fields[name], header);
+  const [text, answer, ref] = [field('text'), field('correct'), field('ref')];
+  if (!text) throw new Unreadable(causes.noText);
+  if (ref && !REF_PATTERN.test(ref)) throw new Unreadable(causes.badRef(ref));
+
+  const isCard = header.options.length === 0;
+  if (isCard && !answer) throw new Unreadable(causes.noAnswer);
+  const options = isCard
+    ? [answer]
+    : readOptions(header.options.map(({ column }) => textOf(row, column, header)));
+  return {
+    id: field('id') || idFromWords({ text, options }),
+    topic: field('topic').replaceAll('\n', ' '),
+    text,
+    options,
+    correctIndex: isCard ? 0 : readAnswer(answer, options.length, mixesAlphabets),
+    explanation: field('explanation') || null,
+    ref: ref || null,
+  };
+}

@@ -1,0 +1,32 @@
+import { bankAboutSchema } from '@traffic-law/core/exam';
+import { REF_PATTERN } from '@traffic-law/core/ids';
+import { z } from 'zod';
+
+const text = z.string().trim().min(1);
+
+/** An entry of `content/banks.yaml`. */
+export const catalogueEntrySchema = bankAboutSchema.extend({
+  /** Its file in the corpus's `questions/`. The bank without one is `content/questions/`. */
+  file: text.optional(),
+  /** Its topics are named, in capitals, after the sections of this act. */
+  topicsFollow: text.optional(),
+});
+export type CatalogueEntry = z.infer<typeof catalogueEntrySchema>;
+
+/** A file of `content/questions/`. */
+export const ownTopicSchema = z.strictObject({
+  topic: text,
+  questions: z.array(
+    z.strictObject({
+      id: text,
+      text,
+      options: z
+        .array(text)
+        .length(4)
+        .refine((options) => new Set(options).size === options.length, 'two options are the same'),
+      correct: z.int().min(1).max(4),
+      explanation: text,
+      ref: z.string().regex(REF_PATTERN),
+    }),
+  ),
+});
