@@ -1,5 +1,8 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Browser, Page } from '@playwright/test';
+import { answerSignal, mySignals, sendSignal } from '@traffic-law/api/signals';
+import { buildSignal } from '../apps/server/src/resources/signals/testing/buildSignal.ts';
+import { signedInApi } from '../apps/server/src/testing/testServer.ts';
 import { expect, goOffline, openApp, openTab, screen, STAFF, test } from './support/index.ts';
 
 async function signIn(page: Page, login: string, password: string) {
@@ -157,5 +160,31 @@ test('staff are added and removed, and the log says by whom', async ({ browser, 
   await signIn(page, 'editor', 'достатньо довгий пароль');
   await expect(page.getByText('Неправильний логін або пароль.')).toBeVisible();
   expect(faults).toEqual([]);
+  await page.context().close();
+});
+
+test('a typed reference finds its article, and a reply that crosses a colleague’s is kept', async ({
+  browser,
+  server,
+}) => {
+  const signal = buildSignal({ reference: 'ст. 130 купап' });
+  const colleague = await signedInApi(server.url, STAFF.login, STAFF.password);
+  await colleague.call(sendSignal, signal);
+  const { page } = await openConsole(browser, server.url);
+  await page.getByRole('link', { name: signal.text }).click();
+  await expect(page.getByRole('heading', { name: /^Стаття 130\./ })).toBeVisible();
+  await expect(page.getByText('Статтю знайдено пошуком')).toBeVisible();
+  expect(await violations(page)).toEqual([]);
+
+  const reply = page.getByRole('textbox', { name: 'Відповідь' });
+  await reply.fill('Моя відповідь');
+  await colleague.call(answerSignal, { id: signal.id, status: 'answered', reply: 'Відповідь колеги' });
+  await page.getByRole('button', { name: 'Надіслати відповідь' }).click();
+  await expect(page.getByText('Колега щойно відповів')).toBeVisible();
+  await expect(page.getByText('Відповідь колеги')).toBeVisible();
+  await expect(reply).toHaveValue('Моя відповідь');
+  await page.getByRole('button', { name: 'Надіслати відповідь' }).click();
+  await expect(reply).toHaveValue('');
+  expect((await colleague.call(mySignals, signal))[0].thread).toHaveLength(2);
   await page.context().close();
 });

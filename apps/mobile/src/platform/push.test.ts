@@ -38,11 +38,12 @@ test('a token needs both permission and a project', async () => {
     data: `ExponentPushToken[${projectId}]`,
   }));
   allow(true);
-  expect(await push.token()).toBeNull();
+  expect(await push.token('Replies')).toBeNull();
   Constants.expoConfig.extra = { eas: { projectId: 'p' } };
-  expect(await push.token()).toBe('ExponentPushToken[p]');
+  expect(await push.token('Replies')).toBe('ExponentPushToken[p]');
+  expect(Notifications.setNotificationChannelAsync).toHaveBeenCalled();
   allow(false);
-  expect(await push.token()).toBeNull();
+  expect(await push.token('Replies')).toBeNull();
 });
 
 test('nothing is shown without permission', async () => {

@@ -9,22 +9,27 @@ const toPermission = ({
 }: Notifications.NotificationPermissionsStatus): PushPermission =>
   granted ? 'granted' : canAskAgain ? 'unasked' : 'denied';
 
+const ensureChannel = (name: string) =>
+  Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL, {
+    name,
+    importance: Notifications.AndroidImportance.DEFAULT,
+  });
+
 export const push: Push = {
   permission: async () => toPermission(await Notifications.getPermissionsAsync()),
 
   async ask(name) {
     // Android 13 shows its question only once the app has a channel.
-    await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL, {
-      name,
-      importance: Notifications.AndroidImportance.DEFAULT,
-    });
+    await ensureChannel(name);
     return toPermission(await Notifications.requestPermissionsAsync());
   },
 
-  async token() {
+  async token(channelName) {
+    if ((await push.permission()) !== 'granted') return null;
+    // Older Androids grant permission unasked, and drop a push for a channel that does not exist.
+    await ensureChannel(channelName);
     const projectId: string | undefined = Constants.expoConfig?.extra?.eas?.projectId;
-    if (!projectId || (await push.permission()) !== 'granted') return null;
-    return (await Notifications.getExpoPushTokenAsync({ projectId })).data;
+    return projectId ? (await Notifications.getExpoPushTokenAsync({ projectId })).data : null;
   },
 
   async show({ subject, ...words }) {

@@ -12,7 +12,7 @@ export interface Push {
   /** Shows the system's question. `channelName` is how Android's settings list these notifications. */
   ask(channelName: string): Promise<PushPermission>;
   /** The address for the server's pushes; null where there are none, and the app shows its own. */
-  token(): Promise<string | null>;
+  token(channelName: string): Promise<string | null>;
   /** Does nothing without permission. */
   show(announcement: Announcement): Promise<void>;
   /** Gives the function that stops listening. */

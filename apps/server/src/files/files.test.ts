@@ -1,10 +1,14 @@
 import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { brotliCompressSync } from 'node:zlib';
+import { latestPack } from '@traffic-law/api/content';
 import Koa from 'koa';
 import { describeWith } from '../../../../testing/describeWith.ts';
 import { startSeaweed } from '../testing/daemons.ts';
-import { listen } from '../testing/loopback.ts';
-import { removeFolder, scratchFolder } from '../testing/testServer.ts';
+import { eventually, listen } from '../testing/loopback.ts';
+import { writeSmallPack } from '../testing/smallPack.ts';
+import { removeFolder, scratchFolder, startTestServer } from '../testing/testServer.ts';
 import { folderFiles } from './folderFiles.ts';
 import { sendFile } from './index.ts';
 import { openS3Files } from './s3Files.ts';
@@ -86,6 +90,26 @@ describeWith(['seaweedfs'], 'files in S3', ({ seaweedfs }) => {
     const { url } = await backend.files.download('private.bin', { contentType });
     expect((await fetch(url)).status).toBe(200);
     expect((await fetch(url.split('?')[0])).status).toBe(403);
+  });
+
+  test('the server hands out its pack from the bucket, plain or compressed', async () => {
+    const folder = await scratchFolder();
+    const PACK_FILE = writeSmallPack(join(folder, 'pack.db'), 'v1');
+    const server = await startTestServer({ ...backend.env, PACK_FILE, CORPUS_DIR: folder });
+    try {
+      const { url } = await server.api.call(latestPack, {});
+      await eventually(async () => {
+        for (const encoding of ['identity', 'br']) {
+          const response = await fetch(server.url + url, { headers: { 'Accept-Encoding': encoding } });
+          expect(Buffer.from(await response.arrayBuffer()).equals(await readFile(PACK_FILE))).toBe(true);
+          expect(response.url).toContain(backend.env.S3_ENDPOINT);
+          expect(response.headers.get('content-encoding') ?? 'identity').toBe(encoding);
+        }
+      });
+    } finally {
+      await server.close();
+      await removeFolder(folder);
+    }
   });
 
   test('a bucket that is missing is noticed at once', async () => {

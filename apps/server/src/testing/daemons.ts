@@ -64,7 +64,7 @@ export async function startSeaweed(program: string) {
   const args = [
     ...['server', '-dir=.', '-ip=127.0.0.1', '-ip.bind=127.0.0.1', '-master.telemetry=false'],
     ...['-master.volumeSizeLimitMB=128', '-volume.max=20', '-s3', '-s3.port.iceberg=0', '-s3.config=s3.json'],
-    ...['-master.electionTimeout=500ms', '-filer.localSocket=filer.sock', '-s3.localSocket=s3.sock'],
+    ...['-master.peers=none', '-filer.localSocket=filer.sock', '-s3.localSocket=s3.sock'],
     ...listeners.map((name, index) => `-${name}=${ports[index]}`),
   ];
   const stop = await launch(program, args, folder, () =>

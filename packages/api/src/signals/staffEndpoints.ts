@@ -51,6 +51,8 @@ export const answerSignal = defineEndpoint({
 const citedArticleSchema = z.object({
   citation: z.string(),
   heading: z.string(),
+  /** The user typed the reference, and this is the search's best match for it. */
+  isGuess: z.boolean(),
   inForce: z.boolean(),
   asOf: z.string().nullable(),
   sourceUrl: z.string(),

@@ -6,7 +6,7 @@ import { MomentField } from '../../ui/Moment.tsx';
 import { Names } from '../Names.ts';
 
 const Column = DataTable.Col<AuditEntry>;
-const wrapping = { overflowWrap: 'anywhere', whiteSpace: 'pre-wrap' };
+const wrapping = { minWidth: 160, overflowWrap: 'anywhere', whiteSpace: 'pre-wrap' };
 
 export function AuditList() {
   const { actions } = useContext(Names);

@@ -1,6 +1,7 @@
 import { Alert, Button, LinearProgress, Link, Typography } from '@mui/material';
 import { useQuery } from '@tanstack/react-query';
 import { getCitedArticle, type CitedArticle, type InboxSignal } from '@traffic-law/api/signals';
+import { useState } from 'react';
 import { staffApi } from '../../api/staffApi.ts';
 import { SERIF } from '../../shell/theme.ts';
 
@@ -22,7 +23,22 @@ function Paragraph({ text, isCited, isVoid, isEditorial }: CitedArticle['blocks'
   );
 }
 
-/** The provision as the published pack has it, with the cited part marked. */
+/** The cited part alone, until the whole is asked for. */
+function Blocks({ blocks }: Pick<CitedArticle, 'blocks'>) {
+  const [isWhole, setWhole] = useState(!blocks.some(({ isCited }) => isCited));
+  return (
+    <>
+      {blocks.map((block, index) => (isWhole || block.isCited) && <Paragraph key={index} {...block} />)}
+      {!isWhole && (
+        <Button onClick={() => setWhole(true)} sx={{ mt: 1, ml: -1 }}>
+          Показати всю статтю
+        </Button>
+      )}
+    </>
+  );
+}
+
+/** The provision as the published pack has it. */
 export function CitedArticleView({ signal: { id, packVersion } }: { signal: InboxSignal }) {
   const { data, error, refetch } = useQuery({
     queryKey: ['cited-article', id],
@@ -58,15 +74,18 @@ export function CitedArticleView({ signal: { id, packVersion } }: { signal: Inbo
           джерело
         </Link>
       </Typography>
+      {article.isGuess && (
+        <Alert severity="warning">
+          Статтю знайдено пошуком за словами користувача. Перевірте, чи це вона.
+        </Alert>
+      )}
       {!article.inForce && <Alert severity="warning">Ця норма не чинна.</Alert>}
       {packVersion && packVersion !== article.packVersion && (
         <Alert severity="warning">
           Користувач читав пакет {packVersion}, а тут текст із {article.packVersion}.
         </Alert>
       )}
-      {article.blocks.map((block, index) => (
-        <Paragraph key={index} {...block} />
-      ))}
+      <Blocks key={id} blocks={article.blocks} />
     </>
   );
 }

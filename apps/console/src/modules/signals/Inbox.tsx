@@ -71,7 +71,7 @@ export const Inbox = () => (
         source="reference"
         label="Стаття"
         disableSort
-        sx={{ maxWidth: 180, overflowWrap: 'anywhere' }}
+        sx={{ minWidth: 140, maxWidth: 180, overflowWrap: 'anywhere' }}
       />
       <Column label="Повідомлення" render={(signal) => <Excerpt {...signal} />} />
     </DataTable>

@@ -22,13 +22,13 @@ function catchUp() {
 export function SignalsBackground() {
   const language = useLanguage();
   const hasQueue = Boolean(useRecords(outbox).data?.length);
-  const { data: signals, isSuccess } = useQuery({
+  const { data: signals, isError } = useQuery({
     ...sentSignals,
     refetchInterval: ({ state }) => pollingInterval(state.data),
     // A browser tab behind others is where a notification matters.
     refetchIntervalInBackground: true,
   });
-  const mayPush = useQuery(permissionQuery).data === 'granted' && isSuccess && signals.length > 0;
+  const mayPush = useQuery(permissionQuery).data === 'granted' && Boolean(signals?.length) && !isError;
 
   useEffect(() => {
     const subscriptions = [

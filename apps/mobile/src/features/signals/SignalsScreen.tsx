@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
 import { go } from '../../navigation/go';
-import { Button, Empty, List, Loading, Notice, Screen, Stack } from '../../ui';
+import { Button, Empty, IconButton, List, Loading, Notice, Screen, Stack, useLargeText } from '../../ui';
 import { useEntries } from './entries';
 import { EntryRow } from './EntryRow';
 import { flushOutbox } from './outbox';
@@ -15,6 +15,8 @@ export function SignalsScreen() {
   const { retry } = useStrings(common);
   const { entries, sent } = useEntries();
   const [refreshing, setRefreshing] = useState(false);
+  const largeText = useLargeText();
+  const write = { label: t.newSignal, onPress: () => go('SignalForm') };
 
   async function refresh() {
     setRefreshing(true);
@@ -43,10 +45,14 @@ export function SignalsScreen() {
     <Screen
       title={t.mySignals}
       scroll={false}
+      // At large sizes a button would take a quarter of the screen.
+      actions={largeText && <IconButton icon="create-outline" {...write} />}
       footer={
-        <Stack padded>
-          <Button kind="primary" icon="create-outline" label={t.newSignal} onPress={() => go('SignalForm')} />
-        </Stack>
+        !largeText && (
+          <Stack padded>
+            <Button kind="primary" icon="create-outline" {...write} />
+          </Stack>
+        )
       }
     >
       <List

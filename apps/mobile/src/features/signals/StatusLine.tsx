@@ -19,7 +19,7 @@ export function StatusLine({ status, at }: { status: EntryStatus; at: string }) 
   const [icon, color] = LOOKS[status];
   return (
     <Inline style={{ justifyContent: 'space-between', rowGap: 0 }}>
-      <Inline gap="xs" style={{ flexWrap: 'nowrap', flexShrink: 1 }}>
+      <Inline gap="xs" style={{ flexWrap: 'nowrap', maxWidth: '100%' }}>
         <Icon name={icon} color={color} size={18} />
         <Text variant="label" color={color}>
           {t.statuses[status]}

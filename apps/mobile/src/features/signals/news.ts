@@ -6,6 +6,7 @@ import type { Language } from '../../i18n';
 import { push } from '../../platform/push';
 import { knownDeviceId } from './deviceId';
 import { sentSignals } from './sent';
+import { strings } from './strings';
 
 /** For each signal, the `updatedAt` that has been dealt with. */
 type Marks = Record<string, string>;
@@ -47,7 +48,7 @@ export async function announce(signals: readonly Signal[], language: Language): 
 
 /** Repeated at each launch: a token can change, and the server drops one that was reported dead. */
 export async function registerForPushes(language: Language): Promise<void> {
-  const [deviceId, token] = [await knownDeviceId(), await push.token()];
+  const [deviceId, token] = [await knownDeviceId(), await push.token(strings[language].channel)];
   if (deviceId && token) await api.call(savePushToken, { deviceId, token, language });
   await serverPushes.set(Boolean(deviceId && token));
 }

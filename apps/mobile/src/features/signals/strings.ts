@@ -38,7 +38,7 @@ export const strings = defineStrings({
       queued: 'Чекає на надсилання',
       refused: 'Не надіслано',
     },
-    yours: 'Ваше повідомлення',
+    yours: 'Ваш сигнал',
     team: 'Відповідь команди',
     awaiting: 'Дякуємо. Коли команда відповість, на вкладці «Профіль» з’явиться позначка.',
     obstacles: {
@@ -93,7 +93,7 @@ export const strings = defineStrings({
       queued: 'Waiting to be sent',
       refused: 'Not sent',
     },
-    yours: 'Your message',
+    yours: 'Your signal',
     team: 'The team’s reply',
     awaiting: 'Thank you. When the team replies, a mark will appear on the Profile tab.',
     obstacles: {

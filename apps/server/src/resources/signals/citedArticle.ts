@@ -1,6 +1,7 @@
 import type { CitedArticle } from '@traffic-law/api/signals';
 import { parseRef, REF_PATTERN } from '@traffic-law/core/ids';
 import { cite, getAct, getProvision, headingOf, visibleBlocks } from '@traffic-law/pack/law';
+import { bestProvisions, openSearch } from '@traffic-law/pack/search';
 import type { Storage } from '../../storage.ts';
 import { packKey, readPack } from '../packs/packFiles.ts';
 import { findPublished } from '../packs/releases.ts';
@@ -19,16 +20,21 @@ export function createCitedArticles({ store, files }: Storage) {
 
   return async function citedArticle(reference: string | null): Promise<CitedArticle | null> {
     const published = await findPublished(store);
-    if (!published || !reference || !REF_PATTERN.test(reference)) return null;
-    const { id, part } = parseRef(reference);
+    if (!published || !reference) return null;
+    const isGuess = !REF_PATTERN.test(reference);
 
     return readPack(await bytesOf(published.pack.id), async (db) => {
+      const [ref = ''] = isGuess
+        ? await bestProvisions(await (await openSearch(db)).find(reference), 1)
+        : [reference];
+      const { id, part } = parseRef(ref);
       const provision = await getProvision(db, id);
       const act = provision && (await getAct(db, provision.actId));
       if (!provision || !act) return null;
       return {
         citation: cite(provision, act, part),
         heading: headingOf(provision),
+        isGuess,
         inForce: provision.inForce,
         asOf: act.asOf,
         sourceUrl: act.sourceUrl,
