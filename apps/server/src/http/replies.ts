@@ -25,7 +25,7 @@ export const replies =
   async (ctx, next) => {
     const started = Date.now();
     try {
-      ctx.set('X-Content-Type-Options', 'nosniff');
+      ctx.res.setHeader('X-Content-Type-Options', 'nosniff');
       await next();
       if (ctx.status === 404 && ctx.body == null) refuse(ctx, notFound('address'));
     } catch (error) {
