@@ -1,3 +1,2 @@
-import type { BuildStep } from '../context/index.ts';
-
-export const memosStep: BuildStep = () => undefined;
+export { memoSchema, type MemoEntry } from './schema.ts';
+export { memosStep } from './step.ts';

@@ -1,6 +1,7 @@
 import { sampleText } from '@traffic-law/core/fabula';
 import type { Ref } from '@traffic-law/core/ids';
 import { listFabulas } from '@traffic-law/pack/fabulas';
+import { listMemos } from '@traffic-law/pack/memos';
 import type { ExtraKind, SearchCollection } from '@traffic-law/pack/search';
 import type { Sql } from '@traffic-law/pack/sql';
 import type { BuildContext } from '../context/index.ts';
@@ -39,7 +40,14 @@ async function readFabulas(sql: Sql): Promise<Extra[]> {
   }));
 }
 
-const READERS = { offences: readOffences, fabulas: readFabulas };
+async function readMemos(sql: Sql): Promise<Extra[]> {
+  return (await listMemos(sql)).map(({ id, title, summary, keywords, main, sections, lawChanged }) => ({
+    ...{ kind: 'memo', collection: 'orders', id, title, keywords, restsOn: main, current: !lawChanged },
+    paragraphs: [summary, ...sections.flatMap(({ statements }) => statements.map(({ text }) => text))],
+  }));
+}
+
+const READERS = { offences: readOffences, fabulas: readFabulas, memos: readMemos };
 
 /** The acts themselves, and our own writing from the tables of whichever steps have run. */
 export async function readExtras({ db, acts }: BuildContext): Promise<Extra[]> {

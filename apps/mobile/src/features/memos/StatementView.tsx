@@ -1,0 +1,52 @@
+import type { Statement } from '@traffic-law/pack/memos';
+import { StyleSheet, View } from 'react-native';
+import { useStrings } from '../../i18n';
+import { RefLinks } from '../../law';
+import { GUTTER, layout, Notice, Rule, space, Stack, Text, useColors, useLargeText } from '../../ui';
+import { PenaltyLine } from '../fines';
+import { strings } from './strings';
+
+export function StatementView({ statement, number }: { statement: Statement; number: number }) {
+  const t = useStrings(strings);
+  const colors = useColors();
+  const largeText = useLargeText();
+  const { text, refs, penalty, quote, lawChanged } = statement;
+  const ruled = [styles.ruled, { borderColor: colors.accent }];
+  return (
+    <View testID="statement" style={styles.statement}>
+      <View style={[styles.body, !largeText && styles.beside]}>
+        <Text variant="heading" color="accent" style={styles.number}>
+          {number}
+        </Text>
+        <View style={!largeText && layout.fill}>
+          <Stack gap="s">
+            <Text variant="law" color={lawChanged ? 'muted' : 'ink'}>
+              {text}
+            </Text>
+            {lawChanged && <Notice tone="warn" text={t.statementChanged} />}
+            {quote && (
+              <View style={ruled}>
+                <Text variant="heading">{quote}</Text>
+              </View>
+            )}
+            {penalty && (
+              <View style={ruled}>
+                <PenaltyLine part={penalty} />
+              </View>
+            )}
+          </Stack>
+          <RefLinks refs={refs} />
+        </View>
+      </View>
+      <Rule />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  statement: { paddingHorizontal: GUTTER },
+  body: { paddingTop: space.m },
+  beside: { flexDirection: 'row', alignItems: 'baseline', gap: space.xs },
+  number: { minWidth: space.xl },
+  ruled: { borderLeftWidth: 2, paddingLeft: space.m },
+});

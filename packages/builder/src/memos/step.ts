@@ -1,0 +1,41 @@
+import { MEMOS_SCHEMA } from '@traffic-law/pack/memos';
+import type { BuildStep } from '../context/index.ts';
+import { checkMemo } from './checkMemo.ts';
+import { memoSchema } from './schema.ts';
+
+const FOLDER = 'memos';
+
+export const memosStep: BuildStep = (context) => {
+  const { db, report } = context;
+  const entries = context.applyOverrides(FOLDER, context.readContent(FOLDER, memoSchema), memoSchema);
+  db.exec(MEMOS_SCHEMA);
+  const insert = db.prepare('INSERT INTO memos VALUES (NULL, ?, ?, ?, ?, ?)');
+
+  let count = 0;
+  for (const entry of entries) {
+    const warn = (kind: string, cause: string) =>
+      report.add({
+        step: FOLDER,
+        kind,
+        level: 'warning',
+        message: `${FOLDER}/${entry.id} ${cause}`,
+        entry: entry.id,
+      });
+    for (const other of entry.related) {
+      if (!entries.some(({ id }) => id === other))
+        warn('memo-link-missing', `leads to ${other}, which is no memo`);
+    }
+    const memo = checkMemo(entry, {
+      cite: (ref) => context.cite(ref, { folder: FOLDER, entry: entry.id }),
+      warn,
+    });
+    if (!memo) {
+      warn('memo-left-out', 'is left out: the law that it rests on is not in force');
+      continue;
+    }
+    const { id, title, summary, audience, ...body } = memo;
+    insert.run(id, title, summary, audience, JSON.stringify(body));
+    count++;
+  }
+  report.count(FOLDER, count);
+};

@@ -1,0 +1,47 @@
+import type { Ref } from '@traffic-law/core/ids';
+
+/** In the order in which the list shows them. */
+export const MEMO_AUDIENCES = ['drivers', 'everyone', 'military', 'officers'] as const;
+export type MemoAudience = (typeof MEMO_AUDIENCES)[number];
+
+/** The app's screens that a memo may lead on to. */
+export const MEMO_TOOLS = ['Checklist', 'Drafts', 'Fines'] as const;
+export type MemoTool = (typeof MEMO_TOOLS)[number];
+
+export interface Statement {
+  text: string;
+  refs: Ref[];
+  /** The part whose penalty, as the pack has it, is shown under the text. */
+  penalty?: Ref;
+  /** A paragraph of the law's own words. */
+  quote?: string;
+  /** Something that it cites has been amended since the statement was checked. */
+  lawChanged: boolean;
+}
+
+export interface MemoHead {
+  id: string;
+  title: string;
+  /** The answer in a sentence or two. */
+  summary: string;
+  audience: MemoAudience;
+}
+
+export interface Memo extends MemoHead {
+  keywords: string[];
+  /** The provision that it rests on. */
+  main: Ref;
+  phones: { number: string; label: string }[];
+  tool?: MemoTool;
+  /** Ids of other memos. */
+  related: string[];
+  sections: { title: string; statements: Statement[] }[];
+  /** A statement is marked or left out, so the summary may be out of date too. */
+  lawChanged: boolean;
+}
+
+export const MEMOS_SCHEMA = `
+CREATE TABLE memos (
+  position INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, title TEXT NOT NULL, summary TEXT NOT NULL,
+  audience TEXT NOT NULL, body TEXT NOT NULL
+);`;
