@@ -4,18 +4,24 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { bundledAsset, bundledManifest } from './bundledPack';
-import type { PackFiles } from './packFiles.types';
+import { hexOf, type PackFiles } from './packFiles.types';
 
 const folder = new Directory(Paths.document, 'packs');
 const fileOf = (checksum: string) => new File(folder, `${checksum}.db`);
+const checksumOf = async (file: File) =>
+  hexOf(await digest(CryptoDigestAlgorithm.SHA256, await file.bytes()));
 
-/** Fills a temporary file and renames it, so that a pack's name never holds half a pack. */
-async function store(checksum: string, fill: (partial: File) => Promise<void>) {
+function discard(file: File) {
+  if (file.exists) file.delete();
+}
+
+/** Fills a temporary file and renames it, so that a name never holds half a file. */
+async function store(target: File, fill: (partial: File) => Promise<void>) {
   folder.create({ idempotent: true });
-  const partial = new File(folder, 'partial');
-  if (partial.exists) partial.delete();
+  const partial = new File(folder, `${target.name}.partial`);
+  discard(partial);
   await fill(partial);
-  await partial.move(fileOf(checksum), { overwrite: true });
+  await partial.move(target, { overwrite: true });
 }
 
 async function copyBundled(partial: File) {
@@ -24,12 +30,14 @@ async function copyBundled(partial: File) {
   await new File(localUri).copy(partial);
 }
 
+let queue: Promise<unknown> = Promise.resolve();
+
 export const packFiles: PackFiles = {
   bundled: bundledManifest,
 
   async open({ checksum }) {
     const file = fileOf(checksum);
-    if (!file.exists && checksum === bundledManifest.checksum) await store(checksum, copyBundled);
+    if (!file.exists && checksum === bundledManifest.checksum) await store(file, copyBundled);
     if (!file.exists) throw new Error('The pack is not on this device');
     const db = await openDatabaseAsync(file.name, { useNewConnection: true }, folder.uri);
     return {
@@ -38,14 +46,39 @@ export const packFiles: PackFiles = {
     };
   },
 
-  download: ({ sizeBytes, checksum }, url, onProgress) =>
-    store(checksum, async (partial) => {
+  download: ({ sizeBytes, checksum }, url, { signal, onProgress }) =>
+    store(fileOf(checksum), async (partial) => {
       await File.downloadFileAsync(url, partial, {
+        signal,
         onProgress: ({ bytesWritten }) => onProgress(bytesWritten / sizeBytes),
       });
       if (partial.size !== sizeBytes) throw new Error('The download was cut short');
-      const hash = new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, await partial.bytes()));
-      const actual = Array.from(hash, (byte) => byte.toString(16).padStart(2, '0')).join('');
-      if (actual !== checksum) throw new Error('The checksum does not match');
+      if ((await checksumOf(partial)) !== checksum) throw new Error('The checksum does not match');
     }),
+
+  async inspect({ checksum }) {
+    const file = fileOf(checksum);
+    if (!file.exists) return 'missing';
+    return (await checksumOf(file)) === checksum ? 'intact' : 'damaged';
+  },
+
+  remove: async ({ checksum }) => discard(fileOf(checksum)),
+
+  writeText: (name, text) => store(new File(folder, name), async (partial) => partial.write(text)),
+
+  async readText(name) {
+    const file = new File(folder, name);
+    return file.exists ? file.text() : null;
+  },
+
+  async keepOnly({ checksum }, text) {
+    for (const entry of folder.list())
+      if (![fileOf(checksum).name, text].includes(entry.name)) entry.delete();
+  },
+
+  exclusively(work) {
+    const result = queue.then(work);
+    queue = result.catch(() => undefined);
+    return result;
+  },
 };

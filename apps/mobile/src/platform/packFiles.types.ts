@@ -5,11 +5,28 @@ export interface OpenPack extends Sql {
   close(): Promise<void>;
 }
 
-/** Pack files on this device, each named by its checksum. */
+export interface Transfer {
+  signal: AbortSignal;
+  onProgress(share: number): void;
+}
+
+/** Pack files on this device, each named by its checksum, and beside them the record of what an update changed. */
 export interface PackFiles {
   /** The pack inside a phone app; the web build has none. */
   bundled: ContentPack | null;
   open(pack: ContentPack): Promise<OpenPack>;
   /** Stores the file only if its size and SHA-256 are those of the manifest. */
-  download(pack: ContentPack, url: string, onProgress: (share: number) => void): Promise<void>;
+  download(pack: ContentPack, url: string, transfer: Transfer): Promise<void>;
+  /** Reads the whole file to compare its SHA-256. */
+  inspect(pack: ContentPack): Promise<'intact' | 'damaged' | 'missing'>;
+  remove(pack: ContentPack): Promise<void>;
+  writeText(name: string, text: string): Promise<void>;
+  readText(name: string): Promise<string | null>;
+  /** Removes every other pack and text, and whatever a kill left half written. */
+  keepOnly(pack: ContentPack, text?: string): Promise<void>;
+  /** Runs `work` while no other, in this tab or another, changes the files. */
+  exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
 }
+
+export const hexOf = (digest: ArrayBuffer): string =>
+  Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');

@@ -1,8 +1,11 @@
 import type { SqlValue } from '@traffic-law/pack/sql';
-import type { OpenPack, PackFiles } from './packFiles.types';
+import { hexOf, type OpenPack, type PackFiles } from './packFiles.types';
 import { PACK_CACHE, type WorkerReply, type WorkerRequest } from './sqliteWorker/protocol';
 
-const keyOf = (checksum: string) => `/stored-packs/${checksum}`;
+const keyOf = (name: string) => `/stored-packs/${name}`;
+const shelf = () => caches.open(PACK_CACHE);
+const stored = async (name: string) => (await shelf()).match(keyOf(name));
+const checksumOf = async (bytes: BufferSource) => hexOf(await crypto.subtle.digest('SHA-256', bytes));
 
 function startWorker() {
   const worker = new Worker('/sqlite/worker.mjs', { type: 'module' });
@@ -58,11 +61,31 @@ export const packFiles: PackFiles = {
     };
   },
 
-  async download({ sizeBytes, checksum }, url, onProgress) {
-    const bytes = await readBody(await fetch(url, { cache: 'no-store' }), sizeBytes, onProgress);
-    const digest = new Uint8Array(await crypto.subtle.digest('SHA-256', bytes));
-    const actual = Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
-    if (actual !== checksum) throw new Error('The checksum does not match');
-    await (await caches.open(PACK_CACHE)).put(keyOf(checksum), new Response(bytes));
+  async download({ sizeBytes, checksum }, url, { signal, onProgress }) {
+    const bytes = await readBody(await fetch(url, { cache: 'no-store', signal }), sizeBytes, onProgress);
+    if ((await checksumOf(bytes)) !== checksum) throw new Error('The checksum does not match');
+    await (await shelf()).put(keyOf(checksum), new Response(bytes));
   },
+
+  async inspect({ checksum }) {
+    const file = await stored(checksum);
+    if (!file) return 'missing';
+    return (await checksumOf(await file.arrayBuffer())) === checksum ? 'intact' : 'damaged';
+  },
+
+  remove: async ({ checksum }) => void (await (await shelf()).delete(keyOf(checksum))),
+
+  writeText: async (name, text) => (await shelf()).put(keyOf(name), new Response(text)),
+
+  readText: async (name) => (await stored(name))?.text() ?? null,
+
+  // A tab that still shows an older pack holds it in memory, and needs no file.
+  async keepOnly({ checksum }, text = checksum) {
+    const cache = await shelf();
+    for (const request of await cache.keys()) {
+      if (![checksum, text].some((name) => request.url.endsWith(keyOf(name)))) await cache.delete(request);
+    }
+  },
+
+  exclusively: async (work) => navigator.locks.request(PACK_CACHE, work),
 };

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { hashKey, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Sql } from '@traffic-law/pack/sql';
 import { usePackState, type Pack } from './state';
 
@@ -12,10 +12,13 @@ export function usePack(): Pack {
 /** Reads from the pack, once for each key and pack: `usePackQuery(['act', id], (db) => getAct(db, id))`. */
 export function usePackQuery<T>(key: readonly unknown[], read: (db: Sql) => Promise<T>): UseQueryResult<T> {
   const { db, manifest } = usePack();
-  return useQuery({
+  return useQuery<T>({
     queryKey: ['pack', manifest.checksum, ...key],
     queryFn: () => read(db),
     staleTime: Infinity,
     structuralSharing: false,
+    // While an updated pack is being read, the screen stays as it is, with whatever was typed into it.
+    placeholderData: (shown, query) =>
+      (query && hashKey(query.queryKey.slice(2)) === hashKey(key) ? shown : undefined) as never,
   });
 }

@@ -1,2 +1,6 @@
+export { readChanges, type ChangesNote } from './changes';
 export { usePack, usePackQuery } from './hooks';
-export { startPack, usePackState, type Pack } from './state';
+export { onInstalledElsewhere } from './installed';
+export { startPack } from './start';
+export { usePackState, type Pack } from './state';
+export { checkForUpdate, useUpdate, type UpdateState } from './update';

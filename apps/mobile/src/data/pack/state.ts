@@ -1,17 +1,21 @@
-import { latestPack, type ContentPack } from '@traffic-law/api/content';
+import type { ContentPack } from '@traffic-law/api/content';
 import { listActs, type Act } from '@traffic-law/pack/law';
 import { readPackInfo, type PackInfo } from '@traffic-law/pack/manifest';
 import { create } from 'zustand';
 import { packFiles } from '../../platform/packFiles';
 import type { OpenPack } from '../../platform/packFiles.types';
-import { api } from '../api';
-import { definePreference } from '../personal';
+import { queryClient } from '../queryClient';
+import type { ChangesNote } from './changes';
 
 export interface Pack {
   db: OpenPack;
   manifest: ContentPack;
   info: PackInfo;
   acts: ReadonlyMap<string, Act>;
+  /** Of the last update that changed the law. */
+  changes: ChangesNote | null;
+  /** The bundled pack, standing in for a newer one that was damaged. */
+  isFallback?: boolean;
 }
 
 export type PackState =
@@ -20,50 +24,42 @@ export type PackState =
   | { status: 'failed'; cause: string }
   | { status: 'ready'; pack: Pack };
 
+/** Screens may be in the middle of reading a pack when it is replaced. */
+const CLOSE_AFTER_MS = 15_000;
+
 export const usePackState = create<PackState>(() => ({ status: 'opening' }));
-const setState = (state: PackState) => usePackState.setState(state, true);
 
-const downloadedPack = definePreference<ContentPack | null>('downloadedPack', null);
+export function shownPack(): Pack | null {
+  const state = usePackState.getState();
+  return state.status === 'ready' ? state.pack : null;
+}
 
-async function openPack(manifest: ContentPack): Promise<Pack> {
+export function setPackState(state: PackState): void {
+  const old = shownPack();
+  usePackState.setState(state, true);
+  if (!old || old.db === shownPack()?.db) return;
+  setTimeout(() => {
+    queryClient.removeQueries({ queryKey: ['pack', old.manifest.checksum], type: 'inactive' });
+    old.db.close().catch((error) => console.warn('The old pack did not close', error));
+  }, CLOSE_AFTER_MS);
+}
+
+export const showPack = (pack: Pack): void => setPackState({ status: 'ready', pack });
+
+/** Rejects for a file that is no pack of this format. */
+export async function openPack(manifest: ContentPack, changes: ChangesNote | null = null): Promise<Pack> {
   const db = await packFiles.open(manifest);
   try {
     const [info, acts] = await Promise.all([readPackInfo(db), listActs(db)]);
-    return { db, manifest, info, acts: new Map(acts.map((act) => [act.id, act])) };
+    return { db, manifest, info, changes, acts: new Map(acts.map((act) => [act.id, act])) };
   } catch (error) {
     await db.close();
     throw error;
   }
 }
 
-async function openNewestStored(): Promise<Pack | null> {
-  const stored = [downloadedPack.get(), packFiles.bundled].filter((manifest) => manifest !== null);
-  for (const manifest of stored.sort((a, b) => b.publishedAt.localeCompare(a.publishedAt))) {
-    try {
-      return await openPack(manifest);
-    } catch (error) {
-      console.warn(`Pack ${manifest.version} does not open`, error);
-    }
-  }
-  return null;
-}
-
-async function downloadFirst(): Promise<Pack> {
-  setState({ status: 'downloading', share: 0 });
-  const manifest = await api.call(latestPack, {});
-  await packFiles.download(manifest, api.url(manifest.url), (share) =>
-    setState({ status: 'downloading', share }),
-  );
-  const pack = await openPack(manifest);
-  await downloadedPack.set(manifest);
-  return pack;
-}
-
-/** Opens the newest pack on the device; a browser's first visit downloads one. */
-export async function startPack(): Promise<void> {
-  try {
-    setState({ status: 'ready', pack: (await openNewestStored()) ?? (await downloadFirst()) });
-  } catch (error) {
-    setState({ status: 'failed', cause: error instanceof Error ? error.message : String(error) });
-  }
+/** The later published pack wins, but one with no legal texts never wins over one that has them. */
+export function supersedes(pack: ContentPack, other: ContentPack): boolean {
+  const [hasTexts, otherHasTexts] = [pack.actsWithText > 0, other.actsWithText > 0];
+  return hasTexts === otherHasTexts ? Date.parse(pack.publishedAt) > Date.parse(other.publishedAt) : hasTexts;
 }

@@ -1,2 +1,2 @@
-export const UpdateNotice = (): null => null;
-export const UpdateRows = (): null => null;
+export { UpdateNotice } from './UpdateNotice';
+export { UpdateRows } from './UpdateRows';

@@ -1,0 +1,86 @@
+// Stand-ins for a phone's native modules, on a real folder, real SQLite and real HTTP.
+const { createHash } = require('node:crypto');
+const fs = require('node:fs');
+const http = require('node:http');
+const path = require('node:path');
+const Database = require('better-sqlite3');
+
+/** `beforeWrite` is called before each change to the disk, and may throw as a full disk does. */
+function createPhone(root) {
+  const phone = { beforeWrite: () => undefined };
+  const locate = (parts) => path.join(...parts.map((part) => part.uri ?? part));
+
+  class File {
+    constructor(...parts) {
+      this.uri = locate(parts);
+      this.name = path.basename(this.uri);
+    }
+    get exists() {
+      return fs.existsSync(this.uri);
+    }
+    get size() {
+      return fs.statSync(this.uri).size;
+    }
+    bytes = async () => fs.readFileSync(this.uri);
+    text = async () => fs.readFileSync(this.uri, 'utf8');
+    write(data) {
+      phone.beforeWrite();
+      fs.writeFileSync(this.uri, data);
+    }
+    delete() {
+      phone.beforeWrite();
+      fs.rmSync(this.uri);
+    }
+    copy = async (target) => target.write(await this.bytes());
+    async move(target) {
+      phone.beforeWrite();
+      fs.renameSync(this.uri, target.uri);
+    }
+    static async downloadFileAsync(url, target, { signal, onProgress }) {
+      const response = await new Promise((resolve, reject) => {
+        const request = http.get(url, resolve).on('error', reject);
+        signal.addEventListener('abort', () => request.destroy());
+      });
+      if (response.statusCode !== 200) throw new Error(`UnableToDownload: ${response.statusCode}`);
+      target.write('');
+      for await (const chunk of response) {
+        fs.appendFileSync(target.uri, chunk);
+        onProgress({ bytesWritten: target.size });
+      }
+    }
+  }
+
+  class Directory {
+    constructor(...parts) {
+      this.uri = locate(parts);
+    }
+    create = () => fs.mkdirSync(this.uri, { recursive: true });
+    list = () => fs.readdirSync(this.uri).map((name) => new File(this, name));
+  }
+
+  async function openDatabaseAsync(name, _options, folder = root) {
+    const db = new Database(path.join(folder, name));
+    return {
+      execAsync: async (sql) => db.exec(sql),
+      runAsync: async (sql, args) => db.prepare(sql).run(args),
+      getAllAsync: async (sql, args) => db.prepare(sql).all(args),
+      getFirstAsync: async (sql) => db.prepare(sql).get(),
+      closeAsync: async () => db.close(),
+      async withTransactionAsync(work) {
+        phone.beforeWrite();
+        await work();
+      },
+    };
+  }
+
+  const digest = async (_algorithm, bytes) => createHash('sha256').update(bytes).digest();
+  phone.modules = {
+    'expo-file-system': { File, Directory, Paths: { document: root } },
+    'expo-sqlite': { openDatabaseAsync },
+    'expo-crypto': { CryptoDigestAlgorithm: {}, digest },
+    'expo-asset': { Asset: { fromModule: (localUri) => ({ downloadAsync: async () => ({ localUri }) }) } },
+  };
+  return phone;
+}
+
+module.exports = { createPhone };

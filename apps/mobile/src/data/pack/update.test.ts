@@ -1,0 +1,208 @@
+/// <reference types="node" />
+import { createHash } from 'node:crypto';
+import { once } from 'node:events';
+import * as fs from 'node:fs';
+import { createServer, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { ContentPack } from '@traffic-law/api/content';
+import { SANCTIONS_SCHEMA } from '@traffic-law/pack/fines';
+import { getProvision, LAW_SCHEMA } from '@traffic-law/pack/law';
+import { INFO_SCHEMA, PACK_FORMAT } from '@traffic-law/pack/manifest';
+import Database from 'better-sqlite3';
+
+type Made = { bytes: Buffer; manifest: ContentPack };
+
+function describeBytes(bytes: Buffer, version: string, day: number, more = {}): Made {
+  const checksum = createHash('sha256').update(bytes).digest('hex');
+  const publishedAt = new Date(Date.UTC(2026, 0, day)).toISOString();
+  const manifest = { version, publishedAt, checksum, sizeBytes: bytes.length, url: '/pack' };
+  return { bytes, manifest: { ...manifest, format: PACK_FORMAT, actsWithText: 1, ...more } };
+}
+
+/** A pack of one article, whose text is the version. */
+function makePack(version: string, day: number, more = {}, padding = 0): Made {
+  const db = new Database(':memory:');
+  db.exec(`${LAW_SCHEMA} ${SANCTIONS_SCHEMA} ${INFO_SCHEMA}
+    INSERT INTO info VALUES (${PACK_FORMAT}, '${version}', 1, NULL);
+    INSERT INTO acts VALUES (1, 'a', 'a', 'laws', 'Акт', 'Акт', '2026-01-01', '', 1);
+    INSERT INTO provisions VALUES (1, 'a:1', 'a', NULL, 'article', '1', 'Човен', '', 1);
+    INSERT INTO bodies VALUES (1, '[{"kind":"text","text":"${version}"}]');
+    CREATE TABLE padding AS SELECT zeroblob(${padding});`);
+  return describeBytes(db.serialize(), version, day, more);
+}
+
+const [v1, v2, v3] = [makePack('v1', 1), makePack('v2', 2), makePack('v3', 3)];
+
+let root: string;
+let latest: Made | null;
+let send: (response: ServerResponse) => void;
+let downloads: number;
+let network: string;
+const server = createServer((_, response) => {
+  downloads++;
+  send(response);
+});
+
+beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
+afterAll(() => server.close().closeAllConnections());
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate'] });
+  jest.spyOn(console, 'warn').mockImplementation(() => undefined);
+  root = fs.mkdtempSync(join(tmpdir(), 'phone-'));
+  [latest, downloads, network] = [v2, 0, 'WIFI'];
+  send = (response) => response.end(latest?.bytes);
+});
+afterEach(() => fs.rmSync(root, { recursive: true }));
+
+/** Starts the app anew on the same disk. */
+async function launch(bundled = v1) {
+  jest.resetModules();
+  const phone = require('./testing/phone.cjs').createPhone(root);
+  for (const name of Object.keys(phone.modules)) jest.doMock(name, () => phone.modules[name]);
+  const bundledAsset = join(root, 'bundled.db');
+  fs.writeFileSync(bundledAsset, bundled.bytes);
+  jest.doMock('../../platform/bundledPack', () => ({ bundledAsset, bundledManifest: bundled.manifest }));
+  jest.doMock('expo-network', () => ({
+    NetworkStateType: { WIFI: 'WIFI', ETHERNET: 'ETHERNET' },
+    getNetworkStateAsync: async () => ({ type: network }),
+  }));
+  jest.doMock('../api', () => ({
+    api: {
+      call: async () => latest?.manifest ?? Promise.reject(new Error('offline')),
+      url: (path: string) => `http://127.0.0.1:${(server.address() as AddressInfo).port}${path}`,
+    },
+  }));
+  const data: typeof import('.') = require('.');
+  const pack = () => (require('./state') as typeof import('./state')).shownPack()!;
+  await data.startPack();
+  return {
+    phone,
+    pack,
+    text: async () => (await getProvision(pack().db, 'a:1'))?.blocks[0]?.text,
+    changes: () => data.readChanges(pack().changes!),
+    check: (agreed = false) => data.checkForUpdate({ agreed }).then(() => data.useUpdate.getState().step),
+  };
+}
+
+const fileOf = ({ manifest }: Made) => join(root, 'packs', `${manifest.checksum}.db`);
+const packsOnDisk = () => fs.readdirSync(join(root, 'packs')).filter((name) => !name.endsWith('.json'));
+const flipped = (bytes: Buffer) => Buffer.from(bytes.toString('latin1').replace(/"v(\d)"/, '"w$1"'), 'latin1');
+
+test('switches to a newer pack, keeps what changed, and removes the old file', async () => {
+  const app = await launch();
+  expect(await app.text()).toBe('v1');
+  expect(await app.check()).toBe('current');
+  expect(await app.text()).toBe('v2');
+  expect(packsOnDisk()).toEqual([`${v2.manifest.checksum}.db`]);
+
+  const next = await launch();
+  expect([await next.text(), await next.check(), downloads]).toEqual(['v2', 'current', 1]);
+  expect((await next.changes())?.provisions).toMatchObject([{ before: ['Човен', 'v1'], after: ['Човен', 'v2'] }]);
+});
+
+test.each<[string, () => unknown]>([
+  ['half a file', () => (send = (response) => response.end(v2.bytes.subarray(0, v2.bytes.length / 2)))],
+  ['a flipped byte', () => (send = (response) => response.end(flipped(v2.bytes)))],
+  ['a missing file', () => (send = (response) => response.writeHead(404).end())],
+  ['a non-database with the right checksum', () => (latest = describeBytes(Buffer.alloc(9000, 'x'), 'v2', 2))],
+  ['a broken database with the right checksum', () => (latest = describeBytes(Buffer.from(v2.bytes).fill(7, v2.bytes.length - 4096), 'v2', 2))],
+])('%s leaves the old pack, now and at the next launch', async (_, spoil) => {
+  spoil();
+  const app = await launch();
+  expect([await app.check(), await app.text()]).toEqual(['failed', 'v1']);
+  expect(packsOnDisk()).toEqual([`${v1.manifest.checksum}.db`]);
+  expect(await (await launch()).text()).toBe('v1');
+});
+
+test('a download that goes silent is given up', async () => {
+  send = () => jest.advanceTimersByTime(require('./download').STALLED_AFTER_MS);
+  const app = await launch();
+  expect([await app.check(), await app.text()]).toEqual(['failed', 'v1']);
+});
+
+test('a disk that takes no more writes from any step on, as after a kill, leaves a whole pack', async () => {
+  const outcomes = new Set();
+  for (let allowed = 0; allowed < 8; allowed++) {
+    fs.rmSync(root, { recursive: true });
+    fs.mkdirSync(root);
+    const app = await launch();
+    let writes = 0;
+    app.phone.beforeWrite = () => {
+      if (writes++ >= allowed) throw new Error('ENOSPC');
+    };
+    const outcome = `${await app.check()} ${await app.text()}`;
+    outcomes.add(outcome);
+
+    const next = await launch();
+    expect(outcome).toContain(await next.text());
+    expect([await next.check(), await next.text(), packsOnDisk().length]).toEqual(['current', 'v2', 1]);
+  }
+  expect([...outcomes]).toEqual(['failed v1', 'current v2']);
+});
+
+test('on mobile data a large pack waits for the word, and a small one does not', async () => {
+  network = 'CELLULAR';
+  const app = await launch();
+  expect([await app.check(), await app.text()]).toEqual(['current', 'v2']);
+  latest = makePack('large', 3, {}, 2_100_000);
+  expect([await app.check(), downloads]).toEqual(['waiting', 1]);
+  expect([await app.check(true), await app.text()]).toEqual(['current', 'large']);
+});
+
+test.each([
+  ['an older pack', makePack('v0', 0), 'current'],
+  ['a pack with no texts', makePack('bare', 5, { actsWithText: 0 }), 'current'],
+  ['a newer format', makePack('v9', 5, { format: PACK_FORMAT + 1 }), 'needsNewerApp'],
+  ['no server', null, 'unreachable'],
+])('%s is not downloaded', async (_, offered, step) => {
+  latest = offered;
+  const app = await launch();
+  expect([await app.check(), await app.text(), downloads]).toEqual([step, 'v1', 0]);
+});
+
+test('a rollback to the bundled pack needs no download, and outlasts a restart', async () => {
+  const app = await launch();
+  await app.check();
+  latest = makePack('v1', 4);
+  expect([await app.check(), await app.text(), downloads]).toEqual(['current', 'v1', 1]);
+  latest = v3;
+  const next = await launch();
+  expect([await next.check(), await next.text()]).toEqual(['current', 'v1']);
+});
+
+test('a release that bundles a newer pack wins over an older download, and says what changed', async () => {
+  await (await launch()).check();
+  const released = await launch(v3);
+  expect([await released.text(), await released.check(), downloads]).toEqual(['v3', 'current', 1]);
+  expect((await released.changes())?.provisions[0]?.before).toContain('v2');
+  expect(packsOnDisk()).toEqual([`${v3.manifest.checksum}.db`]);
+});
+
+test.each([
+  ['that no longer opens', () => Buffer.from('rubbish')],
+  ['with one wrong letter', flipped],
+])('a pack %s gives way to the bundled one, and is downloaded again', async (_, damage) => {
+  await (await launch()).check();
+  const note = { collection: 'notes', id: 'n', group: '', order: 0, value: 'Моя нотатка' };
+  const store = () => require('../../platform/recordStore').recordStore;
+  await store().write([{ put: note }]);
+  fs.writeFileSync(fileOf(v2), damage(v2.bytes));
+
+  latest = null;
+  const app = await launch();
+  expect([await app.check(), await app.text(), app.pack().isFallback]).toEqual(['unreachable', 'v1', true]);
+  latest = v2;
+  expect([await app.check(), await app.text()]).toEqual(['current', 'v2']);
+  expect(await store().get('notes', 'n')).toEqual(note);
+});
+
+test.each([() => Buffer.from('rubbish'), flipped])('a damaged copy of the bundled pack is made anew', async (damage) => {
+  latest = null;
+  await (await launch()).check();
+  fs.writeFileSync(fileOf(v1), damage(v1.bytes));
+  const app = await launch();
+  await app.check();
+  expect(await app.text()).toBe('v1');
+});

@@ -1,0 +1,70 @@
+import { formatDate } from '@traffic-law/core/dates';
+import { parseRef } from '@traffic-law/core/ids';
+import type { ActChange, FineChange, PackChanges, ProvisionChange } from '@traffic-law/pack/changes';
+
+export type Line =
+  | { type: 'heading'; key: string; title: string; aside?: string }
+  | { type: 'provision'; key: string; change: ProvisionChange }
+  | { type: 'fine'; key: string; change: FineChange }
+  | { type: 'act'; key: string; change: ActChange };
+
+type Titles = Record<'own' | 'acts', string>;
+
+const group = (title: string, lines: Line[], aside?: string): Line[] =>
+  lines.length > 0 ? [{ type: 'heading', key: `heading ${title}`, title, aside }, ...lines] : [];
+
+const datesOf = ({ before, after }: ActChange) =>
+  [...new Set([before, after])].flatMap((date) => (date ? formatDate(date) : [])).join(' → ');
+
+/** The user's own provisions first, then act by act. */
+function grouped(
+  acts: ActChange[],
+  lines: [Line, ProvisionChange | undefined][],
+  own: Set<string>,
+  titles: Titles,
+) {
+  const where = (matches: (change: ProvisionChange) => boolean) =>
+    lines.flatMap(([line, change]) => (change && matches(change) ? line : []));
+  return [
+    ...group(
+      titles.own,
+      where(({ id }) => own.has(id)),
+    ),
+    ...acts.flatMap((act) =>
+      group(
+        act.shortName,
+        where(({ id, actId }) => actId === act.id && !own.has(id)),
+        datesOf(act),
+      ),
+    ),
+  ];
+}
+
+export function provisionLines({ acts, provisions }: PackChanges, own: Set<string>, titles: Titles): Line[] {
+  const lines = provisions.map((change): [Line, ProvisionChange] => [
+    { type: 'provision', key: change.id, change },
+    change,
+  ]);
+  const others = acts.filter(({ id }) => !provisions.some(({ actId }) => actId === id));
+  return [
+    ...grouped(acts, lines, own, titles),
+    ...group(
+      titles.acts,
+      others.map((change) => ({ type: 'act', key: change.id, change })),
+    ),
+  ];
+}
+
+export function fineLines(
+  { acts, provisions, fines }: PackChanges,
+  own: Set<string>,
+  titles: Titles,
+): Line[] {
+  const byId = new Map(provisions.map((change) => [change.id, change]));
+  return grouped(
+    acts,
+    fines.map((change) => [{ type: 'fine', key: change.ref, change }, byId.get(parseRef(change.ref).id)]),
+    own,
+    titles,
+  );
+}
