@@ -6,14 +6,16 @@ export function createBackground(log: Logger) {
   const running = new Set<Promise<unknown>>();
 
   return {
-    run(work: (stopping: AbortSignal) => Promise<unknown>): void {
-      if (stopping.signal.aborted) return;
+    /** False once a shutdown has begun. */
+    run(work: (stopping: AbortSignal) => Promise<unknown>): boolean {
+      if (stopping.signal.aborted) return false;
       const task = work(stopping.signal)
         .catch(
           (error: unknown) => stopping.signal.aborted || log.error({ err: error }, 'background work failed'),
         )
         .finally(() => running.delete(task));
       running.add(task);
+      return true;
     },
     async stop(): Promise<void> {
       stopping.abort(new Error('The server is stopping'));

@@ -80,6 +80,7 @@ test('a running job keeps a second replica out, and a shutdown stops it', async 
   expect(await second.services.jobs.run('job')).toEqual({ state: 'busy' });
   await stopAll();
   expect(await outcome).toMatchObject({ state: 'failed' });
+  expect(await first.services.jobs.run('job')).toMatchObject({ error: 'The server is stopping' });
 });
 
 test('the sweep removes only what has expired', async () => {

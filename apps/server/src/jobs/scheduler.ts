@@ -24,7 +24,8 @@ export function createScheduler({ store, log, background, outsideJobs }: Parts) 
     const job = jobs.get(name);
     if (!job) throw notFound('job');
     return new Promise((resolve, reject) => {
-      background.run((stop) => runJob(store, job, log, stop).then(resolve, reject));
+      const started = background.run((stop) => runJob(store, job, log, stop).then(resolve, reject));
+      if (!started) resolve({ state: 'failed', error: 'The server is stopping' });
     });
   }
 

@@ -1,3 +1,4 @@
+import { chmodSync } from 'node:fs';
 import Database from 'better-sqlite3';
 import { byId, conditionsOf, definedEntries, type Condition } from './conditions.ts';
 import { checkedName } from './defineCollection.ts';
@@ -84,6 +85,8 @@ function sqliteCollection<D extends Doc>(db: Database.Database, table: string): 
 
 export function openSqliteStore(file: string): DocumentStore {
   const db = new Database(file);
+  // It holds password hashes and the signing secret.
+  chmodSync(file, 0o600);
   db.pragma('journal_mode = WAL');
   // What was acknowledged is on the disk, even if the power then fails.
   db.pragma('synchronous = FULL');

@@ -1,5 +1,7 @@
 import { once } from 'node:events';
+import { stat } from 'node:fs/promises';
 import { request } from 'node:http';
+import { join } from 'node:path';
 import { createApi } from '@traffic-law/api/client';
 import { mySignals, sendSignal } from '@traffic-law/api/signals';
 import { buildSignal } from '../../resources/signals/testing/buildSignal.ts';
@@ -16,6 +18,7 @@ test('the password is shown once, a signal survives kill -9, and a shutdown fini
 
   const second = await spawnServe(data);
   try {
+    expect((await stat(join(data, 'server.db'))).mode & 0o077).toBe(0);
     expect(second.url).toMatch(/^http:\/\/127\.0\.0\.1:\d+$/);
     const staff = await signedInApi(second.url, 'admin', password);
     expect(await staff.call(mySignals, sent)).toMatchObject([sent]);

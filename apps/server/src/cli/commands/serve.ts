@@ -1,6 +1,9 @@
 import type { Command } from 'commander';
 import { startServer } from '../../startServer.ts';
 
+/** A job that does not heed the shutdown must not keep the process alive. */
+const SHUTDOWN_LIMIT_MS = 25_000;
+
 interface Options {
   port?: string;
   data?: string;
@@ -18,6 +21,7 @@ async function serve({ port, data, pack }: Options): Promise<void> {
   const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   console.log(server.url);
   await stopped;
+  setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS).unref();
   await server.close();
 }
 
