@@ -1,4 +1,5 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { Entitlement } from '@traffic-law/core/entitlement';
 
 /** Writes a record into the browser's personal store, which the app must have opened once. */
 export async function storeRecord(page: Page, collection: string, id: string, value: unknown): Promise<void> {
@@ -28,9 +29,20 @@ export async function openApp(page: Page, path = '/'): Promise<void> {
   await expect(page.getByRole('tablist')).toBeVisible({ timeout: 60_000 });
 }
 
-export async function grantPremium(page: Page): Promise<void> {
-  const expiresAt = new Date(Date.now() + 30 * 86_400_000).toISOString();
-  const entitlement = { active: true, plan: 'monthly', expiresAt, checkedAt: new Date().toISOString() };
+/**
+ * Caches a paid plan, as a purchase would. It has no receipt, so the server is never asked about it,
+ * and it runs for years, so a test may move the clock.
+ */
+export async function grantPremium(page: Page, change: Partial<Entitlement> = {}): Promise<void> {
+  const entitlement: Entitlement = {
+    active: true,
+    plan: 'yearly',
+    state: 'active',
+    renews: true,
+    expiresAt: new Date(Date.now() + 3650 * 86_400_000).toISOString(),
+    checkedAt: new Date().toISOString(),
+    ...change,
+  };
   await storeRecord(page, 'preferences', 'entitlement', entitlement);
 }
 

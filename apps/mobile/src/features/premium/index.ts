@@ -1,3 +1,3 @@
-export const PremiumSection = (): null => null;
-export const AdsConsentRow = (): null => null;
-export const AdBanner = (): null => null;
+export { AdBanner } from './ads/AdBanner';
+export { AdsConsentRow } from './ads/AdsConsentRow';
+export { PremiumSection } from './status/PremiumSection';

@@ -1,0 +1,11 @@
+import { useStrings } from '../../../i18n';
+import { Notice } from '../../../ui';
+import type { Outcome } from '../purchases/actions';
+import { strings } from './strings';
+
+export function OutcomeNotice({ outcome }: { outcome: Outcome | undefined }) {
+  const t = useStrings(strings);
+  if (!outcome) return null;
+  const [title, text] = t.outcomes[outcome];
+  return <Notice tone={outcome === 'refused' || outcome === 'unreachable' ? 'bad' : 'info'} title={title} text={text} />;
+}

@@ -1,0 +1,20 @@
+import { useStrings } from '../../../i18n';
+import { Row, toast } from '../../../ui';
+import { manage, useSubscriptionStore } from '../purchases/actions';
+import { strings } from './strings';
+import { useStanding } from './useStanding';
+
+export function ManageRow() {
+  const t = useStrings(strings);
+  const store = useSubscriptionStore();
+  const standing = useStanding();
+  if (!store || !standing) return null;
+  return (
+    <Row
+      icon="card-outline"
+      title={t.manage}
+      subtitle={t.stores[store.store]}
+      onPress={() => void manage(store).then((opened) => opened || toast(t.manageFailed))}
+    />
+  );
+}
