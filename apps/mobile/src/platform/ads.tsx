@@ -7,7 +7,9 @@ import type { AdConsent, AdNetwork, BannerProps } from './ads.types';
 const sdk = (): typeof GoogleAds => require('react-native-google-mobile-ads');
 
 const ownUnitId = () =>
-  Platform.OS === 'ios' ? process.env.EXPO_PUBLIC_ADMOB_IOS_BANNER_ID : process.env.EXPO_PUBLIC_ADMOB_ANDROID_BANNER_ID;
+  Platform.OS === 'ios'
+    ? process.env.EXPO_PUBLIC_ADMOB_IOS_BANNER_ID
+    : process.env.EXPO_PUBLIC_ADMOB_ANDROID_BANNER_ID;
 
 async function startIfAllowed(info: GoogleAds.AdsConsentInfo): Promise<AdConsent> {
   const { MobileAds, AdsConsentPrivacyOptionsRequirementStatus: Status } = sdk();

@@ -82,7 +82,8 @@ export const billing: Billing | null = {
   async finish(receipts) {
     if (store !== 'apple') return;
     for (const purchase of await getPendingTransactionsIOS()) {
-      if (receipts.some(({ token }) => token === purchase.purchaseToken)) await finishTransaction({ purchase });
+      if (receipts.some(({ token }) => token === purchase.purchaseToken))
+        await finishTransaction({ purchase });
     }
   },
 

@@ -21,13 +21,15 @@ function lengthOf({ billingPeriod, billingCycleCount }: PricingPhaseAndroid): Pe
 
 /** Google lists only the offers open to this buyer. Those with terms that the Paywall cannot state are passed over. */
 function googleOffer(plan: Plan, product: ProductSubscriptionAndroid): Offer | undefined {
-  const offers = product.subscriptionOffers.flatMap(({ pricingPhasesAndroid, offerTokenAndroid }): Offer[] => {
-    const [regular, opening, ...more] = [...(pricingPhasesAndroid?.pricingPhaseList ?? [])].reverse();
-    const trial = opening && Number(opening.priceAmountMicros) === 0 ? lengthOf(opening) : null;
-    if (!regular || !offerTokenAndroid || more.length > 0 || (opening && !trial)) return [];
-    const amount = Number(regular.priceAmountMicros) / 1e6;
-    return [{ plan, price: regular.formattedPrice, amount, trial, offerToken: offerTokenAndroid }];
-  });
+  const offers = product.subscriptionOffers.flatMap(
+    ({ pricingPhasesAndroid, offerTokenAndroid }): Offer[] => {
+      const [regular, opening, ...more] = [...(pricingPhasesAndroid?.pricingPhaseList ?? [])].reverse();
+      const trial = opening && Number(opening.priceAmountMicros) === 0 ? lengthOf(opening) : null;
+      if (!regular || !offerTokenAndroid || more.length > 0 || (opening && !trial)) return [];
+      const amount = Number(regular.priceAmountMicros) / 1e6;
+      return [{ plan, price: regular.formattedPrice, amount, trial, offerToken: offerTokenAndroid }];
+    },
+  );
   return offers.find(({ trial }) => trial) ?? offers[0];
 }
 

@@ -14,7 +14,10 @@ export interface Entitlement {
 /** A cached entitlement outlives its expiry, since the renewal may not have reached the device. */
 const OFFLINE_GRACE_MS = 3 * 86_400_000;
 
-export function entitlementOf({ state, plan, trial, renews, expiresAt }: Subscription, now: number): Entitlement {
+export function entitlementOf(
+  { state, plan, trial, renews, expiresAt }: Subscription,
+  now: number,
+): Entitlement {
   const checkedAt = new Date(now).toISOString();
   if (!plan || !expiresAt || !grantsAccess(state)) {
     return { active: false, plan: 'none', expiresAt, checkedAt, state, renews: false };

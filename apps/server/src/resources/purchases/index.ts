@@ -21,11 +21,24 @@ export const purchases = defineResource({
     const testing = settings.TEST_STORE ?? !(core.production || hasGoogle(settings) || hasApple(settings));
     const appStores: AppStores = { test: testing ? openTestStore(services) : closedTestStore };
     const ledger = createLedger(services, appStores);
+    // The stores' libraries are slow to load, which a local start need not wait for.
+    if (hasGoogle(settings)) {
+      appStores.google = (await import('./google/index.ts')).openPlayStore(services, settings, ledger);
+    }
+    if (hasApple(settings)) {
+      appStores.apple = (await import('./apple/index.ts')).openAppleStore(services, settings, ledger);
+    }
 
-    const stores = (Object.keys(appStores) as StoreName[]).filter((name) => appStores[name] !== closedTestStore);
+    const stores = (Object.keys(appStores) as StoreName[]).filter(
+      (name) => appStores[name] !== closedTestStore,
+    );
     routes.public(listStores, () => ({ stores }));
 
-    const checks = { name: 'purchase-checks', max: settings.PURCHASE_CHECKS_PER_ADDRESS, windowMs: 3_600_000 };
+    const checks = {
+      name: 'purchase-checks',
+      max: settings.PURCHASE_CHECKS_PER_ADDRESS,
+      windowMs: 3_600_000,
+    };
     routes.public(
       verifyReceipts,
       async ({ receipts }, { ctx }) => {

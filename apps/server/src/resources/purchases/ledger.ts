@@ -44,7 +44,8 @@ export function createLedger({ store, log, inBackground }: Services, appStores: 
     return { settle: acknowledge && settle };
   }
 
-  const notAcknowledged = (error: unknown) => log.warn({ reason: reasonOf(error) }, 'purchase not acknowledged');
+  const notAcknowledged = (error: unknown) =>
+    log.warn({ reason: reasonOf(error) }, 'purchase not acknowledged');
 
   return {
     appStore,

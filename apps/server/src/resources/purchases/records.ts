@@ -17,7 +17,9 @@ export interface PurchaseRecord {
   toAcknowledge: string | null;
 }
 
-export const purchaseRecords = defineCollection<PurchaseRecord>('purchases', { indexes: [['toAcknowledge']] });
+export const purchaseRecords = defineCollection<PurchaseRecord>('purchases', {
+  indexes: [['toAcknowledge']],
+});
 
 /** A digest, since a purchase token gives premium to whoever holds it. */
 export const recordId = (store: StoreName, key: string): string =>
@@ -35,7 +37,12 @@ export const blankRecord = (store: StoreName, key: string): PurchaseRecord => ({
 });
 
 /** Google may go on calling a replaced or refunded token active, so those two marks outrank its word. */
-export function subscriptionIn({ subscription, replaced, orderId, refundedOrderId }: PurchaseRecord): Subscription {
+export function subscriptionIn({
+  subscription,
+  replaced,
+  orderId,
+  refundedOrderId,
+}: PurchaseRecord): Subscription {
   if (replaced) return { ...subscription, state: 'replaced' };
   return orderId && orderId === refundedOrderId ? { ...subscription, state: 'refunded' } : subscription;
 }

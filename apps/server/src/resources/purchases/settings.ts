@@ -42,7 +42,13 @@ const fields = z.object({
 export type PurchaseSettings = z.output<typeof fields>;
 
 const GOOGLE = ['GOOGLE_KEY_FILE', 'GOOGLE_PUSH_ACCOUNT', 'GOOGLE_PUSH_AUDIENCE'] as const;
-const APPLE = ['APPLE_KEY_FILE', 'APPLE_KEY_ID', 'APPLE_ISSUER_ID', 'APPLE_APP_ID', 'APPLE_ROOT_FILES'] as const;
+const APPLE = [
+  'APPLE_KEY_FILE',
+  'APPLE_KEY_ID',
+  'APPLE_ISSUER_ID',
+  'APPLE_APP_ID',
+  'APPLE_ROOT_FILES',
+] as const;
 
 type With<Names extends keyof PurchaseSettings> = PurchaseSettings & Required<Pick<PurchaseSettings, Names>>;
 export type GoogleSettings = With<(typeof GOOGLE)[number]>;

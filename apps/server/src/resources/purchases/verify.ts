@@ -1,6 +1,12 @@
 import type { ReplyOf } from '@traffic-law/api/client';
 import type { Receipt, verifyReceipts } from '@traffic-law/api/purchases';
-import { bestOf, entitlementOf, grantsAccess, NO_SUBSCRIPTION, type Subscription } from '@traffic-law/core/entitlement';
+import {
+  bestOf,
+  entitlementOf,
+  grantsAccess,
+  NO_SUBSCRIPTION,
+  type Subscription,
+} from '@traffic-law/core/entitlement';
 import type { Logger } from 'pino';
 import { Refusal } from '../../http/refusal.ts';
 import { reasonOf, type Ledger } from './ledger.ts';
@@ -39,7 +45,12 @@ export async function verify(
   const entitlement = entitlementOf(bestOf(found.filter((one) => one !== null)), Date.now());
   // "Not active" would end premium on the device, so it is said only when every store has answered.
   if (!entitlement.active && found.includes(null)) {
-    throw new Refusal(503, 'store-unavailable', 'The store could not be asked. Try again later', RETRY_AFTER_MS);
+    throw new Refusal(
+      503,
+      'store-unavailable',
+      'The store could not be asked. Try again later',
+      RETRY_AFTER_MS,
+    );
   }
   return { ...entitlement, states: found.map((one) => one?.state ?? null) };
 }

@@ -11,7 +11,11 @@ export function OwnBanner() {
   const t = useStrings(strings);
   const colors = useColors();
   return (
-    <Touchable testID="ad-banner" onPress={() => go('Paywall')} style={[styles.banner, { borderColor: colors.rule }]}>
+    <Touchable
+      testID="ad-banner"
+      onPress={() => go('Paywall')}
+      style={[styles.banner, { borderColor: colors.rule }]}
+    >
       <Text variant="kicker" color="accent" maxScale={MAX_SCALE}>
         {t.premium}
       </Text>

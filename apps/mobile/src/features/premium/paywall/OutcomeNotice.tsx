@@ -7,5 +7,11 @@ export function OutcomeNotice({ outcome }: { outcome: Outcome | undefined }) {
   const t = useStrings(strings);
   if (!outcome) return null;
   const [title, text] = t.outcomes[outcome];
-  return <Notice tone={outcome === 'refused' || outcome === 'unreachable' ? 'bad' : 'info'} title={title} text={text} />;
+  return (
+    <Notice
+      tone={outcome === 'refused' || outcome === 'unreachable' ? 'bad' : 'info'}
+      title={title}
+      text={text}
+    />
+  );
 }

@@ -27,7 +27,10 @@ export function PlanPicker({ offers, chosen, onChoose }: PlanPickerProps) {
             selected={selected}
             strong
             leading={
-              <Icon name={selected ? 'radio-button-on' : 'radio-button-off'} color={selected ? 'accent' : 'muted'} />
+              <Icon
+                name={selected ? 'radio-button-on' : 'radio-button-off'}
+                color={selected ? 'accent' : 'muted'}
+              />
             }
             title={t.plans[offer.plan]}
             subtitle={saving > 0 && t.saving(saving)}

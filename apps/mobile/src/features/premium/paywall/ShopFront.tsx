@@ -38,7 +38,12 @@ export function ShopFront() {
         </Stack>
       )}
       <Stack padded gap="s" style={{ paddingVertical: 0 }}>
-        <Button kind="plain" label={t.restore} busy={restoring.isPending} onPress={() => restoring.mutate()} />
+        <Button
+          kind="plain"
+          label={t.restore}
+          busy={restoring.isPending}
+          onPress={() => restoring.mutate()}
+        />
         <OutcomeNotice outcome={restoring.data} />
       </Stack>
     </>

@@ -54,14 +54,23 @@ export const strings = defineStrings({
     privacy: 'Політика приватності',
     restore: 'Відновити покупки',
     outcomes: {
-      refused: ['Оплату не завершено', 'Нічого не змінилося. Спробуйте ще раз або оберіть інший спосіб оплати.'],
+      refused: [
+        'Оплату не завершено',
+        'Нічого не змінилося. Спробуйте ще раз або оберіть інший спосіб оплати.',
+      ],
       awaitingApproval: ['Покупка чекає на схвалення', 'Щойно її схвалять, Преміум увімкнеться сам.'],
-      nothingToRestore: ['Активної підписки не знайдено', 'Перевірте, чи це той самий обліковий запис магазину.'],
+      nothingToRestore: [
+        'Активної підписки не знайдено',
+        'Перевірте, чи це той самий обліковий запис магазину.',
+      ],
       unreachable: ['Не вдалося перевірити покупки', 'Перевірте з’єднання і спробуйте ще раз.'],
     },
     noPrices: ['Не вдалося отримати ціни', 'Для покупки потрібен інтернет. Перевірте з’єднання.'],
     notSold: ['Підписка зараз недоступна', 'Магазин не пропонує її на цьому пристрої. Спробуйте пізніше.'],
-    phoneOnly: ['Преміум купують у застосунку для телефона', 'Він є для Android та iPhone, і там діє підписка.'],
+    phoneOnly: [
+      'Преміум купують у застосунку для телефона',
+      'Він є для Android та iPhone, і там діє підписка.',
+    ],
   },
   en: {
     title: 'Premium',
@@ -105,7 +114,13 @@ export const strings = defineStrings({
       unreachable: ['Could not check your purchases', 'Check the connection and try again.'],
     },
     noPrices: ['Could not get the prices', 'Buying needs the internet. Check the connection.'],
-    notSold: ['The subscription is not available now', 'The store does not offer it on this device. Try later.'],
-    phoneOnly: ['Premium is bought in the phone app', 'The app is for Android and iPhone, and Premium works there.'],
+    notSold: [
+      'The subscription is not available now',
+      'The store does not offer it on this device. Try later.',
+    ],
+    phoneOnly: [
+      'Premium is bought in the phone app',
+      'The app is for Android and iPhone, and Premium works there.',
+    ],
   },
 });

@@ -27,7 +27,8 @@ export async function checkUntilSettled(retryMs = FIRST_RETRY_MS): Promise<boole
   const settled = answered && cachedEntitlement.get()?.state !== 'pending';
   const nextRetryMs = settled ? FIRST_RETRY_MS : Math.min(retryMs * 2, LAST_RETRY_MS);
   clearTimeout(timer);
-  if (watching) timer = setTimeout(() => void checkUntilSettled(nextRetryMs), settled ? routineDelay() : retryMs);
+  if (watching)
+    timer = setTimeout(() => void checkUntilSettled(nextRetryMs), settled ? routineDelay() : retryMs);
   return answered;
 }
 
@@ -39,7 +40,9 @@ export function watchPurchases(): () => void {
     markTime();
     if (state === 'active') void checkUntilSettled();
   });
-  const stopListening = billing?.onPurchase((receipt) => void keepReceipt(receipt).then(() => checkUntilSettled()));
+  const stopListening = billing?.onPurchase(
+    (receipt) => void keepReceipt(receipt).then(() => checkUntilSettled()),
+  );
   markTime();
   void checkUntilSettled();
 
