@@ -3,6 +3,7 @@ const expoPreset = require('jest-expo/jest-preset');
 /** Packages that ship only ES modules, which jest has to compile. */
 const esmOnly = [
   '@noble',
+  '@scure',
   'htmlparser2',
   'domhandler',
   'domutils',
@@ -28,7 +29,10 @@ const phoneProject = (platform) => ({
   rootDir: '<rootDir>/apps/mobile',
   testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
   setupFiles: ['<rootDir>/jest.setup.js'],
-  transformIgnorePatterns: [expoIgnores.replace('(?!(', '(?!(@shopify/flash-list|@noble|'), ...otherIgnores],
+  transformIgnorePatterns: [
+    expoIgnores.replace('(?!(', '(?!(@shopify/flash-list|@noble|@scure|'),
+    ...otherIgnores,
+  ],
 });
 
 module.exports = {
