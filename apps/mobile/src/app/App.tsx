@@ -1,7 +1,7 @@
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useFailedWrites } from '../data/personal';
+import { declareCatalogue, useFailedWrites } from '../data/personal';
 import { persistOptions, queryClient } from '../data/queryClient';
 import { currentStrings } from '../i18n';
 import { common } from '../i18n/common';
@@ -9,6 +9,9 @@ import { toast } from '../ui';
 import { Frame } from './Frame';
 import { Launch } from './Launch';
 import { Navigator } from './Navigator';
+import { personalData } from './personalData';
+
+declareCatalogue(() => personalData);
 
 export function App() {
   useEffect(() => useFailedWrites.subscribe(() => toast(currentStrings(common).saveFailed)), []);

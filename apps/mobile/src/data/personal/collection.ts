@@ -1,40 +1,37 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ZodType } from 'zod';
+import { putOf, removalOf, type Identified, type Kind, type ListOptions } from '@traffic-law/core/records';
 import { recordStore } from '../../platform/recordStore';
-import type { Change, ListOptions } from '../../platform/recordStore.types';
-import { writeChanges } from './store';
-
-export interface CollectionOptions<T> {
-  name: string;
-  /** Checks records that come from outside: another device or an imported file. */
-  schema: ZodType<T>;
-  /** Whether the records go to the user's other devices. */
-  synced?: boolean;
-  /** Lists run from the highest down. */
-  order?: (record: T) => number;
-  group?: (record: T) => string;
-}
+import { countSyncedEdit, replica } from './replica';
+import { reported, store } from './store';
 
 /** One kind of personal record. A write resolves to false if it failed, which the user has then been told. */
-export interface Collection<T> extends CollectionOptions<T> {
+export interface Collection<T> extends Kind<T> {
   get(id: string): Promise<T | null>;
   list(options?: ListOptions): Promise<T[]>;
   put(...records: T[]): Promise<boolean>;
   remove(...ids: string[]): Promise<boolean>;
 }
 
-export function defineCollection<T extends { id: string }>(options: CollectionOptions<T>): Collection<T> {
-  const { name: collection, order, group } = options;
-  const toChange = (value: T): Change => ({
-    put: { collection, id: value.id, group: group?.(value) ?? '', order: order?.(value) ?? 0, value },
-  });
+/** Each collection is also listed in `app/personalData.ts`, for sync and export to know it before its first use. */
+export function defineCollection<T extends Identified>(kind: Kind<T>): Collection<T> {
+  const { name, synced } = kind;
+
+  async function finish(write: Promise<void>): Promise<boolean> {
+    const stored = await reported(write);
+    // Not before the user has made something, since a browser may put the question to them.
+    if (stored) recordStore.keep();
+    if (stored && synced) countSyncedEdit();
+    return stored;
+  }
+
   return {
-    ...options,
-    get: async (id) => ((await recordStore.get(collection, id))?.value as T | undefined) ?? null,
-    list: async (listOptions) =>
-      (await recordStore.list(collection, listOptions)).map(({ value }) => value as T),
-    put: (...records) => writeChanges(records.map(toChange)),
-    remove: (...ids) => writeChanges(ids.map((id) => ({ remove: { collection, id } }))),
+    ...kind,
+    get: async (id) => ((await store.get(name, id))?.value as T | undefined) ?? null,
+    list: async (options) => (await store.list(name, options)).map(({ value }) => value as T),
+    put: (...records) =>
+      finish(synced ? replica.put(kind, records) : store.write(records.map((record) => putOf(kind, record)))),
+    remove: (...ids) =>
+      finish(synced ? replica.remove(kind, ids) : store.write(ids.map((id) => removalOf(name, id)))),
   };
 }
 

@@ -1,3 +1,11 @@
 export { defineCollection, useRecord, useRecords, type Collection } from './collection';
 export { definePreference, loadPreferences, type Preference } from './preference';
+export {
+  catalogue,
+  countSyncedEdit,
+  declareCatalogue,
+  randomBytes,
+  replica,
+  useSyncedEdits,
+} from './replica';
 export { useFailedWrites } from './store';

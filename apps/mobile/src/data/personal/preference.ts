@@ -1,17 +1,17 @@
+import { plainPut, PREFERENCES } from '@traffic-law/core/records';
 import { create } from 'zustand';
 import { recordStore } from '../../platform/recordStore';
-import { writeChanges } from './store';
+import { reported, store } from './store';
 
-const COLLECTION = 'preferences';
 const useValues = create<Record<string, unknown>>(() => ({}));
 
 export async function loadPreferences(): Promise<void> {
-  const records = await recordStore.list(COLLECTION);
+  const records = await recordStore.list(PREFERENCES);
   useValues.setState(Object.fromEntries(records.map(({ id, value }) => [id, value])), true);
 }
 
 recordStore.onOutsideChange((collections) => {
-  if (collections.includes(COLLECTION)) void loadPreferences();
+  if (collections.includes(PREFERENCES)) void loadPreferences();
 });
 
 /** One small value of this device, read without waiting: all are loaded before the first screen. */
@@ -30,7 +30,7 @@ export function definePreference<T>(id: string, fallback: T): Preference<T> {
     get: () => read(useValues.getState()),
     set(value) {
       useValues.setState({ [id]: value });
-      return writeChanges([{ put: { collection: COLLECTION, id, group: '', order: 0, value } }]);
+      return reported(store.write([plainPut(PREFERENCES, id, value)]));
     },
   };
 }

@@ -1,6 +1,6 @@
+import { collectionsOf, type Records, type RecordStore } from '@traffic-law/core/records';
 import { create } from 'zustand';
 import { recordStore } from '../../platform/recordStore';
-import { collectionsOf, type Change } from '../../platform/recordStore.types';
 import { queryClient } from '../queryClient';
 
 /** Counts failed writes; the app shows each, so that no caller can swallow one. */
@@ -11,15 +11,37 @@ const refresh = (collections: string[]) =>
 
 recordStore.onOutsideChange(refresh);
 
-/** Resolves to whether the changes were stored, once the screens that show them have the new data. */
-export async function writeChanges(changes: readonly Change[]): Promise<boolean> {
+async function transact<T>(job: (records: Records) => Promise<T>): Promise<T> {
+  const written = new Set<string>();
+  const result = await recordStore.transact((records) =>
+    job({
+      ...records,
+      write(changes) {
+        for (const name of collectionsOf(changes)) written.add(name);
+        return records.write(changes);
+      },
+    }),
+  );
+  await refresh([...written]);
+  return result;
+}
+
+/** The device's store, whose writes resolve once the screens that show them have the new data. */
+export const store: RecordStore = {
+  get: recordStore.get,
+  list: recordStore.list,
+  write: (changes) => transact((records) => records.write(changes)),
+  transact,
+};
+
+/** Resolves to whether the write was stored, and tells the user if it was not. */
+export async function reported(write: Promise<void>): Promise<boolean> {
   try {
-    await recordStore.write(changes);
+    await write;
+    return true;
   } catch (error) {
     console.warn('A write to the personal store failed', error);
     useFailedWrites.setState((count) => count + 1, true);
     return false;
   }
-  await refresh(collectionsOf(changes));
-  return true;
 }

@@ -20,6 +20,7 @@ export const notes = defineCollection<Note>({
   synced: true,
   order: (note) => note.updatedAt,
   group: (note) => note.provisionId ?? '',
+  textOf: (note) => note.text,
 });
 
 const bookmarkSchema = z.object({

@@ -1,0 +1,49 @@
+import { SIGNAL_TYPES } from '@traffic-law/api/signals';
+import type { Catalogue } from '@traffic-law/core/archive';
+import { z } from 'zod';
+import { drafts } from '../features/drafts/store';
+import { bookmarks, notes } from '../features/notes/records';
+import { shiftOverrides, shiftPatterns } from '../features/shifts/records';
+
+const texts = z.array(z.string());
+
+/** All that is the user's own: what an export holds, and what sync can show. A test keeps the list whole. */
+export const personalData: Catalogue = {
+  collections: [notes, bookmarks, shiftPatterns, shiftOverrides, drafts],
+  settings: {
+    theme: z.enum(['system', 'light', 'dark']),
+    language: z.enum(['system', 'uk', 'en']),
+    readerScale: z.number().min(0.5).max(3),
+    pinnedActs: texts,
+    recentlyRead: texts,
+    recentQueries: texts,
+    signalDrafts: z.record(
+      z.string(),
+      z.object({ type: z.enum(SIGNAL_TYPES), reference: z.string(), text: z.string() }),
+    ),
+    nmValue: z.number().positive(),
+    accidentChecklist: z.object({
+      answers: z.record(z.string(), z.boolean()),
+      done: texts,
+      date: z.string(),
+    }),
+    standardsCandidate: z
+      .object({ category: z.string(), sex: z.enum(['m', 'f']), ageBand: z.string(), frost: z.boolean() })
+      .partial(),
+    standardsResults: z.record(z.string(), z.string()),
+  },
+};
+
+/** The collections and preferences that belong to one device or one purchase, and never leave it. */
+export const deviceOnly = [
+  'entitlement',
+  'downloadedPack',
+  'noticeAccepted',
+  'usesICloud',
+  'syncInstallation',
+  // The server knows a signal by the device that sent it.
+  'signalOutbox',
+  'signalsRead',
+  'signalsAnnounced',
+  'signalsPushed',
+];

@@ -1,0 +1,28 @@
+import type { Catalogue } from '@traffic-law/core/archive';
+import { createReplica, type RandomBytes } from '@traffic-law/core/sync';
+import { getRandomValues } from 'expo-crypto';
+import { create } from 'zustand';
+import { store } from './store';
+
+export const randomBytes: RandomBytes = (length) => getRandomValues(new Uint8Array(length));
+
+/** Counts this tab's changes to synced records. */
+export const useSyncedEdits = create(() => 0);
+export const countSyncedEdit = (): void => useSyncedEdits.setState((count) => count + 1, true);
+
+let declared: (() => Catalogue) | undefined;
+
+/** The app says once what the user's data consists of. A function, so that launch evaluates no feature for it. */
+export const declareCatalogue = (catalogue: () => Catalogue): void => void (declared = catalogue);
+
+export function catalogue(): Catalogue {
+  if (!declared) throw new Error('The catalogue of personal data has not been declared');
+  return declared();
+}
+
+export const replica = createReplica({
+  store,
+  kindOf: (collection) => catalogue().collections.find(({ name }) => name === collection),
+  now: () => Date.now(),
+  randomBytes,
+});
