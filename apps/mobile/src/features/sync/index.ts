@@ -1,1 +1,1 @@
-export const SyncRows = (): null => null;
+export { SyncRows } from './SyncRows';

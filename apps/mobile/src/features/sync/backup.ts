@@ -1,0 +1,29 @@
+import {
+  ARCHIVE_LIMIT_MB,
+  gatherArchive,
+  mergeArchive,
+  readArchive,
+  writeArchive,
+  type ArchiveFault,
+} from '@traffic-law/core/archive';
+import { localDate } from '@traffic-law/core/dates';
+import type { Merged } from '@traffic-law/core/sync';
+import { catalogue, countSyncedEdit, loadPreferences, replica } from '../../data/personal';
+import type { PickedFile } from '../../platform/pickFile.types';
+import { shareFile } from '../../platform/share';
+
+export async function exportData(): Promise<void> {
+  const now = Date.now();
+  const text = writeArchive(await gatherArchive(replica.store, catalogue()), now);
+  await shareFile(`traffic-law-${localDate(now)}.json`, 'application/json', text);
+}
+
+export async function importData(file: PickedFile): Promise<Merged | ArchiveFault | 'huge'> {
+  if (file.bytes > ARCHIVE_LIMIT_MB * 1024 * 1024) return 'huge';
+  const archive = readArchive(await file.text());
+  if (typeof archive === 'string') return archive;
+  const merged = await mergeArchive(replica, catalogue(), archive);
+  await loadPreferences();
+  countSyncedEdit();
+  return merged;
+}

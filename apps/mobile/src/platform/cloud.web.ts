@@ -1,0 +1,3 @@
+import type { Cloud } from './cloud.types';
+
+export const cloud: Cloud | null = null;
