@@ -1,20 +1,12 @@
 import { actIdOf, parseRef, type Ref } from '@traffic-law/core/ids';
 import type { Provision } from '@traffic-law/pack/law';
-import { NOT_IN_FORCE, PUNISHES, type Shelf } from '@traffic-law/pack/search';
+import { DEFINES, NOT_IN_FORCE, PUNISHES, type Shelf } from '@traffic-law/pack/search';
 import type { BuildContext } from '../context/index.ts';
 import type { LawAct } from '../law/index.ts';
 import { append } from './append.ts';
 import type { Phrases } from './content.ts';
 import { readExtras, type Extra } from './extras.ts';
-
-/** A short text that says what a document is about. */
-export interface Label {
-  text: string;
-  kind: 'title' | 'lead' | 'phrase' | 'keyword';
-  part: string | null;
-  /** From 0 to 1: how fully a query that says the same means this document. */
-  strength: number;
-}
+import { definedWords, extraLabels, ownLabel, phraseLabels, type Label } from './labels.ts';
 
 /** Something to be found: a provision, or an act, offence, fabula or memo. */
 export interface SearchDocument {
@@ -43,30 +35,21 @@ const ACT_PRIORS: Record<string, number> = {
   constitution: 0.1,
   kpk: 0.08,
 };
+/** What an act is about, where its short name does not say. */
+const ACT_SUBJECTS: Record<string, string> = {
+  kupap: 'адміністративне правопорушення',
+  kk: 'кримінальний злочин',
+  kpk: 'кримінальне провадження',
+  '580-19': 'поліція',
+  pdr: 'пдр правила',
+};
 const PICTURE_WORDS: Record<string, string> = { sign: 'дорожній знак', marking: 'дорожня розмітка лінія' };
-const MOST_LEAD_WORDS = 14;
-
-const phraseLabels = ({ part, weight, phrases }: Phrases): Label[] =>
-  phrases.map((text) => ({ text, kind: 'phrase', part, strength: 0.75 + 0.05 * weight }));
-
-function extraLabels({ title, keywords, kind }: Extra, part: string | null): Label[] {
-  return [
-    { text: title, kind: 'phrase', part, strength: kind === 'fabula' ? 0.8 : 0.9 },
-    ...keywords.map((text): Label => ({ text, kind: 'keyword', part, strength: kind === 'act' ? 1 : 0.7 })),
-  ];
-}
-
-function ownLabel({ title, lead, kind }: Provision): Label {
-  const opening = lead.split(' ').slice(0, MOST_LEAD_WORDS).join(' ');
-  return title
-    ? { text: title, kind: 'title', part: null, strength: kind === 'text' ? 0.7 : 1 }
-    : { text: opening, kind: 'lead', part: null, strength: 0.8 };
-}
 
 function ofProvision(provision: Provision, act: LawAct, phrases: Phrases[], extras: Extra[]): SearchDocument {
   const { id, kind, number, blocks, inForce, sectionId } = provision;
   const weight = Math.max(0, ...phrases.map((entry) => entry.weight), extras.length ? 1 : 0);
   const pictured = PICTURE_WORDS[kind];
+  const defined = definedWords(provision);
   const section = act.sections.find((one) => one.id === sectionId);
   return {
     shelf: { kind, collection: pictured ? 'signs' : act.collection, actId: act.id },
@@ -76,15 +59,16 @@ function ofProvision(provision: Provision, act: LawAct, phrases: Phrases[], extr
     // A point of an order, II.3, is also cited without its section.
     numbers: number ? [...new Set([number, number.replace(/^[IVX]+\./, '')])] : [],
     prior: (kind === 'text' ? 0 : (ACT_PRIORS[act.id] ?? 0.04)) + (weight ? 0.2 + 0.12 * weight : 0),
-    flags: (inForce ? 0 : NOT_IN_FORCE) | (blocks.some((block) => block.kind === 'sanction') ? PUNISHES : 0),
+    flags: (inForce ? 0 : NOT_IN_FORCE) | (blocks.some((block) => block.kind === 'sanction') ? PUNISHES : 0) | (defined.length ? DEFINES : 0),
     labels: [
       ownLabel(provision),
+      ...defined,
       ...phrases.flatMap(phraseLabels),
       ...extras.flatMap((extra) =>
         extraLabels(extra, extra.current ? parseRef(extra.restsOn ?? '').part : null),
       ),
     ],
-    context: [pictured, section?.title].filter(Boolean).join(' '),
+    context: [pictured, section?.title, ACT_SUBJECTS[act.id] ?? act.shortName].filter(Boolean).join(' '),
     paragraphs: blocks.map((block) =>
       block.kind === 'history' || (inForce && block.void) ? '' : block.text,
     ),

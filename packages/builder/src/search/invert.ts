@@ -1,6 +1,7 @@
 import { isFiller, matchPattern } from '@traffic-law/core/query';
 import { MOST_WINDOWS, type LabelPosting } from '@traffic-law/pack/search';
-import type { Label, SearchDocument } from './documents.ts';
+import type { SearchDocument } from './documents.ts';
+import type { Label } from './labels.ts';
 import type { Term, Word } from './terms.ts';
 
 /** A document with its texts read into words. */

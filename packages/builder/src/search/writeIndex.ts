@@ -29,7 +29,7 @@ function writeDocuments({ db, acts }: BuildContext, documents: readonly SearchDo
     const key = JSON.stringify(document.shelf);
     const shelf = shelves.get(key) ?? shelves.size;
     shelves.set(key, shelf);
-    return [shelf >> 8, shelf & 255, Math.round(Math.min(1, prior) * 255), flags];
+    return [shelf >> 8, shelf & 255, Math.round(Math.min(1, prior) * 255), flags, Math.min(255, labels.length - 1)];
   });
 
   const named = [...acts.values()].map(({ id, nreg, title, shortName, aliases }): SearchAct => ({

@@ -5,7 +5,7 @@ import { DOCUMENT_BYTES, EXTRA_KINDS, type SearchAct, type Shelf } from './schem
 export const isExtra = ({ kind }: Pick<Shelf, 'kind'>): boolean =>
   EXTRA_KINDS.some((extra) => extra === kind);
 
-/** The little that search keeps in memory: four bytes for each document, and the acts' names. */
+/** The little that search keeps in memory: five bytes for each document, and the acts' names. */
 export class Catalogue {
   readonly size: number;
   readonly actNames: ActNames;
@@ -29,6 +29,11 @@ export class Catalogue {
   /** How often the document is the one sought, from 0 to 1. */
   prior(doc: number): number {
     return (this.bytes[doc * DOCUMENT_BYTES + 2] ?? 0) / 255;
+  }
+
+  /** From 0 for a document with a title alone to 1 for one with the most labels. */
+  crowding(doc: number): number {
+    return Math.sqrt((this.bytes[doc * DOCUMENT_BYTES + 4] ?? 0) / 255);
   }
 
   has(doc: number, flag: number): boolean {

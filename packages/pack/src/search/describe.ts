@@ -4,7 +4,7 @@ import { JSON_LIST, type Sql } from '../sql/index.ts';
 import type { Match } from './rank.ts';
 import type { Shelf } from './schema.ts';
 import type { Slot } from './slots.ts';
-import { marked, snippetOf, weightOfWords, wordFinder, type MarkedText, type WordFinder } from './snippet.ts';
+import { marked, shifted, snippetOf, type FoundWord, weightOfWords, wordFinder, type MarkedText, type WordFinder } from './snippet.ts';
 
 /** A match, ready to show and to open. */
 export interface Hit extends Shelf {
@@ -43,11 +43,14 @@ interface Paragraph extends Pick<Block, 'kind' | 'text'> {
   isVoid: number | null;
 }
 
-/** A label names the part only if it answers nearly as well as the best label, and fairly well in itself. */
+/**
+ * The part that the query means: the one cited, or that of a label which answers well and nearly best. Words found in
+ * a paragraph do not tell, since an article's first part says what its graver ones only refer to.
+ */
 function partOf({ part, evidence: { labels, windows }, block }: Match, row: Row): string | null {
   if (part || block !== undefined) return part;
   const parts = row.parts.split(' ');
-  const least = Math.max((labels[0]?.score ?? 0) * 0.85, Math.max(0, ...windows) ** 2 * 0.4);
+  const least = Math.max((labels[0]?.score ?? 0) * 0.9, Math.max(0, ...windows) ** 2 * 0.4, 0.25);
   return labels.map(({ label, score }) => score >= least && parts[label]).find(Boolean) || null;
 }
 
@@ -55,8 +58,16 @@ function partOf({ part, evidence: { labels, windows }, block }: Match, row: Row)
 function wanted(match: Match, row: Row): (string | number | null)[] {
   const { windows } = match.evidence;
   const from = match.block ?? Math.max(0, windows.indexOf(Math.max(...windows))) * row.windowSize;
-  const size = match.block === undefined ? row.windowSize + (from ? 0 : 2) : 1;
+  const size = match.block === undefined ? row.windowSize + 2 : 1;
   return [row.doc, row.id, partOf(match, row), from, from + size - 1];
+}
+
+type Read = Paragraph & { words: FoundWord[] };
+
+/** A paragraph that opens a list says nothing without the list's first item. */
+function withSequel({ text, words, block }: Read, others: readonly Read[]): [string, FoundWord[]] {
+  const next = text.endsWith(':') && others.find((other) => other.block === block + 1 && other.kind === 'text' && !other.isVoid);
+  return next ? [`${text} ${next.text}`, [...words, ...shifted(next.words, text.length + 1)]] : [text, words];
 }
 
 function toHit(match: Match, row: Row, paragraphs: Paragraph[], findWords: WordFinder): Hit {
@@ -70,15 +81,15 @@ function toHit(match: Match, row: Row, paragraphs: Paragraph[], findWords: WordF
   });
   const [best] = options.sort((a, b) => b.weight - a.weight || a.block - b.block);
   const inTitle = findWords(row.title);
-  const pointed = best !== undefined && (ofPart.length > 0 || best.weight > weightOfWords(inTitle) * 0.99);
+  const pointed = best !== undefined && (ofPart.length > 0 || best.weight > weightOfWords(inTitle));
   const deadPart = ofPart.length > 0 && ofPart.every(({ kind, isVoid }) => isVoid || kind === 'notice');
   return {
     ...{ doc, kind, collection, actId, punishes, id: row.id, restsOn: row.restsOn },
     title: marked(row.title, inTitle),
     inForce: row.inForce !== 0 && !best?.isVoid && !deadPart,
-    part: pointed ? best.part : null,
+    part: ofPart.length || (pointed && !punishes) ? (best?.part ?? null) : null,
     block: pointed ? best.block : null,
-    snippet: best ? snippetOf(best.text, best.words) : null,
+    snippet: best ? snippetOf(...withSequel(best, options)) : null,
     words: [...new Set([...(best?.words ?? []), ...inTitle].map(({ word }) => word))],
   };
 }

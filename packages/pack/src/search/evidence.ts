@@ -27,10 +27,9 @@ interface LabelMatch {
 
 const KEPT_LABELS = 4;
 
-function scoreOf({ query, own, slotQuery, slotOwn }: LabelMatch): number {
-  const fit = WEIGHTS.wordyLabel + (1 - WEIGHTS.wordyLabel) * Math.min(1, own + slotOwn);
-  return (query + slotQuery) ** 1.5 * fit;
-}
+/** A label loses steeply for the query's words that it lacks, and for its own that the query lacks. */
+const scoreOf = ({ query, own, slotQuery, slotOwn }: LabelMatch) =>
+  (query + slotQuery) ** 1.5 * Math.min(1, own + slotOwn) ** 2;
 
 export function weigh(slots: readonly Slot[], doc: number): Evidence {
   const windows: number[] = [];
@@ -86,7 +85,6 @@ export function weigh(slots: readonly Slot[], doc: number): Evidence {
     WEIGHTS.impact * impact +
     WEIGHTS.nearness * Math.max(0, ...windows) ** 2 +
     WEIGHTS.label * (labels[0]?.score ?? 0) +
-    WEIGHTS.secondLabel * (labels[1]?.score ?? 0) +
     WEIGHTS.labelled * labelled ** 2;
   return { score, coverage, windows, labels };
 }

@@ -30,8 +30,9 @@ export async function completions(lexicon: Lexicon, word: string, isWhole: boole
 
 /** The likeliest slip is a letter that is missing, doubled, swapped or misheard; a wrong first letter is the least. */
 function likelihood(typed: string, { word, popularity }: Term): number {
-  const alike = soundOf(word) === soundOf(typed) || [...word].sort().join() === [...typed].sort().join();
-  const kind = alike ? 3 : word.length > typed.length ? 1.5 : 0;
+  const same = (plain: (spelling: string) => string) => plain(word) === plain(typed);
+  const doubledOrSwapped = same((one) => one.replace(/(.)\1/g, '$1')) || same((one) => [...one].sort().join());
+  const kind = doubledOrSwapped ? 4 : same(soundOf) ? 2.5 : word.length > typed.length ? 1.5 : 0;
   return kind + (word[0] === typed[0] ? 2 : 0) + Math.log1p(popularity) / 2;
 }
 

@@ -2,6 +2,7 @@ import type { Citation } from '@traffic-law/core/citation';
 import type { Catalogue } from './catalogue.ts';
 import type { CitedDocument } from './cited.ts';
 import { weigh, type Evidence } from './evidence.ts';
+import { intentOf } from './intent.ts';
 import { NOT_IN_FORCE, PUNISHES, type Shelf } from './schema.ts';
 import type { Slot } from './slots.ts';
 import { WEIGHTS } from './weights.ts';
@@ -27,35 +28,26 @@ export interface Question {
   cited: CitedDocument[];
 }
 
-const ASKS_PENALTY =
-  /штраф|покаран|наказани|відповідальн|ответствен|санкці|що буде|что будет|загрожує|гроз[иі]т|світить|посадять/;
-const ASKS_PICTURE = /знак|таблич|розміт|размет|ліні|лини/;
 const CITED = 100;
 /** A match is dropped if it answers less of the query than this part of what the best one does. */
 const LEAST_COVERAGE = 0.5;
-
-function intentOf({ text, citation }: Question, catalogue: Catalogue): (doc: number, shelf: Shelf) => number {
-  const [penalty, picture] = [ASKS_PENALTY.test(text), ASKS_PICTURE.test(text)];
-  const actIds = citation.act?.explicit ? citation.act.actIds : [];
-  return (doc, { kind, actId }) =>
-    (penalty && catalogue.has(doc, PUNISHES) ? WEIGHTS.penalty : 0) +
-    (!picture && (kind === 'sign' || kind === 'marking') ? WEIGHTS.unaskedPicture : 0) +
-    (actId && actIds.includes(actId) ? WEIGHTS.act : 0);
-}
 
 /** Best first: what is cited outright, then what is law, then what no longer is. */
 export function rank(catalogue: Catalogue, question: Question, docs: readonly number[]): Match[] {
   const { slots, citation } = question;
   const cited = new Map(question.cited.map((one) => [one.doc, one]));
-  const intent = intentOf(question, catalogue);
+  const intent = intentOf(question.text, citation, catalogue);
+  const { act, rest } = citation;
+  const inNamedAct = ({ actId }: Shelf) => act?.actIds.includes(actId ?? '') && rest.every((word) => act.words.includes(word));
 
   const matches = docs.map((doc): Match => {
     const shelf = catalogue.shelf(doc);
     const evidence = weigh(slots, doc);
     const asCited = cited.get(doc);
-    let score =
-      evidence.score + evidence.coverage * (WEIGHTS.prior * catalogue.prior(doc) + intent(doc, shelf));
+    const standing = WEIGHTS.prior * catalogue.prior(doc) + WEIGHTS.crowded * catalogue.crowding(doc);
+    let score = evidence.score + evidence.coverage * (standing + intent(doc, shelf));
     if (asCited && citation.firm) score += CITED + asCited.likelihood;
+    else if (asCited && inNamedAct(shelf)) score += WEIGHTS.numberInAct;
     else if (asCited) score += WEIGHTS.number * catalogue.prior(doc) * evidence.coverage;
     if (score < CITED / 2 && catalogue.has(doc, NOT_IN_FORCE)) score -= CITED;
     return {

@@ -38,10 +38,11 @@ export interface SearchAct extends NamedAct {
   shortName: string;
 }
 
-/** `search_info.documents` has these bytes for each document: its shelf (two), its prior, its flags. */
-export const DOCUMENT_BYTES = 4;
+/** `search_info.documents` has these bytes for each document: its shelf (two), its prior, its flags, its count of labels. */
+export const DOCUMENT_BYTES = 5;
 export const NOT_IN_FORCE = 1;
 export const PUNISHES = 2;
+export const DEFINES = 4;
 
 /** A provision's blocks are dealt into at most this many windows of equal size, a bit of a posting's mask each. */
 export const MOST_WINDOWS = 28;

@@ -13,8 +13,8 @@ export interface FoundWord extends LocatedWord {
 
 export type WordFinder = (text: string) => FoundWord[];
 
-const SNIPPET_LENGTH = 170;
-const LEAD_IN = 40;
+const SNIPPET_LENGTH = 125;
+const LEAD_IN = 30;
 const LEAST_MARKED_QUALITY = 0.55;
 
 /** Finds the query's words in a text, in whatever form or synonym they stand there. */
@@ -44,26 +44,44 @@ export function weightOfWords(words: readonly FoundWord[]): number {
   return bySlot.reduce((sum, weight) => sum + weight, 0);
 }
 
-export const marked = (text: string, words: readonly FoundWord[], shift = 0): MarkedText => ({
-  text,
-  marks: words.map(({ start, end }) => ({ start: start + shift, end: end + shift })),
-});
+export const shifted = (words: readonly FoundWord[], by: number): FoundWord[] =>
+  words.map((word) => ({ ...word, start: word.start + by, end: word.end + by }));
 
-/** The stretch of a paragraph that answers most, cut between words. */
-export function snippetOf(text: string, words: readonly FoundWord[]): MarkedText {
+/** Neighbouring words share one mark. */
+export function marked(text: string, words: readonly FoundWord[]): MarkedText {
+  const marks: MarkedText['marks'] = [];
+  for (const { start, end } of words) {
+    const last = marks.at(-1);
+    if (last && start - last.end <= 1) last.end = end;
+    else marks.push({ start, end });
+  }
+  return { text, marks };
+}
+
+function startOfBestStretch(words: readonly FoundWord[]): number {
   let [first, best] = [0, 0];
   words.forEach(({ start }, at) => {
     const near = words.slice(at, at + 12).filter(({ end }) => end <= start + SNIPPET_LENGTH - LEAD_IN);
     const weight = weightOfWords(near);
     if (weight > best) [first, best] = [start, weight];
   });
-  const from = first <= LEAD_IN * 1.5 ? 0 : Math.min(first, text.indexOf(' ', first - LEAD_IN) + 1 || first);
+  return first;
+}
+
+/** The stretch of a paragraph that answers most, cut between words. */
+export function snippetOf(paragraph: string, words: readonly FoundWord[]): MarkedText {
+  // A disposition ends in a dash, which leads to its sanction.
+  const text = paragraph.replace(/[,\s]+[-–—]$/, '');
+  const first = startOfBestStretch(words);
+  const wish = Math.min(first - LEAD_IN, text.length - SNIPPET_LENGTH);
+  const from = wish <= LEAD_IN / 2 ? 0 : Math.min(first, text.indexOf(' ', wish) + 1 || first);
   const space = text.indexOf(' ', from + SNIPPET_LENGTH);
   const to = space < 0 ? Math.min(text.length, from + SNIPPET_LENGTH * 2) : space;
   const opening = from ? '…' : '';
+  const stretch = text.slice(from, to).replace(/\s/g, ' ');
+  const inside = words.filter(({ start, end }) => start >= from && end <= to);
   return marked(
-    `${opening}${text.slice(from, to).replace(/\s/g, ' ')}${to < text.length ? '…' : ''}`,
-    words.filter(({ start, end }) => start >= from && end <= to),
-    opening.length - from,
+    opening + (to < text.length ? stretch.replace(/[,;:]?$/, '…') : stretch),
+    shifted(inside, opening.length - from),
   );
 }

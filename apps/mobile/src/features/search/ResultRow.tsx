@@ -35,12 +35,12 @@ function Words({ result }: { result: Result }) {
         {inForce ? null : <Span color="bad">{` · ${t.notInForce}`}</Span>}
       </Text>
       {title.text ? (
-        <Text variant="heading" numberOfLines={3}>
+        <Text variant="heading" numberOfLines={snippet ? 2 : undefined}>
           <MarkedText {...title} />
         </Text>
       ) : null}
       {snippet && (
-        <Text testID="snippet" variant="law" scale={0.88} color={title.text ? 'muted' : 'ink'}>
+        <Text testID="snippet" variant="law" scale={0.88}>
           <MarkedText {...snippet} />
         </Text>
       )}

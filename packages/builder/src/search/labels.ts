@@ -1,0 +1,40 @@
+import type { Provision } from '@traffic-law/pack/law';
+import type { Phrases } from './content.ts';
+import type { Extra } from './extras.ts';
+
+/** A short text that says what a document is about. */
+export interface Label {
+  text: string;
+  kind: 'title' | 'lead' | 'phrase' | 'keyword';
+  part: string | null;
+  /** From 0 to 1: how fully a query that says the same means this document. */
+  strength: number;
+}
+
+const MOST_LEAD_WORDS = 14;
+const DEFINITION = /^(?:[\d-]+[).] )?([^\d,.:;]{3,70}?) [-–—] ./;
+const LEAST_DEFINITIONS = 5;
+
+export const phraseLabels = ({ part, weight, phrases }: Phrases): Label[] =>
+  phrases.map((text) => ({ text, kind: 'phrase', part, strength: 0.75 + 0.05 * weight }));
+
+export function extraLabels({ title, keywords, kind }: Extra, part: string | null): Label[] {
+  return [
+    { text: title, kind: 'phrase', part, strength: kind === 'fabula' ? 0.8 : 0.9 },
+    ...keywords.map((text): Label => ({ text, kind: 'keyword', part, strength: kind === 'act' ? 1 : 0.7 })),
+  ];
+}
+
+export function ownLabel({ title, lead, kind }: Provision): Label {
+  const opening = lead.split(' ').slice(0, MOST_LEAD_WORDS).join(' ');
+  return title
+    ? { text: title, kind: 'title', part: null, strength: kind === 'text' ? 0.7 : 1 }
+    : { text: opening, kind: 'lead', part: null, strength: 0.8 };
+}
+
+/** The words that a glossary defines, each in a paragraph of the form «word - meaning». */
+export function definedWords({ title, lead, blocks }: Provision): Label[] {
+  const words = blocks.flatMap(({ kind, text }) => (kind === 'text' && DEFINITION.exec(text)?.[1]) || []);
+  if (words.length < LEAST_DEFINITIONS || !/термін|понят/i.test(title + lead)) return [];
+  return words.map((text) => ({ text, kind: 'phrase', part: null, strength: 0.85 }));
+}
