@@ -26,6 +26,9 @@ export interface SearchDocument {
   paragraphs: string[];
 }
 
+/** How often a document is sought, beside others. */
+export const demandOf = ({ prior }: Pick<SearchDocument, 'prior'>): number => 0.1 + 3 * prior ** 2;
+
 /** Which acts matter here, for provisions that no phrase describes. */
 const ACT_PRIORS: Record<string, number> = {
   kupap: 0.2,
@@ -59,7 +62,10 @@ function ofProvision(provision: Provision, act: LawAct, phrases: Phrases[], extr
     // A point of an order, II.3, is also cited without its section.
     numbers: number ? [...new Set([number, number.replace(/^[IVX]+\./, '')])] : [],
     prior: (kind === 'text' ? 0 : (ACT_PRIORS[act.id] ?? 0.04)) + (weight ? 0.2 + 0.12 * weight : 0),
-    flags: (inForce ? 0 : NOT_IN_FORCE) | (blocks.some((block) => block.kind === 'sanction') ? PUNISHES : 0) | (defined.length ? DEFINES : 0),
+    flags:
+      (inForce ? 0 : NOT_IN_FORCE) |
+      (blocks.some((block) => block.kind === 'sanction') ? PUNISHES : 0) |
+      (defined.length ? DEFINES : 0),
     labels: [
       ownLabel(provision),
       ...defined,

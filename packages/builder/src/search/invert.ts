@@ -1,6 +1,6 @@
 import { isFiller, matchPattern } from '@traffic-law/core/query';
-import { MOST_WINDOWS, type LabelPosting } from '@traffic-law/pack/search';
-import type { SearchDocument } from './documents.ts';
+import { MOST_WINDOWS, type LabelPosting, type Posting } from '@traffic-law/pack/search';
+import { demandOf, type SearchDocument } from './documents.ts';
 import type { Label } from './labels.ts';
 import type { Term, Word } from './terms.ts';
 
@@ -33,8 +33,9 @@ const CONTEXT_WORTH = 0.5;
 const TEXT_WORTH = 0.6;
 const LENGTH_DISCOUNT = 0.6;
 const USUAL_LENGTH = 150;
-const SATURATION = 1;
-const ALL_WINDOWS = 2 ** MOST_WINDOWS - 1;
+const SATURATION = 2;
+/** A query reads at most this many postings of a term, however much text the pack has. */
+const MOST_POSTINGS = 1000;
 
 export const windowSizeOf = ({ paragraphs }: SearchDocument): number =>
   Math.max(1, Math.ceil(paragraphs.length / MOST_WINDOWS));
@@ -78,7 +79,7 @@ function tally({ document, labels, context, paragraphs }: ReadDocument): Map<Ter
       found.windows |= 1 << Math.floor(at / windowSize);
     }),
   );
-  const everywhere = ALL_WINDOWS & (2 ** Math.ceil(paragraphs.length / windowSize) - 1);
+  const everywhere = 2 ** Math.ceil(paragraphs.length / windowSize) - 1;
   visitTerms(context, false, (term) => void (of(term).inLabels += CONTEXT_WORTH));
 
   document.labels.forEach(({ kind, strength }, label) => {
@@ -97,14 +98,24 @@ function tally({ document, labels, context, paragraphs }: ReadDocument): Map<Ter
   return tallies;
 }
 
-/** Gives each term its postings. */
-export function invert(documents: readonly ReadDocument[]): void {
+function keepStrongest(term: Term, documents: readonly ReadDocument[]): void {
+  const strength = ({ impact, doc }: Posting) => impact + 0.5 * (documents[doc]?.document.prior ?? 0);
+  const strongest = term.postings.sort((a, b) => strength(b) - strength(a)).slice(0, MOST_POSTINGS);
+  term.postings = strongest.sort((a, b) => a.doc - b.doc);
+  term.complete = false;
+}
+
+/** Gives each term its postings, or the strongest of them. */
+export function invert(documents: readonly ReadDocument[], terms: readonly Term[]): void {
   documents.forEach((read, doc) => {
     const length = read.paragraphs.reduce((sum, words) => sum + words.length, 0);
     const discount = 1 - LENGTH_DISCOUNT + (LENGTH_DISCOUNT * length) / USUAL_LENGTH;
     for (const [term, { inText, inLabels, windows, labels }] of tally(read)) {
       const worth = inLabels + (TEXT_WORTH * inText) / discount;
+      term.demand += demandOf(read.document);
       term.postings.push({ doc, impact: worth / (worth + SATURATION), windows, labels });
+      if (term.postings.length > 2 * MOST_POSTINGS) keepStrongest(term, documents);
     }
   });
+  for (const term of terms) if (term.postings.length > MOST_POSTINGS) keepStrongest(term, documents);
 }

@@ -25,7 +25,7 @@ export const searchStep: BuildStep = async (context) => {
 
   addVocabulary(terms, vocabulary);
   relateTerms(terms.all);
-  invert(texts);
+  invert(texts, terms.all);
   weighTerms(terms.all, documents);
   writeIndex(context, documents, terms, dictionary.notice);
 

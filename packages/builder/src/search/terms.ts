@@ -26,7 +26,11 @@ export class Term {
   readonly related: Meanings = new Map();
   /** The patterns in which it is the rarest word; `inText` if the law's own text is searched for one. */
   readonly expressions: { pattern: string[]; meanings: Meanings; inText: boolean }[] = [];
-  readonly postings: Posting[] = [];
+  postings: Posting[] = [];
+  /** False once its weakest postings have been dropped. */
+  complete = true;
+  /** The sum of `demandOf` over all the documents that have it. */
+  demand = 0;
   weight = 0;
   popularity = 0;
 

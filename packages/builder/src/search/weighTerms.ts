@@ -1,12 +1,12 @@
 import { isFiller, vaguenessOf } from '@traffic-law/core/query';
-import type { SearchDocument } from './documents.ts';
+import { demandOf, type SearchDocument } from './documents.ts';
 import type { OpenLabelPosting } from './invert.ts';
 import type { Term, Word } from './terms.ts';
 
 /** A word is as common as the commonest thing that it means, nearly: «тачка» is rare, but cars are not. */
 const MEANING_COUNTS = 0.6;
 /** Past this rarity, a word is no more telling for being rarer. */
-const RAREST = 1 / 1500;
+const RAREST = 1 / 400;
 
 const weightOfWords = (words: readonly Word[]) =>
   words.reduce((sum, { term, spelling }) => sum + term.weight * vaguenessOf(spelling), 0);
@@ -16,19 +16,15 @@ const weightOfWords = (words: readonly Word[]) =>
  * which a document counts as often as it is sought, so «штраф» is common and the words of customs law are not.
  */
 export function weighTerms(terms: readonly Term[], documents: readonly SearchDocument[]): void {
-  const demandOf = (doc: number) => 0.1 + (documents[doc]?.prior ?? 0) ** 2 * 3;
-  const total = documents.reduce((sum, _, doc) => sum + demandOf(doc), 0);
-  const frequency = new Map(
-    terms.map((term) => [term, term.postings.reduce((sum, { doc }) => sum + demandOf(doc), 0) / total]),
-  );
-
+  const total = documents.reduce((sum, document) => sum + demandOf(document), 0);
   for (const term of terms) {
-    const meant = [...term.related].map(([other, closeness]) => (frequency.get(other) ?? 0) * closeness ** 4);
-    const share = (frequency.get(term) ?? 0) + MEANING_COUNTS * Math.max(0, ...meant);
+    const meant = [...term.related].map(([other, closeness]) => other.demand * closeness ** 4);
+    const share = (term.demand + MEANING_COUNTS * Math.max(0, ...meant)) / total;
     term.weight = isFiller(term.lemma) ? 0 : Math.log(1 + 1 / (share + RAREST));
     const labelled = term.postings.filter(({ labels }) => labels.some(({ indirect }) => !indirect));
     term.popularity = Math.round(
-      labelled.reduce((sum, { doc }) => sum + demandOf(doc) * 5, 0) + Math.sqrt(term.postings.length),
+      labelled.reduce((sum, { doc }) => sum + demandOf(documents[doc] ?? { prior: 0 }) * 5, 0) +
+        Math.sqrt(term.postings.length),
     );
   }
 

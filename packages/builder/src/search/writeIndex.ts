@@ -10,10 +10,7 @@ import type Database from 'better-sqlite3';
 import type { BuildContext } from '../context/index.ts';
 import type { SearchDocument } from './documents.ts';
 import { windowSizeOf } from './invert.ts';
-import type { Meanings, Term, Terms } from './terms.ts';
-
-/** A query reads at most this many postings of a term, however much text the pack has. */
-const MOST_POSTINGS = 1000;
+import type { Meanings, Terms } from './terms.ts';
 
 const rounded = (value: number) => Math.round(value * 100) / 100;
 
@@ -29,7 +26,13 @@ function writeDocuments({ db, acts }: BuildContext, documents: readonly SearchDo
     const key = JSON.stringify(document.shelf);
     const shelf = shelves.get(key) ?? shelves.size;
     shelves.set(key, shelf);
-    return [shelf >> 8, shelf & 255, Math.round(Math.min(1, prior) * 255), flags, Math.min(255, labels.length - 1)];
+    return [
+      shelf >> 8,
+      shelf & 255,
+      Math.round(Math.min(1, prior) * 255),
+      flags,
+      Math.min(255, labels.length - 1),
+    ];
   });
 
   const named = [...acts.values()].map(({ id, nreg, title, shortName, aliases }): SearchAct => ({
@@ -50,19 +53,7 @@ function writeDocuments({ db, acts }: BuildContext, documents: readonly SearchDo
   );
 }
 
-function postingsOf({ postings }: Term, documents: readonly SearchDocument[]): Uint8Array {
-  if (postings.length <= MOST_POSTINGS) return encodePostings(postings, true);
-  const strongest = postings
-    .map((posting) => ({ posting, strength: posting.impact + 0.7 * (documents[posting.doc]?.prior ?? 0) }))
-    .sort((a, b) => b.strength - a.strength)
-    .slice(0, MOST_POSTINGS);
-  return encodePostings(
-    strongest.map(({ posting }) => posting).sort((a, b) => a.doc - b.doc),
-    false,
-  );
-}
-
-function writeTerms(db: Database.Database, terms: Terms, documents: readonly SearchDocument[]): void {
+function writeTerms(db: Database.Database, terms: Terms): void {
   const ids = new Map(
     [...terms.all].sort((a, b) => b.popularity - a.popularity).map((term, id) => [term, id]),
   );
@@ -82,7 +73,8 @@ function writeTerms(db: Database.Database, terms: Terms, documents: readonly Sea
     const json = [listed(related), expressions].map((value) => JSON.stringify(value));
     if (!words.length) addTerm.run(id, stem, soundOf(stem), rounded(weight), popularity, ...json);
     const forms = [term, ...words].flatMap((one) => [...one.forms]);
-    if (term.postings.length) addPostings.run(id, forms.sort().join(' '), postingsOf(term, documents));
+    if (term.postings.length)
+      addPostings.run(id, forms.sort().join(' '), encodePostings(term.postings, term.complete));
   }
 
   const addWord = db.prepare('INSERT INTO search_words VALUES (?, ?)');
@@ -99,7 +91,7 @@ export function writeIndex(
   db.exec(SEARCH_SCHEMA);
   db.transaction(() => {
     writeDocuments(context, documents);
-    writeTerms(db, terms, documents);
+    writeTerms(db, terms);
     db.prepare('INSERT INTO search_notices VALUES (?, ?)').run('dictionary-uk', notice);
   })();
 }

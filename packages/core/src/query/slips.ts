@@ -21,3 +21,7 @@ export function russianLetterReadings(word: string): string[] {
   const bySound = word.replace(/и/g, 'і').replace(/ы/g, 'и').replace(/э/g, 'е');
   return [byKey.replace(/ъ/g, 'ї'), byKey.replace(/ъ/g, ''), bySound.replace(/ъ/g, '')];
 }
+
+/** Has a letter or an ending that Ukrainian lacks. */
+export const looksRussian = (word: string): boolean =>
+  !/[іїє]/.test(word) && /[ыэъ]|(?:и[еяию]|ая|ое|ую|[аеия]ть|[ая]ет|[аи]л|тся)$/.test(word);

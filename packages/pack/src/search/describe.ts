@@ -4,7 +4,16 @@ import { JSON_LIST, type Sql } from '../sql/index.ts';
 import type { Match } from './rank.ts';
 import type { Shelf } from './schema.ts';
 import type { Slot } from './slots.ts';
-import { marked, shifted, snippetOf, type FoundWord, weightOfWords, wordFinder, type MarkedText, type WordFinder } from './snippet.ts';
+import {
+  marked,
+  shifted,
+  snippetOf,
+  type FoundWord,
+  weightOfWords,
+  wordFinder,
+  type MarkedText,
+  type WordFinder,
+} from './snippet.ts';
 
 /** A match, ready to show and to open. */
 export interface Hit extends Shelf {
@@ -66,7 +75,9 @@ type Read = Paragraph & { words: FoundWord[] };
 
 /** A paragraph that opens a list says nothing without the list's first item. */
 function withSequel({ text, words, block }: Read, others: readonly Read[]): [string, FoundWord[]] {
-  const next = text.endsWith(':') && others.find((other) => other.block === block + 1 && other.kind === 'text' && !other.isVoid);
+  const next =
+    text.endsWith(':') &&
+    others.find((other) => other.block === block + 1 && other.kind === 'text' && !other.isVoid);
   return next ? [`${text} ${next.text}`, [...words, ...shifted(next.words, text.length + 1)]] : [text, words];
 }
 
@@ -77,7 +88,7 @@ function toHit(match: Match, row: Row, paragraphs: Paragraph[], findWords: WordF
   const options = (ofPart.length ? ofPart : paragraphs).map((paragraph) => {
     const words = findWords(paragraph.text);
     const standing = paragraph.isVoid ? 0.1 : paragraph.kind === 'text' ? 1 : 0.5;
-    return { ...paragraph, words, weight: weightOfWords(words) * standing };
+    return Object.assign(paragraph, { words, weight: weightOfWords(words) * standing });
   });
   const [best] = options.sort((a, b) => b.weight - a.weight || a.block - b.block);
   const inTitle = findWords(row.title);

@@ -1,4 +1,11 @@
-import { isNumber, oneSlipAway, soundOf, stemOf, withoutVerbPrefix } from '@traffic-law/core/query';
+import {
+  isNumber,
+  looksRussian,
+  oneSlipAway,
+  soundOf,
+  stemOf,
+  withoutVerbPrefix,
+} from '@traffic-law/core/query';
 import type { Lexicon, Term } from './lexicon.ts';
 
 /** A term that a typed word may be, and how likely, from 0 to 1. */
@@ -28,11 +35,20 @@ export async function completions(lexicon: Lexicon, word: string, isWhole: boole
   return isWhole ? sensesOf(terms.slice(0, 4), 0.6) : sensesOf(terms, 1);
 }
 
-/** The likeliest slip is a letter that is missing, doubled, swapped or misheard; a wrong first letter is the least. */
+const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
+const lettersOf = (word: string) => [...word].sort().join('');
+const isUsualSlip = (typed: string, meant: string) =>
+  undoubled(typed) === undoubled(meant) || lettersOf(typed) === lettersOf(meant);
+
+/** The likeliest slip is a letter doubled or swapped, then one misheard, then one missing; a wrong first letter is the least. */
 function likelihood(typed: string, { word, popularity }: Term): number {
-  const same = (plain: (spelling: string) => string) => plain(word) === plain(typed);
-  const doubledOrSwapped = same((one) => one.replace(/(.)\1/g, '$1')) || same((one) => [...one].sort().join());
-  const kind = doubledOrSwapped ? 4 : same(soundOf) ? 2.5 : word.length > typed.length ? 1.5 : 0;
+  const kind = isUsualSlip(typed, word)
+    ? 4
+    : soundOf(word) === soundOf(typed)
+      ? 2.5
+      : word.length > typed.length
+        ? 1.5
+        : 0;
   return kind + (word[0] === typed[0] ? 2 : 0) + Math.log1p(popularity) / 2;
 }
 
@@ -56,19 +72,25 @@ export async function guess(lexicon: Lexicon, word: string, unfinished: boolean)
   const kin = alike.filter((term) => term.stem === stem);
   if (completed.length) return { senses: [...completed, ...sensesOf([...kin, ...slips], 0.6)] };
 
-  const [likeliest] = slips;
   const cognates = alike.filter((term) => stem.length > 4 && soundOf(term.stem) === soundOf(stem));
+  if (looksRussian(word) && kin.length + cognates.length > 0) {
+    return { senses: [...sensesOf([...kin, ...cognates], 1), ...sensesOf(slips, 0.8)] };
+  }
+
+  const [likeliest] = slips;
+  const unprefixed = alike.filter((term) => term.stem === bare);
+  // A short word is one letter from many others, and a verb from those with other prefixes: it may be right as typed.
+  const doubtful =
+    likeliest &&
+    word.length === likeliest.word.length &&
+    (word.length < 6 || word[0] !== likeliest.word[0]) &&
+    !isUsualSlip(word, likeliest.word);
   const senses = [
-    ...sensesOf(slips.slice(0, 1), kin.length && likeliest?.stem !== stem ? 0.8 : 1),
+    ...sensesOf(slips.slice(0, 1), doubtful ? 0.7 : kin.length && likeliest?.stem !== stem ? 0.8 : 1),
     ...sensesOf(kin, 0.9),
-    ...sensesOf(slips.slice(1), 0.8),
+    ...sensesOf(slips.slice(1), doubtful ? 0.65 : 0.8),
     ...sensesOf(cognates, 0.8),
-  ];
-  if (senses.length) return { senses, correction: likeliest?.word };
-  return {
-    senses: sensesOf(
-      alike.filter((term) => term.stem === bare),
-      0.7,
-    ),
-  };
+    ...sensesOf(unprefixed, likeliest && !doubtful ? 0.55 : 0.75),
+  ].sort((a, b) => b.quality - a.quality);
+  return { senses, correction: senses[0]?.term.word || undefined };
 }

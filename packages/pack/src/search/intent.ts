@@ -5,9 +5,11 @@ import { WEIGHTS } from './weights.ts';
 
 const anyOf = (beginnings: string) => new RegExp(`(?:^| )(?:${beginnings.trim().split(/,\s*/).join('|')})`);
 
-const ASKS_PENALTY = anyOf(`штраф(?!май|пло|сто), оштраф, покаран, наказани, відповідальн, ответствен, санкці, що буде,
+const ASKS_PENALTY =
+  anyOf(`штраф(?!май|пло|сто), оштраф, покаран, наказани, відповідальн, ответствен, санкці, що буде,
   что будет, загрожує, гроз[иі]т, світить, посадять, стаття за, статья за`);
-const ASKS_RULE = anyOf(`можна, можно, дозвол, заборон(?:ено|ена|ені|а|и|яєт)(?: |$), правила, порядок, як , де , коли , хто ,
+const ASKS_RULE =
+  anyOf(`можна, можно, дозвол, заборон(?:ено|ена|ені|а|и|яєт)(?: |$), правила, порядок, як , де , коли , хто ,
   скільки метрів, обовязки, повинен, треба, потрібно`);
 const SPEAKS_OF_BREACH = anyOf('поруш, наруш');
 const ASKS_DEFINITION = /(?:що|хто|что|кто) так|визначення|поняття|що вважається| це$/;
@@ -15,7 +17,11 @@ const ASKS_PICTURE = anyOf('(?<!номерн[а-яі]+ )знак, таблич, 
 const ASKS_EXTRA: Partial<Record<Shelf['kind'], RegExp>> = { fabula: anyOf('фабул'), memo: anyOf('памятк') };
 
 /** What a document gains or loses by being the kind of thing that the query asks for. */
-export function intentOf(text: string, { act }: Citation, catalogue: Catalogue): (doc: number, shelf: Shelf) => number {
+export function intentOf(
+  text: string,
+  { act }: Citation,
+  catalogue: Catalogue,
+): (doc: number, shelf: Shelf) => number {
   const penalty = ASKS_PENALTY.test(text);
   const definition = ASKS_DEFINITION.test(text);
   const rule = (definition || ASKS_RULE.test(text)) && !SPEAKS_OF_BREACH.test(text);

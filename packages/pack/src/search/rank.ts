@@ -38,7 +38,8 @@ export function rank(catalogue: Catalogue, question: Question, docs: readonly nu
   const cited = new Map(question.cited.map((one) => [one.doc, one]));
   const intent = intentOf(question.text, citation, catalogue);
   const { act, rest } = citation;
-  const inNamedAct = ({ actId }: Shelf) => act?.actIds.includes(actId ?? '') && rest.every((word) => act.words.includes(word));
+  const inNamedAct = ({ actId }: Shelf) =>
+    act?.actIds.includes(actId ?? '') && rest.every((word) => act.words.includes(word));
 
   const matches = docs.map((doc): Match => {
     const shelf = catalogue.shelf(doc);
@@ -50,14 +51,9 @@ export function rank(catalogue: Catalogue, question: Question, docs: readonly nu
     else if (asCited && inNamedAct(shelf)) score += WEIGHTS.numberInAct;
     else if (asCited) score += WEIGHTS.number * catalogue.prior(doc) * evidence.coverage;
     if (score < CITED / 2 && catalogue.has(doc, NOT_IN_FORCE)) score -= CITED;
-    return {
-      ...shelf,
-      doc,
-      score,
-      evidence,
-      punishes: catalogue.has(doc, PUNISHES),
-      part: asCited?.part ?? null,
-    };
+    const { kind, collection, actId } = shelf;
+    const punishes = catalogue.has(doc, PUNISHES);
+    return { kind, collection, actId, doc, score, evidence, punishes, part: asCited?.part ?? null };
   });
   matches.sort((a, b) => b.score - a.score || a.doc - b.doc);
   const least = (matches[0]?.evidence.coverage ?? 0) * LEAST_COVERAGE;

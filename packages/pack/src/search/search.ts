@@ -1,6 +1,6 @@
 import { readCitation } from '@traffic-law/core/citation';
 import { parseRef, type ProvisionId } from '@traffic-law/core/ids';
-import { MAX_QUERY_LENGTH, quotedPhrases, tidyQuery, wordsIn } from '@traffic-law/core/query';
+import { isFiller, MAX_QUERY_LENGTH, quotedPhrases, tidyQuery, wordsIn } from '@traffic-law/core/query';
 import type { Sql } from '../sql/index.ts';
 import { Shortlist } from './candidates.ts';
 import { isExtra, readCatalogue, type Catalogue } from './catalogue.ts';
@@ -11,11 +11,13 @@ import { keepQuoting, mayHavePhrases } from './quotes.ts';
 import { rank, type Match } from './rank.ts';
 import type { SearchAct, SearchCollection } from './schema.ts';
 import { fillSlots } from './slots.ts';
-import { inRightAlphabet, readWords } from './spelling.ts';
+import { inRightAlphabet, readWords, type TypedWord } from './spelling.ts';
 
 export interface Answer {
   /** The query has more than `MAX_QUERY_LENGTH` characters, and was not searched for. */
   tooLong: boolean;
+  /** It has only a letter or two, or only fillers: there is nothing to search for yet. */
+  tooShort: boolean;
   /** What was searched for, where that is not what was typed. */
   corrected: string | null;
   /** Best first. */
@@ -32,6 +34,8 @@ export interface Search {
 }
 
 const MOST_MATCHES = 200;
+
+const isSlight = ({ word }: TypedWord) => isFiller(word) || word.length < 3;
 
 class PackSearch implements Search {
   readonly acts: readonly SearchAct[];
@@ -76,6 +80,7 @@ class PackSearch implements Search {
     const respelled = !asCitation && words.some(({ correction }) => correction);
     return {
       tooLong,
+      tooShort: !tooLong && !matches.length && words.every(isSlight) && !citation.readings.length,
       corrected: respelled ? text : query === tidy ? null : query.trim(),
       provisions: matches.filter((match) => !isExtra(match)),
       extras: matches.filter(isExtra),

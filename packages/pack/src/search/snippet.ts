@@ -27,14 +27,11 @@ export function wordFinder(slots: readonly Slot[]): WordFinder {
         if (!byForm.has(form)) byForm.set(form, { slot, weight: weight * quality });
     }
   });
-  return (text) => {
-    const found: FoundWord[] = [];
-    for (const located of byForm.size ? locateWords(text) : []) {
-      const answer = byForm.get(located.word);
-      if (answer) found.push({ ...located, ...answer });
-    }
-    return found;
-  };
+  return (text) =>
+    locateWords(text, byForm).map(({ word, start, end }) => {
+      const { slot = 0, weight = 0 } = byForm.get(word) ?? {};
+      return { word, start, end, slot, weight };
+    });
 }
 
 /** How much of the query some found words answer; a word counts once. */

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { ScrollView } from 'react-native';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
-import { Button, Empty, Loaded } from '../../ui';
+import { Button, Empty, Loaded, Stack, Text } from '../../ui';
 import { ResultList } from './ResultList';
 import type { Results } from './results';
 import { strings } from './strings';
@@ -23,6 +23,10 @@ function NoResults({ results: { answer, collection }, onWiden }: { results: Resu
     <ScrollView keyboardShouldPersistTaps="handled">
       {answer.tooLong ? (
         <Empty icon="cut-outline" title={t.tooLong} text={t.tooLongAbout} />
+      ) : answer.tooShort ? (
+        <Stack padded>
+          <Text color="muted">{t.keepTyping}</Text>
+        </Stack>
       ) : (
         <Empty icon="search-outline" title={nothingFound} text={t.shorten}>
           {collection && <Button label={t.everywhere} onPress={onWiden} />}

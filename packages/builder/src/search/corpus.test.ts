@@ -1,0 +1,98 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { cite, getContents, listActs } from '@traffic-law/pack/law';
+import { bestProvisions, openSearch } from '@traffic-law/pack/search';
+import fc from 'fast-check';
+import { describeWith } from '../../../../testing/describeWith.ts';
+import { readQuerySets, scoreByKind } from '../../../../testing/searchQueries.ts';
+import { buildPack } from '../build/index.ts';
+import { openPack } from '../sqlite/index.ts';
+
+const folder = mkdtempSync(join(tmpdir(), 'search-corpus-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+async function open(corpusDir, name) {
+  const pack = openPack((await buildPack({ corpusDir, contentDir: 'content', outFile: join(folder, name) })).file);
+  return { pack, search: await openSearch(pack) };
+}
+
+test('a pack without the acts’ texts answers with offences, by words and by number', async () => {
+  const { pack, search } = await open(null, 'own.db');
+  for (const query of ['п’яний за кермом', 'ст 130 купап']) {
+    expect((await bestProvisions(await search.find(query), 10))[0]).toBe('kupap:130');
+  }
+  pack.close();
+});
+
+describeWith(['corpus'], 'on the corpus', ({ corpus }) => {
+  let pack, search;
+  beforeAll(async () => void ({ pack, search } = await open(corpus, 'full.db')));
+  afterAll(() => pack.close());
+
+  const find = async (query) => bestProvisions(await search.find(query), 10);
+  const firstHit = async (query) => {
+    const answer = await search.find(query);
+    return (await answer.describe(answer.provisions.slice(0, 1)))[0];
+  };
+
+  test.each(["сп'яніння", 'сп’яніння', 'спʼяніння', 'спяніння', "сп'янінням", 'сп"яніння', 'сп яніння'])('%s finds ст. 130', async (query) =>
+    expect((await find(query)).slice(0, 3)).toContain('kupap:130'),
+  );
+
+  test('«швидкість» finds speeding, where the text says «швидкості»', async () => {
+    const { id, snippet } = await firstHit('швидкість');
+    expect(id).toBe('kupap:122');
+    expect(snippet.marks.map(({ start, end }) => snippet.text.slice(start, end))).toEqual(['швидкості']);
+  });
+
+  test('case and word forms do not matter', async () => {
+    expect(await find('ШТРАФ')).toEqual(await find('штраф'));
+    expect(await find('поліція ')).toEqual(await find('поліції '));
+  });
+
+  test('a number that acts share offers each', async () => {
+    expect((await find('185')).slice(0, 2).sort()).toEqual(['kk:185', 'kupap:185']);
+    expect((await find('1.1')).slice(0, 3).sort()).toEqual(['marking:1.1', 'pdr:1.1', 'sign:1.1']);
+  });
+
+  test.each([
+    ['сзч', 'kk:407', null],
+    ['дезертирство', 'kk:408', null],
+    ['130 ч1', 'kupap:130', '1'],
+    ['не пристебнувся', 'kupap:121', '5'],
+  ])('«%s» names a part only if it means one', async (query, id, part) => expect(await firstHit(query)).toMatchObject({ id, part }));
+
+  test('provisions are found by the citations that the app prints', async () => {
+    const missed = [];
+    for (const act of await listActs(pack)) {
+      const { provisions } = await getContents(pack, act.id);
+      for (const head of provisions.filter(({ number, id }, at) => number && !id.includes('_') && at % 7 === 0)) {
+        const query = cite(head, act);
+        if ((await firstHit(query))?.id !== head.id) missed.push(query);
+      }
+    }
+    expect(missed).toEqual([]);
+  });
+
+  test.each(readQuerySets())('$name meets the targets', async ({ queries }) => {
+    const scores = await scoreByKind(queries, find);
+    const { count, first, topThree } = scores.get('all');
+    expect(first / count).toBeGreaterThanOrEqual(0.75);
+    expect(topThree / count).toBeGreaterThanOrEqual(0.9);
+    expect(scores.get('citation')?.first).toBe(scores.get('citation')?.count);
+  });
+
+  test('no input throws, and marks stay inside their text', async () => {
+    const pieces = ['"', '«', '»', "'", ' ', '-', '.', '*', '%', '\\', '\0', '\ud83d', '²', '122', 'ст', 'ч', 'знак', 'штраф', 'NEAR(', 'constructor', 'розділ'];
+    const query = fc.array(fc.oneof(fc.constantFrom(...pieces), fc.string({ unit: 'binary', maxLength: 3 }))).map((parts) => parts.join(''));
+    const examples = ['122-2', 'ст. 130', 'ч.1', '"', '   ', '', 'я'.repeat(500), '1 '.repeat(250), '"і"'].map((typed) => [typed]);
+    const property = fc.asyncProperty(query, async (typed) => {
+      const answer = await search.find(typed);
+      for (const { snippet, title } of await answer.describe([...answer.provisions.slice(0, 3), ...answer.extras.slice(0, 1)])) {
+        for (const { text, marks } of [title, snippet ?? title]) expect(marks.every(({ start, end }) => start >= 0 && end <= text.length)).toBe(true);
+      }
+    });
+    await fc.assert(property, { seed: 4, numRuns: 400, examples });
+  });
+});
