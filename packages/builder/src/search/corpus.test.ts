@@ -13,7 +13,9 @@ const folder = mkdtempSync(join(tmpdir(), 'search-corpus-'));
 afterAll(() => rmSync(folder, { recursive: true }));
 
 async function open(corpusDir, name) {
-  const pack = openPack((await buildPack({ corpusDir, contentDir: 'content', outFile: join(folder, name) })).file);
+  const pack = openPack(
+    (await buildPack({ corpusDir, contentDir: 'content', outFile: join(folder, name) })).file,
+  );
   return { pack, search: await openSearch(pack) };
 }
 
@@ -36,8 +38,9 @@ describeWith(['corpus'], 'on the corpus', ({ corpus }) => {
     return (await answer.describe(answer.provisions.slice(0, 1)))[0];
   };
 
-  test.each(["сп'яніння", 'сп’яніння', 'спʼяніння', 'спяніння', "сп'янінням", 'сп"яніння', 'сп яніння'])('%s finds ст. 130', async (query) =>
-    expect((await find(query)).slice(0, 3)).toContain('kupap:130'),
+  test.each(["сп'яніння", 'сп’яніння', 'спʼяніння', 'спяніння', "сп'янінням", 'сп"яніння', 'сп яніння'])(
+    '%s finds ст. 130',
+    async (query) => expect((await find(query)).slice(0, 3)).toContain('kupap:130'),
   );
 
   test('«швидкість» finds speeding, where the text says «швидкості»', async () => {
@@ -61,13 +64,17 @@ describeWith(['corpus'], 'on the corpus', ({ corpus }) => {
     ['дезертирство', 'kk:408', null],
     ['130 ч1', 'kupap:130', '1'],
     ['не пристебнувся', 'kupap:121', '5'],
-  ])('«%s» names a part only if it means one', async (query, id, part) => expect(await firstHit(query)).toMatchObject({ id, part }));
+  ])('«%s» names a part only if it means one', async (query, id, part) =>
+    expect(await firstHit(query)).toMatchObject({ id, part }),
+  );
 
   test('provisions are found by the citations that the app prints', async () => {
     const missed = [];
     for (const act of await listActs(pack)) {
       const { provisions } = await getContents(pack, act.id);
-      for (const head of provisions.filter(({ number, id }, at) => number && !id.includes('_') && at % 7 === 0)) {
+      for (const head of provisions.filter(
+        ({ number, id }, at) => number && !id.includes('_') && at % 7 === 0,
+      )) {
         const query = cite(head, act);
         if ((await firstHit(query))?.id !== head.id) missed.push(query);
       }
@@ -84,13 +91,51 @@ describeWith(['corpus'], 'on the corpus', ({ corpus }) => {
   });
 
   test('no input throws, and marks stay inside their text', async () => {
-    const pieces = ['"', '«', '»', "'", ' ', '-', '.', '*', '%', '\\', '\0', '\ud83d', '²', '122', 'ст', 'ч', 'знак', 'штраф', 'NEAR(', 'constructor', 'розділ'];
-    const query = fc.array(fc.oneof(fc.constantFrom(...pieces), fc.string({ unit: 'binary', maxLength: 3 }))).map((parts) => parts.join(''));
-    const examples = ['122-2', 'ст. 130', 'ч.1', '"', '   ', '', 'я'.repeat(500), '1 '.repeat(250), '"і"'].map((typed) => [typed]);
+    const pieces = [
+      '"',
+      '«',
+      '»',
+      "'",
+      ' ',
+      '-',
+      '.',
+      '*',
+      '%',
+      '\\',
+      '\0',
+      '\ud83d',
+      '²',
+      '122',
+      'ст',
+      'ч',
+      'знак',
+      'штраф',
+      'NEAR(',
+      'constructor',
+      'розділ',
+    ];
+    const query = fc
+      .array(fc.oneof(fc.constantFrom(...pieces), fc.string({ unit: 'binary', maxLength: 3 })))
+      .map((parts) => parts.join(''));
+    const examples = [
+      '122-2',
+      'ст. 130',
+      'ч.1',
+      '"',
+      '   ',
+      '',
+      'я'.repeat(500),
+      '1 '.repeat(250),
+      '"і"',
+    ].map((typed) => [typed]);
     const property = fc.asyncProperty(query, async (typed) => {
       const answer = await search.find(typed);
-      for (const { snippet, title } of await answer.describe([...answer.provisions.slice(0, 3), ...answer.extras.slice(0, 1)])) {
-        for (const { text, marks } of [title, snippet ?? title]) expect(marks.every(({ start, end }) => start >= 0 && end <= text.length)).toBe(true);
+      for (const { snippet, title } of await answer.describe([
+        ...answer.provisions.slice(0, 3),
+        ...answer.extras.slice(0, 1),
+      ])) {
+        for (const { text, marks } of [title, snippet ?? title])
+          expect(marks.every(({ start, end }) => start >= 0 && end <= text.length)).toBe(true);
       }
     });
     await fc.assert(property, { seed: 4, numRuns: 400, examples });

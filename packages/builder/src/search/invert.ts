@@ -84,6 +84,9 @@ function tally({ document, labels, context, paragraphs }: ReadDocument): Map<Ter
 
   document.labels.forEach(({ kind, strength }, label) => {
     const words = labels[label] ?? [];
+    words
+      .filter(({ spelling }) => !isFiller(spelling))
+      .forEach((word, at, all) => all[at - 1]?.term.followers.add(word));
     visitTerms(words, true, (term, covers, indirect, portion) => {
       const found = of(term);
       const posting = { label, indirect, share: strength * portion, covers, of: words };

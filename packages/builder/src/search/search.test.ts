@@ -13,23 +13,66 @@ afterAll(() => rmSync(contentDir, { recursive: true }));
 
 const text = (words, more = {}) => ({ kind: 'text', text: words, ...more });
 const ARTICLES = [
-  ['zoo', '1', 'Годування жирафів', [text('Жирафів годують двічі на день.', { part: '1' }), text('Солодощі жирафам заборонено.', { part: '2' })]],
+  [
+    'zoo',
+    '1',
+    'Годування жирафів',
+    [
+      text('Жирафів годують двічі на день.', { part: '1' }),
+      text('Солодощі жирафам заборонено.', { part: '2' }),
+    ],
+  ],
   ['zoo', '2', 'Годування жирафів уночі', [text('Годування жирафів уночі дозволено.')], false],
-  ['zoo', '3', 'Відвідувачі', [text('Вхід платний.'), text('Старий пеліканарій закрито.', { kind: 'history' }), text('Повітряні кулі лишають біля каси.')]],
+  [
+    'zoo',
+    '3',
+    'Відвідувачі',
+    [
+      text('Вхід платний.'),
+      text('Старий пеліканарій закрито.', { kind: 'history' }),
+      text('Повітряні кулі лишають біля каси.'),
+    ],
+  ],
   ['zoo', '4', 'Кулі', [text('Кулі для гри не повітряні. Кит живе окремо.')]],
   ['park', '1', 'Кіт у парку', [text('Кіт гуляє сам.')]],
 ];
 
 async function build(phrases = 'zoo:1#2: {weight: 3, phrases: [дав цукерку]}') {
-  for (const [folder, content] of [['phrases', phrases], ['vocabulary', '- {say: [шарик, надувна штука], law: [повітряна куля]}']]) {
+  for (const [folder, content] of [
+    ['phrases', phrases],
+    ['vocabulary', '- {say: [шарик, надувна штука], law: [повітряна куля]}'],
+  ]) {
     mkdirSync(join(contentDir, 'search', folder), { recursive: true });
     writeFileSync(join(contentDir, 'search', folder, 'all.yaml'), content);
   }
   const provisions = ARTICLES.map(([actId, number, title, blocks, inForce = true], position) => ({
-    ...{ id: `${actId}:${number}`, actId, number, title, blocks, inForce, position, sectionId: null, kind: 'article', lead: '' },
+    ...{
+      id: `${actId}:${number}`,
+      actId,
+      number,
+      title,
+      blocks,
+      inForce,
+      position,
+      sectionId: null,
+      kind: 'article',
+      lead: '',
+    },
   }));
-  const acts = [['zoo', 'codes', 'ЗК'], ['park', 'laws', 'ПК']].map(([id, collection, shortName]) => ({
-    ...{ id, nreg: id, collection, title: shortName, shortName, asOf: '2026-01-01', sourceUrl: '', provisionCount: 0 },
+  const acts = [
+    ['zoo', 'codes', 'ЗК'],
+    ['park', 'laws', 'ПК'],
+  ].map(([id, collection, shortName]) => ({
+    ...{
+      id,
+      nreg: id,
+      collection,
+      title: shortName,
+      shortName,
+      asOf: '2026-01-01',
+      sourceUrl: '',
+      provisionCount: 0,
+    },
     ...{ aliases: [], sections: [], provisions: provisions.filter(({ actId }) => actId === id) },
   }));
   const byId = (items) => new Map(items.map((item) => [item.id, item]));
@@ -37,7 +80,12 @@ async function build(phrases = 'zoo:1#2: {weight: 3, phrases: [дав цукер
   const [db, report] = [new Database(':memory:'), new Report()];
   const citations = new Citations(law, contentDir, report);
   writeLaw(db, law);
-  await searchStep(createContext({ ...law, db, contentDir, corpusDir: null, extraDirs: [], overrides: {}, report }, citations));
+  await searchStep(
+    createContext(
+      { ...law, db, contentDir, corpusDir: null, extraDirs: [], overrides: {}, report },
+      citations,
+    ),
+  );
   citations.settle();
   return db;
 }
@@ -55,12 +103,19 @@ const marksOf = ({ text, marks }) => marks.map(({ start, end }) => text.slice(st
 
 test('a form that no text has still finds, and what is not law comes last however well it fits', async () => {
   const { hits, corrected } = await find('годуванням жирафами уночі');
-  expect(hits.map(({ id, inForce }) => [id, inForce])).toEqual([['zoo:1', true], ['zoo:2', false]]);
+  expect(hits.map(({ id, inForce }) => [id, inForce])).toEqual([
+    ['zoo:1', true],
+    ['zoo:2', false],
+  ]);
   expect(corrected).toBeNull();
 });
 
 test('a phrase finds its part', async () => {
-  expect((await find('що буде якщо дати цукерки')).hits[0]).toMatchObject({ id: 'zoo:1', part: '2', block: 1 });
+  expect((await find('що буде якщо дати цукерки')).hits[0]).toMatchObject({
+    id: 'zoo:1',
+    part: '2',
+    block: 1,
+  });
 });
 
 test.each(['шариків', 'штуку надувну'])('«%s» finds the law’s words and marks them', async (query) => {

@@ -21,6 +21,10 @@ export class Term {
   /** For an expression, its words. */
   words: Term[] = [];
   count = 0;
+  /** Terms that could as well claim one of its main forms. */
+  readonly homonyms = new Set<Term>();
+  /** The words that come next after it in labels. */
+  readonly followers = new Set<Word>();
   readonly synonyms: Meanings = new Map();
   /** Synonyms, kin, and theirs. */
   readonly related: Meanings = new Map();
@@ -47,6 +51,7 @@ export interface Word {
   term: Term;
 }
 
+const TELLING_SHARE = 0.25;
 const UNSETTLED = new Term('', '');
 
 /** Gives every word one term. Where a form has several lemmas, it goes to the one whose forms the texts use most. */
@@ -91,11 +96,19 @@ export class Terms {
       for (const lemma of options)
         evidence.set(lemma, (evidence.get(lemma) ?? 0) + count / options.length ** 2);
     }
+    const supportOf = (lemma: string) => (evidence.get(lemma) ?? 0) * (this.words.has(lemma) ? 1.2 : 1);
     for (const [word, options] of lemmas) {
-      const [lemma] = options.sort((a, b) => (evidence.get(b) ?? 0) - (evidence.get(a) ?? 0));
+      const [lemma] = options.sort((a, b) => supportOf(b) - supportOf(a) || (a < b ? -1 : 1));
       word.term = lemma ? this.termFor(lemma, lemma, stemOfLemma) : this.termOfUnlisted(word.spelling);
       word.term.count += word.count;
       word.term.forms.add(word.spelling);
+    }
+    for (const [{ term, count }, options] of lemmas) {
+      for (const other of options.flatMap((lemma) => this.byKey.get(lemma) ?? [])) {
+        if (other === term || count < term.count * TELLING_SHARE) continue;
+        term.homonyms.add(other);
+        other.homonyms.add(term);
+      }
     }
   }
 

@@ -5,6 +5,7 @@ import type { Meanings, Term, Terms } from './terms.ts';
 
 const SYNONYM = 0.88;
 const KIN = 0.8;
+const HOMONYM = 0.7;
 /** платити for заплатити; пристебнутий for непристебнутий. */
 const PREFIXED = 0.6;
 const LEAST_CLOSENESS = 0.55;
@@ -71,6 +72,7 @@ function kinOf(byStem: Map<string, Term[]>, terms: readonly Term[]): Map<Term, M
   for (const term of terms) {
     if (!term.stem || isNumber(term.stem) || !isContent(term)) continue;
     tie(term, byStem.get(term.stem)?.slice(0, MOST_KIN), term.stem.length > 3 ? KIN : PREFIXED);
+    tie(term, [...term.homonyms], HOMONYM);
     const bare = /ти(?:ся)?$/.test(term.lemma) ? withoutVerbPrefix(term.stem) : null;
     const verbs = byStem.get(bare ?? '')?.filter(({ lemma }) => /(?:ти|тися|ння)$/.test(lemma)) ?? [];
     tie(term, verbs.slice(0, 3), PREFIXED);

@@ -1,6 +1,7 @@
 import { soundOf } from '@traffic-law/core/query';
 import {
   encodePostings,
+  FOLLOWER_LETTERS,
   SEARCH_SCHEMA,
   type Expression,
   type Related,
@@ -64,7 +65,10 @@ function writeTerms(db: Database.Database, terms: Terms): void {
 
   const addTerm = db.prepare('INSERT INTO search_terms VALUES (?, ?, ?, ?, ?, ?, ?)');
   const addPostings = db.prepare('INSERT INTO search_postings VALUES (?, ?, ?)');
+  const addFollower = db.prepare('INSERT OR IGNORE INTO search_followers VALUES (?, ?, ?)');
   for (const [term, id] of ids) {
+    for (const next of term.followers)
+      addFollower.run(id, next.spelling.slice(0, FOLLOWER_LETTERS), ids.get(next.term));
     const { stem, weight, popularity, related, words } = term;
     const expressions = term.expressions.map(({ pattern, meanings }): Expression => [
       pattern,

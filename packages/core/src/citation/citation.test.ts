@@ -36,7 +36,13 @@ test.each([
   ['п. 7 розділу ІІ інструкції 1452/735', 'z1413-15', 'II.7', null],
 ])('%s', (query, actId, number, part) => {
   const { act, readings, firm, rest } = read(query);
-  expect({ actId: act?.actIds[0], ...readings[0], firm, rest }).toEqual({ actId, number, part, firm: true, rest: [] });
+  expect({ actId: act?.actIds[0], ...readings[0], firm, rest }).toEqual({
+    actId,
+    number,
+    part,
+    firm: true,
+    rest: [],
+  });
 });
 
 test.each([

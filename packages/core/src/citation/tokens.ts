@@ -15,6 +15,7 @@ export function citationTokens(text: string): string[] {
     .replace(/(\d) *(?:[-^_]|прим\.?|з позначкою) *(?=\d)/g, '$1-')
     .replace(/(\d) ?\((\d+)\)/g, '$1-$2')
     .replace(/(\d) ?прим(?![а-яі])/g, '$1-1')
+    .replace(/(?:п\.? *)?(?<![а-яa-zієї])([ivxіх]+)\.(?=\d)/g, 'розділ $1 п ')
     .replace(/(\d),(?=\d)/g, '$1.')
     .replace(/(\d)-(?:[аяй]|ша|га|тя|та)(?![а-яі])/g, '$1')
     .replace(ORDINAL_PART, (_, part: string, ordinal: string) => `${part} ${ORDINALS.indexOf(ordinal) + 1}`);

@@ -12,7 +12,7 @@ const SAME_SOUND = tableOf(
 const SOUNDS = new RegExp([...SAME_SOUND.keys()].join('|'), 'g');
 
 /** An act's number, 580-VIII, and a section's, II, are Latin by right. */
-const ROMAN = /^(?:№?\d+-[ivxl]+|[IVX]{2,})\W*$|^(?:\d+-[IVXL]+)/;
+const ROMAN = /^(?:№?\d+-[ivxlIVXL]+|[IVX]{2,}|[IV]|[IVX]+\.[\d-]+|[iv]+\.[\d-]+)\W*$/;
 
 const isLatin = (chunk: string) => /[a-z]/i.test(chunk) && !/[а-яєіїґ]/i.test(chunk) && !ROMAN.test(chunk);
 

@@ -1,10 +1,29 @@
 import {
-  latinReadings, locateWords, matchPattern, oneSlipAway, quotedPhrases, russianLetterReadings, soundOf, stemOf,
-  stemOfLemma, tidyQuery, wordsIn,
+  latinReadings,
+  locateWords,
+  matchPattern,
+  oneSlipAway,
+  quotedPhrases,
+  russianLetterReadings,
+  soundOf,
+  stemOf,
+  stemOfLemma,
+  tidyQuery,
+  withUkrainianVowels,
+  wordsIn,
 } from './index.ts';
 
 test('hyphens part words but not numbers', () => {
-  expect(wordsIn('Будь-який ҐАНОК, ст.122² і 0,2‰; сп’яніння')).toEqual(['будь', 'який', 'ганок', 'ст', '122-2', 'і', '0.2', 'спяніння']);
+  expect(wordsIn('Будь-який ҐАНОК, ст.122² і 0,2‰; сп’яніння')).toEqual([
+    'будь',
+    'який',
+    'ганок',
+    'ст',
+    '122-2',
+    'і',
+    '0.2',
+    'спяніння',
+  ]);
 });
 
 test('wanted words are located in the text as written', () => {
@@ -15,7 +34,10 @@ test('wanted words are located in the text as written', () => {
 });
 
 test('a quote typed for an apostrophe opens no phrase', () => {
-  expect(quotedPhrases(tidyQuery('сп"яніння «місце події» і "дати дорогу" "без пари'))).toEqual([['місце', 'події'], ['дати', 'дорогу']]);
+  expect(quotedPhrases(tidyQuery('сп"яніння «місце події» і "дати дорогу" "без пари'))).toEqual([
+    ['місце', 'події'],
+    ['дати', 'дорогу'],
+  ]);
 });
 
 test.each([
@@ -26,20 +48,24 @@ test.each([
   ['поліція', 'поліцейський'],
 ])('%s shares a stem with its kin', (...lemmas) => expect(new Set(lemmas.map(stemOfLemma)).size).toBe(1));
 
-test.each([['суд', 'судно'], ['вода', 'водій'], ['стан', 'стати']])('%s is not %s', (one, other) =>
-  expect(stemOf(one) === stemOf(other) && stemOfLemma(one) === stemOfLemma(other)).toBe(false),
-);
+test.each([
+  ['суд', 'судно'],
+  ['вода', 'водій'],
+  ['стан', 'стати'],
+])('%s is not %s', (one, other) => expect(stemOfLemma(one)).not.toBe(stemOfLemma(other)));
 
-test.each([['алименты', 'аліменти'], ['мобилизации', 'мобілізація'], ['дезертирство', 'дизертирства']])(
-  '%s sounds like %s',
-  (one, other) => expect(soundOf(stemOf(one))).toBe(soundOf(stemOf(other))),
-);
+test.each([
+  ['алименты', 'аліменти'],
+  ['мобилизации', 'мобілізація'],
+  ['дезертирство', 'дизертирства'],
+])('%s sounds like %s', (one, other) => expect(soundOf(stemOf(one))).toBe(soundOf(stemOf(other))));
 
 test.each(['крадіжкв', 'крадіжа', 'краддіжка', 'кардіжка'])('%s is one slip away', (typed) =>
   expect(oneSlipAway(typed)).toContain('крадіжка'),
 );
 
-test('Russian letters are read by their keys', () => expect(russianLetterReadings('полыцыя')).toContain('поліція'));
+test('Russian letters are read by their keys', () =>
+  expect(russianLetterReadings('полыцыя')).toContain('поліція'));
 
 test.each([
   ['cn. 130 x.1 regfg', 'ст. 130 ч.1 купап'],
@@ -48,6 +74,11 @@ test.each([
   ['185 KK', '185 кк'],
   ['shtraf за швидкість', 'штраф за швидкість'],
 ])('%s may be «%s»', (typed, meant) => expect(latinReadings(typed)).toContain(meant));
+
+test('a keyboard without і is made up for', () => {
+  expect(withUkrainianVowels('видповидальнисть')).toContain('відповідальність');
+  expect(withUkrainianVowels('военний')).toContain('воєнний');
+});
 
 test('an act’s number is no slip of the layout', () => expect(latinReadings('580-VIII ст 35')).toEqual([]));
 

@@ -22,6 +22,22 @@ export function russianLetterReadings(word: string): string[] {
   return [byKey.replace(/ъ/g, 'ї'), byKey.replace(/ъ/g, ''), bySound.replace(/ъ/g, '')];
 }
 
+const MOST_SPELLINGS = 128;
+
+/** A word typed on a keyboard that has no і, ї or є: every way to put them back. */
+export function withUkrainianVowels(word: string): string[] {
+  if (/[іїє]/.test(word)) return [];
+  let spellings = [''];
+  for (const [at, letter] of [...word].entries()) {
+    const afterVowel = /^$|[аеиоуяю]/.test(word.charAt(at - 1));
+    const others = letter === 'и' ? (afterVowel ? 'ії' : 'иі') : letter === 'е' && afterVowel ? 'еє' : letter;
+    spellings = spellings
+      .flatMap((start) => [...others].map((other) => start + other))
+      .slice(0, MOST_SPELLINGS);
+  }
+  return spellings;
+}
+
 /** Has a letter or an ending that Ukrainian lacks. */
 export const looksRussian = (word: string): boolean =>
   !/[іїє]/.test(word) && /[ыэъ]|(?:и[еяию]|ая|ое|ую|[аеия]ть|[ая]ет|[аи]л|тся)$/.test(word);

@@ -1,12 +1,12 @@
-const oneOf = (endings: string) => new RegExp(`(?:${endings.trim().split(/\s+/).join('|')})$`);
+const oneOf = (endings: string) => new RegExp(`(?:${endings.trim().split(/\s+/).join('|')})$`, 'g');
 
-const REFLEXIVE = /(?:ся|сь)$/;
-const LEMMA_ENDING = oneOf('ти ий ій [аяоеєіиьй]');
+const REFLEXIVE = oneOf('ся сь');
+const LEMMA_ENDING = oneOf('(?<![нрл])ти ий (?<=н)ій [аяоеєіиьй]');
 const NOUN_ENDING = oneOf(`
   ого ому ими ами ями ові еві ий ій ої ою ею єю их іх им ім ах ях ам ям ів їв ом ем
   ый ой ая ое ые ых ым ую ие ия ию ии ов ей [аяоеєіїиыуюьй]`);
 const VERB_ENDING = oneOf(`
-  ти ть [аяиіуы](?:в|л|ла|ло|ли) [ую]?(?:ють|ємо|єте|єш|єть|є|ет|ют) [аяиу]ть [ие]те [иі]мо ит`);
+  (?<![нрл])ти ть [аяиіуы](?:в|л|ла|ло|ли) [ую]?(?:ють|ємо|єте|єш|єть|є|ет|ют) [аяиу]ть [ие]те [иі]мо ит`);
 const SUFFIX = oneOf(`
   [ую]ва ов[ую]ва ирова ь?ова [аяеєі]нн [аяеє]н н?[іо]ст [сцз]ьк ь?ств ниц ник ну ей ій ічн ичн альн [ое]в [нкаяиіїеуюь]`);
 const VERB_PREFIX = /^(?:пере|при|роз|під|від|про|за|по|на|ви|до|об|[зсоув])/;
@@ -23,12 +23,12 @@ const ALTERNATIONS: [RegExp, string][] = [
 const SHORTEST_ROOT = 4;
 
 function cut(word: string, ending: RegExp, shortest: number): string {
-  const found = ending.exec(word.slice(shortest));
-  return found ? word.slice(0, shortest + found.index) : word;
+  ending.lastIndex = shortest;
+  return word.slice(0, ending.exec(word)?.index);
 }
 
 function rootOf(base: string): string {
-  const shorter = cut(base, SUFFIX, SHORTEST_ROOT);
+  const shorter = cut(base.replace(/ован$/, 'уван'), SUFFIX, SHORTEST_ROOT);
   if (shorter !== base) return rootOf(shorter);
   return ALTERNATIONS.reduce((root, [from, to]) => root.replace(from, to), base);
 }

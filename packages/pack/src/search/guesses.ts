@@ -5,6 +5,7 @@ import {
   soundOf,
   stemOf,
   withoutVerbPrefix,
+  withUkrainianVowels,
 } from '@traffic-law/core/query';
 import type { Lexicon, Term } from './lexicon.ts';
 
@@ -20,7 +21,7 @@ export interface Guess {
   correction?: string;
 }
 
-const SHORTEST_BEGINNING = 3;
+const SHORTEST_BEGINNING = 2;
 const SHORTEST_CORRECTED = 4;
 const LONGEST_WORD = 30;
 const MOST_SLIPS = 4;
@@ -30,7 +31,7 @@ const sensesOf = (terms: readonly Term[], quality: number): Sense[] =>
 
 /** What the last word may become. Beside a word that is whole already, it counts for little. */
 export async function completions(lexicon: Lexicon, word: string, isWhole: boolean): Promise<Sense[]> {
-  if (word.length < SHORTEST_BEGINNING || isNumber(word)) return [];
+  if (word.length < SHORTEST_BEGINNING + Number(isWhole) || isNumber(word)) return [];
   const terms = await lexicon.byBeginning(word);
   return isWhole ? sensesOf(terms.slice(0, 4), 0.6) : sensesOf(terms, 1);
 }
@@ -53,7 +54,7 @@ function likelihood(typed: string, { word, popularity }: Term): number {
 }
 
 async function slipsOf(lexicon: Lexicon, word: string): Promise<Term[]> {
-  const terms = await lexicon.byWords(oneSlipAway(word));
+  const terms = await lexicon.byWords([...oneSlipAway(word), ...withUkrainianVowels(word)]);
   terms.sort((a, b) => likelihood(word, b) - likelihood(word, a));
   return terms.filter(({ id }, at) => terms.findIndex((term) => term.id === id) === at).slice(0, MOST_SLIPS);
 }

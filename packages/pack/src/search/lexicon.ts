@@ -57,6 +57,16 @@ export class Lexicon {
     );
   }
 
+  /** The same among the terms that follow another in titles and phrases. */
+  following({ id }: Term, beginning: string): Promise<Term[]> {
+    return this.terms(
+      `SELECT '' AS word, ${COLUMNS} FROM search_terms WHERE id IN (
+         SELECT DISTINCT follower FROM search_followers WHERE term = ? AND beginning >= ? AND beginning < ?
+         ORDER BY follower LIMIT ${MOST_COMPLETIONS})`,
+      [id, beginning, `${beginning}\u04ff`],
+    );
+  }
+
   async postings(ids: readonly number[]): Promise<Map<number, TermPostings>> {
     const found = new Map<number, TermPostings>();
     for (const id of ids) {

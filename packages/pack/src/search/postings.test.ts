@@ -12,20 +12,24 @@ const posting = fc.record({
 
 test('postings survive encoding', () => {
   fc.assert(
-    fc.property(fc.uniqueArray(posting, { selector: ({ doc }) => doc }), fc.boolean(), (postings, complete) => {
-      postings.sort((a, b) => a.doc - b.doc);
-      const list = decodePostings(encodePostings(postings, complete));
-      expect(list.complete).toBe(complete);
-      expect(rowOf(list, 200_001)).toBe(-1);
-      for (const { doc, impact, windows, labels } of postings) {
-        const row = rowOf(list, doc);
-        expect(list.windows[row]).toBe(windows);
-        expect(list.impacts[row]).toBeCloseTo(impact, 1);
-        expect(list.labels.slice(list.labelStarts[row], list.labelStarts[row + 1])).toEqual(
-          labels.flatMap((one) => [one.label * 2 + Number(one.indirect), one.share * 63]),
-        );
-      }
-    }),
+    fc.property(
+      fc.uniqueArray(posting, { selector: ({ doc }) => doc }),
+      fc.boolean(),
+      (postings, complete) => {
+        postings.sort((a, b) => a.doc - b.doc);
+        const list = decodePostings(encodePostings(postings, complete));
+        expect(list.complete).toBe(complete);
+        expect(rowOf(list, 200_001)).toBe(-1);
+        for (const { doc, impact, windows, labels } of postings) {
+          const row = rowOf(list, doc);
+          expect(list.windows[row]).toBe(windows);
+          expect(list.impacts[row]).toBeCloseTo(impact, 1);
+          expect(list.labels.slice(list.labelStarts[row], list.labelStarts[row + 1])).toEqual(
+            labels.flatMap((one) => [one.label * 2 + Number(one.indirect), one.share * 63]),
+          );
+        }
+      },
+    ),
     { seed: 1 },
   );
 });

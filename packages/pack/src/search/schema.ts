@@ -15,6 +15,10 @@ CREATE TABLE search_terms (
 );
 CREATE INDEX search_terms_by_sound ON search_terms (sound);
 CREATE TABLE search_postings (term INTEGER PRIMARY KEY, forms TEXT NOT NULL, postings BLOB NOT NULL);
+-- What follows a term in titles and phrases, by its first letters, to finish a word that is barely begun.
+CREATE TABLE search_followers (
+  term INTEGER NOT NULL, beginning TEXT NOT NULL, follower INTEGER NOT NULL, PRIMARY KEY (term, beginning, follower)
+) WITHOUT ROWID;
 CREATE TABLE search_notices (subject TEXT NOT NULL, notice TEXT NOT NULL);`;
 
 export const SEARCH_COLLECTIONS = [...ACT_COLLECTIONS, 'signs', 'fines', 'fabulas'] as const;
@@ -46,6 +50,9 @@ export const DEFINES = 4;
 
 /** A provision's blocks are dealt into at most this many windows of equal size, a bit of a posting's mask each. */
 export const MOST_WINDOWS = 28;
+
+/** The length of `search_followers.beginning`. A longer beginning has few completions anyway. */
+export const FOLLOWER_LETTERS = 3;
 
 /** Another term that may stand for a word, and how well, from 0 to 1. */
 export type Related = [term: number, quality: number];

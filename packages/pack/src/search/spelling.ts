@@ -1,6 +1,7 @@
-import { isNumber, latinReadings, russianLetterReadings, wordsIn } from '@traffic-law/core/query';
-import { completions, guess, type Guess } from './guesses.ts';
+import { isFiller, isNumber, latinReadings, russianLetterReadings, wordsIn } from '@traffic-law/core/query';
+import { completions, guess, type Guess, type Sense } from './guesses.ts';
 import type { Lexicon, Term } from './lexicon.ts';
+import { FOLLOWER_LETTERS } from './schema.ts';
 
 export interface TypedWord extends Guess {
   word: string;
@@ -45,6 +46,19 @@ async function splitInTwo(lexicon: Lexicon, word: string): Promise<TypedWord[]> 
   }));
 }
 
+/** What a word of a few letters becomes after the words before it: «круговий р». */
+async function finishAfter(
+  lexicon: Lexicon,
+  before: string[],
+  word: string,
+  known: Map<string, Term>,
+): Promise<Sense[]> {
+  const previous = known.get(before.filter((one) => !isFiller(one)).at(-1) ?? '');
+  if (!previous || isNumber(word)) return [];
+  const quality = word.length > 2 && known.has(word) ? 0.7 : 1;
+  return (await lexicon.following(previous, word)).map((term) => ({ term, quality }));
+}
+
 /** Finds what each word may be. A word that the pack knows is never corrected. */
 export async function readWords(
   lexicon: Lexicon,
@@ -66,6 +80,12 @@ export async function readWords(
   const read = async (word: string, at: number): Promise<TypedWord[]> => {
     const last = unfinished && at === words.length - 1;
     const term = [word, ...russianLetterReadings(word)].map((spelling) => known.get(spelling)).find(Boolean);
+    const next =
+      last && word.length <= FOLLOWER_LETTERS
+        ? await finishAfter(lexicon, words.slice(0, at), word, known)
+        : [];
+    if (next.length)
+      return [{ word, senses: term?.weight && word.length > 2 ? [{ term, quality: 1 }, ...next] : next }];
     if (term) {
       const more = last ? await completions(lexicon, term.word, true) : [];
       return [

@@ -12,7 +12,7 @@ export const WEIGHTS = {
   indirect: 0.9,
   prior: 0.7,
   /** The query asks for a penalty and the provision has one. */
-  penalty: 0.45,
+  penalty: 0.5,
   /** The query asks what the rule is, and the provision only punishes. */
   rule: -0.3,
   /** The query asks for a sign or a marking, and this is one. */

@@ -1,8 +1,20 @@
 import { arrange } from './arrange';
 
-const match = (doc, actId, more = {}) => ({ doc, actId, kind: 'article', score: 2, evidence: { coverage: 1 }, ...more });
-const provisions = ['kk', 'pdr', 'kk', 'pdr', 'kk', 'pdr', 'pdr', 'pdr'].map((actId, doc) => match(doc, actId));
-const keys = (extras = [], opened = []) => arrange({ provisions, extras }, opened).map(({ key }) => key).join();
+const match = (doc, actId, more = {}) => ({
+  doc,
+  actId,
+  kind: 'article',
+  score: 2,
+  evidence: { coverage: 1 },
+  ...more,
+});
+const provisions = ['kk', 'pdr', 'kk', 'pdr', 'kk', 'pdr', 'pdr', 'pdr'].map((actId, doc) =>
+  match(doc, actId),
+);
+const keys = (extras = [], opened = []) =>
+  arrange({ provisions, extras }, opened)
+    .map(({ key }) => key)
+    .join();
 
 test('the best three come first, then the rest by act, folded past two', () => {
   expect(keys()).toBe('best,0,1,2,act pdr,3,5,more pdr,act kk,4');
@@ -10,7 +22,10 @@ test('the best three come first, then the rest by act, folded past two', () => {
 });
 
 test('only offences that answer nearly as well are offered', () => {
-  const extras = [match(20, 'kk', { kind: 'offence', score: 3 }), match(21, 'kk', { kind: 'offence', evidence: { coverage: 0.5 } })];
+  const extras = [
+    match(20, 'kk', { kind: 'offence', score: 3 }),
+    match(21, 'kk', { kind: 'offence', evidence: { coverage: 0.5 } }),
+  ];
   expect(keys(extras)).toContain('best,0,1,2,practical,20,act pdr');
 });
 
