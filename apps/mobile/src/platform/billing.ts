@@ -21,15 +21,20 @@ import { offerOf } from './billingOffers';
 
 const store = Platform.OS === 'ios' ? 'apple' : 'google';
 
-/** Before every use, since Google Play drops the connection at will. It costs nothing when there is one. */
+/** Before every use, since the last attempt may have failed. It returns at once when there is a connection. */
 async function connect(): Promise<void> {
   if (!(await initConnection())) throw new Error('The store is not available on this device');
 }
 
+/** By token. Apple may sign one transaction anew, so the tokens themselves cannot be compared. */
+const transactionIds = new Map<string, string>();
+
 const receiptsOf = (purchases: readonly Purchase[]): Receipt[] =>
-  purchases.flatMap(({ productId, purchaseToken }) =>
-    planOf(productId) && purchaseToken ? [{ store, token: purchaseToken }] : [],
-  );
+  purchases.flatMap(({ id, productId, purchaseToken: token }) => {
+    if (!planOf(productId) || !token) return [];
+    transactionIds.set(token, id);
+    return [{ store, token }];
+  });
 
 function checkoutOfError({ code }: { code?: string }): Checkout {
   if (code === ErrorCode.DeferredPayment || code === ErrorCode.Pending) return { status: 'pending' };
@@ -82,7 +87,7 @@ export const billing: Billing | null = {
   async finish(receipts) {
     if (store !== 'apple') return;
     for (const purchase of await getPendingTransactionsIOS()) {
-      if (receipts.some(({ token }) => token === purchase.purchaseToken))
+      if (receipts.some(({ token }) => transactionIds.get(token) === purchase.id))
         await finishTransaction({ purchase });
     }
   },

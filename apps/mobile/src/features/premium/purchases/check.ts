@@ -42,7 +42,11 @@ async function check(): Promise<void> {
   if (unread && entitlement.state === 'replaced') throw unread.reason;
   await acceptEntitlement(entitlement);
 
-  const live = receipts.filter((_, index) => !isOver(states[index] ?? 'pending'));
+  // Each renewal at Apple brings another receipt for the same subscription, and one of them is enough.
+  const live = receipts.filter((_, index) => {
+    const state = states[index];
+    return !state || (!isOver(state) && states.indexOf(state) === index);
+  });
   const boughtMeanwhile = keptReceipts.get().filter((one) => !one.confirmed && !kept.includes(one));
   await keptReceipts.set(distinct([...boughtMeanwhile, ...live.map((one) => ({ ...one, confirmed: true }))]));
 
