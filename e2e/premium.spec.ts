@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
 import { createApi } from '@traffic-law/api/client';
 import { causeTestEvent } from '@traffic-law/api/purchases';
 import { expect, grantPremium, openApp, openTab, screen, startServer, test } from './support/index.ts';
@@ -147,6 +148,18 @@ test('every gate, for free, trial, paid, grace and expired', async ({ page }) =>
       await press(page, premium ? /^(Close|Cancel)/ : 'Back');
     });
   }
+});
+
+test('a draft outlives premium, and can still be exported', async ({ page }) => {
+  await openApp(page, '/tools/draft');
+  await grantPremium(page);
+  await screen(page).getByRole('textbox', { name: 'Plate' }).fill('AA1234BC');
+  await grantPremium(page, { expiresAt: inDays(-4) });
+  await expect(paywall(page)).toBeVisible();
+
+  await page.goto('/profile/backup');
+  const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Save to a file')]);
+  expect(await readFile(await download.path(), 'utf8')).toMatch(/[AА]{2} ?1234 ?[BВ][CС]/);
 });
 
 test('no banner stands over an article, a fine or the crash memo', async ({ page }) => {

@@ -8,7 +8,7 @@ const UNIT_VARIABLE = ios ? 'EXPO_PUBLIC_ADMOB_IOS_BANNER_ID' : 'EXPO_PUBLIC_ADM
 
 beforeAll(installNativeAds);
 beforeEach(jest.clearAllMocks);
-afterEach(() => delete process.env[UNIT_VARIABLE]);
+afterEach(() => Reflect.deleteProperty(process.env, UNIT_VARIABLE));
 
 test('does not start while consent is wanting, and starts once the user gives it', async () => {
   nativeAds.loadAndShowConsentFormIfRequired.mockResolvedValueOnce(consentInfo(false));

@@ -10,7 +10,13 @@ jest.mock('expo-constants', () => ({ expoConfig: { android: { package: 'the.app'
 
 const ios = Platform.OS === 'ios';
 const store = ios ? 'apple' : 'google';
-const OFFER = { plan: 'monthly', price: '49,00 ₴', amount: 49, trial: null, offerToken: ios ? undefined : 'base' };
+const OFFER = {
+  plan: 'monthly',
+  price: '49,00 ₴',
+  amount: 49,
+  trial: null,
+  offerToken: ios ? undefined : 'base',
+};
 
 const phase = (hryvnias, billingPeriod) => ({
   billingPeriod,
@@ -34,7 +40,9 @@ const appleOffer = (paymentMode) => ({
 function offersOf(...subscriptionOffers) {
   const product = { id: 'premium_monthly', type: 'subs', platform: Platform.OS, subscriptionOffers };
   // Google's own display price is that of the first phase, which for a trial is "Free".
-  const own = ios ? { displayPrice: '49,00 ₴', price: 49, subscriptionGroupIdIOS: '1' } : { displayPrice: 'Free' };
+  const own = ios
+    ? { displayPrice: '49,00 ₴', price: 49, subscriptionGroupIdIOS: '1' }
+    : { displayPrice: 'Free' };
   nativeStore.fetchProducts.mockResolvedValueOnce([{ ...product, ...own }]);
   return billing.offers();
 }
@@ -43,7 +51,9 @@ beforeEach(jest.clearAllMocks);
 
 describe('offers', () => {
   test('have the store’s regular price and its trial', async () => {
-    const offers = ios ? [appleOffer('free-trial')] : [googleOffer('base'), googleOffer('trial', phase(0, 'P1W'))];
+    const offers = ios
+      ? [appleOffer('free-trial')]
+      : [googleOffer('base'), googleOffer('trial', phase(0, 'P1W'))];
     expect(await offersOf(...offers)).toEqual([
       { ...OFFER, trial: { count: 1, unit: 'week' }, offerToken: ios ? undefined : 'trial' },
     ]);
@@ -55,7 +65,9 @@ describe('offers', () => {
   });
 
   test('do not call a discount a trial', async () => {
-    const offers = ios ? [appleOffer('pay-up-front')] : [googleOffer('cheap', phase(9, 'P1M')), googleOffer('base')];
+    const offers = ios
+      ? [appleOffer('pay-up-front')]
+      : [googleOffer('cheap', phase(9, 'P1M')), googleOffer('base')];
     expect(await offersOf(...offers)).toEqual([OFFER]);
   });
 

@@ -3,6 +3,7 @@ import { useStrings } from '../../i18n';
 import { openRef } from '../../law';
 import type { ScreenProps } from '../../navigation/routes';
 import { Screen } from '../../ui';
+import { AdBanner } from '../premium';
 import { ActContents } from './ActContents';
 import { MissingText } from './MissingText';
 import { PinButton } from './PinButton';
@@ -12,7 +13,12 @@ export function ActScreen({ params }: ScreenProps<'Act'>) {
   const t = useStrings(strings);
   const act = usePack().acts.get(params.id);
   return (
-    <Screen title={act?.shortName ?? t.noText} scroll={!act?.asOf} actions={act && <PinButton act={act} />}>
+    <Screen
+      title={act?.shortName ?? t.noText}
+      scroll={!act?.asOf}
+      footer={<AdBanner />}
+      actions={act && <PinButton act={act} />}
+    >
       {act?.asOf ? <ActContents act={act} onOpen={openRef} /> : <MissingText act={act} />}
     </Screen>
   );

@@ -3,6 +3,7 @@ import { useStrings } from '../../i18n';
 import { useProvision } from '../../law';
 import { go } from '../../navigation/go';
 import { Empty, Screen } from '../../ui';
+import { AdBanner } from '../premium';
 import { OwnList } from './OwnList';
 import { bookmarks, type Bookmark } from './records';
 import { BookmarkRow } from './rows';
@@ -29,7 +30,7 @@ function CheckedRow({ bookmark }: { bookmark: Bookmark }) {
 export function BookmarksScreen() {
   const t = useStrings(strings);
   return (
-    <Screen title={t.bookmarks} scroll={false}>
+    <Screen title={t.bookmarks} scroll={false} footer={<AdBanner />}>
       <OwnList
         collection={bookmarks}
         searchLabel={t.searchBookmarks}

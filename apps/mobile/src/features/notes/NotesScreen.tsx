@@ -1,5 +1,6 @@
 import { useStrings } from '../../i18n';
 import { Button, Empty, IconButton, Screen } from '../../ui';
+import { AdBanner } from '../premium';
 import { startNote } from './actions';
 import { OwnList } from './OwnList';
 import { notes, type Note } from './records';
@@ -14,6 +15,7 @@ export function NotesScreen() {
     <Screen
       title={t.notes}
       scroll={false}
+      footer={<AdBanner />}
       actions={<IconButton icon="add" label={t.newNote} onPress={() => startNote()} />}
     >
       <OwnList

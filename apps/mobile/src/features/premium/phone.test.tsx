@@ -20,7 +20,9 @@ jest.mock('@react-navigation/native', () => ({
   createNavigationContainerRef: jest.fn(),
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
 }));
-jest.mock('../../platform/recordStore', () => ({ recordStore: { write: jest.fn(), onOutsideChange: jest.fn() } }));
+jest.mock('../../platform/recordStore', () => ({
+  recordStore: { write: jest.fn(), onOutsideChange: jest.fn() },
+}));
 jest.mock('../../platform/secrets', () => ({ secrets: { get: async () => null } }));
 
 const DAY_MS = 86_400_000;
@@ -34,9 +36,13 @@ function entitlement(state) {
 }
 
 const serverSays = (state) =>
-  call.mockImplementation(async (_, { receipts }) => ({ ...entitlement(state), states: receipts.map(() => state) }));
+  call.mockImplementation(async (_, { receipts }) => ({
+    ...entitlement(state),
+    states: receipts.map(() => state),
+  }));
 const serverIsDown = () => call.mockRejectedValue(new ApiError('timeout', 'No answer'));
-const storeLists = (...ids) => nativeStore.getAvailableItems.mockResolvedValue(ids.map((id) => nativePurchase(id)));
+const storeLists = (...ids) =>
+  nativeStore.getAvailableItems.mockResolvedValue(ids.map((id) => nativePurchase(id)));
 
 beforeAll(installNativeAds);
 

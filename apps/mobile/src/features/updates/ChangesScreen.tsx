@@ -5,6 +5,7 @@ import { readChanges, usePack, type ChangesNote } from '../../data/pack';
 import { useStrings } from '../../i18n';
 import { Empty, FilterBar, List, Loaded, Screen, Section, Stack, Text } from '../../ui';
 import { ownProvisionIds } from '../notes';
+import { AdBanner } from '../premium';
 import { ActRow, FineRow, ProvisionRow } from './ChangeRows';
 import { dayOf } from './dayOf';
 import { fineLines, provisionLines, type Line } from './lines';
@@ -78,7 +79,7 @@ export function ChangesScreen() {
   }, [note]);
 
   return (
-    <Screen title={t.whatChanged} scroll={query.data?.changes == null}>
+    <Screen title={t.whatChanged} scroll={query.data?.changes == null} footer={<AdBanner />}>
       <Loaded query={query}>
         {({ changes, own }) =>
           note && changes ? (

@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import { TurboModuleRegistry } from 'react-native';
 
 export const consentInfo = (canRequestAds: boolean, privacyOptions = 'REQUIRED'): object => ({
@@ -25,5 +26,7 @@ export function installNativeAds(): void {
   const { getEnforcing } = TurboModuleRegistry;
   jest
     .spyOn(TurboModuleRegistry, 'getEnforcing')
-    .mockImplementation((name) => (/^RN(GoogleMobileAds|AppModule)/.test(name) ? nativeAds : getEnforcing(name)));
+    .mockImplementation((name) =>
+      /^RN(GoogleMobileAds|AppModule)/.test(name) ? nativeAds : getEnforcing(name),
+    );
 }

@@ -1,3 +1,4 @@
+/// <reference types="jest" />
 import { Platform } from 'react-native';
 
 type Listener = (payload: object) => void;

@@ -4,7 +4,13 @@ import { strings } from './strings';
 jest.mock('../../../platform/recordStore', () => ({ recordStore: { onOutsideChange: jest.fn() } }));
 
 const noon = (day) => new Date(2027, 2, day, 12).getTime();
-const PAID = { active: true, plan: 'monthly', state: 'active', renews: true, expiresAt: new Date(noon(10)).toISOString() };
+const PAID = {
+  active: true,
+  plan: 'monthly',
+  state: 'active',
+  renews: true,
+  expiresAt: new Date(noon(10)).toISOString(),
+};
 const inactive = (state) => ({ active: false, plan: 'none', state });
 
 test.each([
