@@ -1,0 +1,36 @@
+import { useMutation } from '@tanstack/react-query';
+import { startExam } from '@traffic-law/core/exam';
+import { drawExam, hasExam, type Bank } from '@traffic-law/pack/questions';
+import { randomUUID } from 'expo-crypto';
+import { usePack } from '../../../data/pack';
+import { useStrings } from '../../../i18n';
+import { go } from '../../../navigation/go';
+import { Button, Notice, Stack, Text, toast } from '../../../ui';
+import { ResumeNotice } from '../exam/ResumeNotice';
+import { saveExam, useRunningExams } from '../records';
+import { strings } from './strings';
+
+/** One exam runs at a time, so one that is under way takes the button's place. */
+export function StartExam({ bank }: { bank: Bank }) {
+  const t = useStrings(strings);
+  const { db } = usePack();
+  const running = useRunningExams();
+  const start = useMutation({
+    async mutationFn() {
+      const exam = startExam(randomUUID(), bank, await drawExam(db, bank), Date.now());
+      if (await saveExam(exam)) go('Attempt', { id: exam.id });
+    },
+    onError: () => toast(t.notStarted),
+  });
+
+  if (!hasExam(bank)) return <Notice text={bank.cards ? t.cardsAbout : t.tooFew} />;
+  if (running?.[0] && !start.isPending) return <ResumeNotice exam={running[0]} />;
+  return (
+    <Stack gap="xs">
+      <Button kind="primary" icon="timer-outline" label={t.start} disabled={start.isPending} onPress={() => start.mutate()} />
+      <Text variant="caption" color="muted" center>
+        {t.format(bank.exam)}
+      </Text>
+    </Stack>
+  );
+}

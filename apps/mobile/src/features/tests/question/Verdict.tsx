@@ -1,0 +1,24 @@
+import { isRight, type Answer } from '@traffic-law/core/exam';
+import { useStrings } from '../../../i18n';
+import { Icon, Inline, Text } from '../../../ui';
+import { strings } from './strings';
+
+const LOOKS = {
+  right: { icon: 'checkmark-circle-outline', color: 'good' },
+  wrong: { icon: 'close-circle-outline', color: 'bad' },
+  skipped: { icon: 'remove-circle-outline', color: 'muted' },
+} as const;
+
+export function Verdict({ answer }: { answer: Answer }) {
+  const t = useStrings(strings);
+  const verdict = answer.chosen === null ? 'skipped' : isRight(answer) ? 'right' : 'wrong';
+  const { icon, color } = LOOKS[verdict];
+  return (
+    <Inline gap="xs">
+      <Icon name={icon} color={color} size={20} />
+      <Text variant="label" color={color}>
+        {t[verdict]}
+      </Text>
+    </Inline>
+  );
+}

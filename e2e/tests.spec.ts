@@ -1,0 +1,130 @@
+import { expect, goOffline, openApp, openTab, screen, storeRecord, test } from './support/index.ts';
+import { answer } from './support/questions.ts';
+
+const MINUTE = 60_000;
+const press = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
+const sees = (page, text) => expect(screen(page).getByText(text, { exact: true }).first()).toBeVisible();
+const examsInHistory = (page) => screen(page).getByRole('button', { name: /Exam · / });
+
+async function startExam(page) {
+  await openApp(page, '/tests');
+  await press(page, /^Driving theory/);
+  await press(page, 'Start the exam');
+}
+
+async function answerSome(page, right, wrong = 0) {
+  for (let at = 0; at < right + wrong; at++) {
+    await sees(page, `Question ${at + 1} of 20`);
+    await answer(page, at < right);
+    if (at < 19) await press(page, 'Next');
+  }
+}
+
+async function submit(page) {
+  await press(page, 'Finish');
+  await press(page, 'Submit the answers');
+}
+
+test('acceptance 8: 18 of 20 is Passed, and the attempt is in History', async ({ page }) => {
+  await startExam(page);
+  await goOffline(page);
+  await answerSome(page, 18, 2);
+  await expect(screen(page).getByText('Right answer')).toHaveCount(0);
+  await submit(page);
+  await sees(page, '18 of 20');
+  await sees(page, 'Passed');
+  await page.getByRole('radio', { name: 'Mistakes only (2)' }).click();
+  await sees(page, 'Question 19 of 20');
+
+  await openTab(page, 'Tests');
+  await expect(page.getByRole('button', { name: /^Mistakes/ })).toHaveText(/2$/);
+  await press(page, /^History/);
+  await expect(page.getByRole('img', { name: 'Exam scores: 18 of 20' })).toBeVisible();
+  await expect(examsInHistory(page)).toHaveText([/Passed.*18 of 20/]);
+  await examsInHistory(page).click();
+  await sees(page, 'Passed');
+});
+
+test('an exam reloaded half-way keeps its answers and its deadline, and 17 of 20 fails', async ({ page }) => {
+  await startExam(page);
+  await answerSome(page, 17);
+  await press(page, 'Question 10, answered');
+  const question = await screen(page).getByTestId('question').textContent();
+  await page.clock.setSystemTime(Date.now() + 10 * MINUTE);
+  await expect(page.getByRole('timer')).toHaveText(/ *[89]:\d\d/);
+  await page.reload();
+
+  await expect(screen(page).getByTestId('question')).toHaveText(question ?? '');
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(1);
+  await expect(page.getByRole('button', { name: /, answered$/ })).toHaveCount(17);
+  await expect(page.getByRole('timer')).toHaveText(/\D[89]:\d\d/);
+  await submit(page);
+  await sees(page, '17 of 20');
+  await sees(page, 'Failed');
+});
+
+test('an exam reopened after its deadline was submitted once, with its answers', async ({ page, context }) => {
+  await startExam(page);
+  await answerSome(page, 4, 1);
+  await press(page, 'Back');
+  await expect(screen(page).getByText(/5 of 20 answered/)).toBeVisible();
+  await page.close();
+
+  await context.clock.setSystemTime(Date.now() + 21 * MINUTE);
+  const reopened = await context.newPage();
+  await reopened.goto('/tests/history');
+  await expect(examsInHistory(reopened)).toHaveText([/Failed.*4 of 20/]);
+  await reopened.reload();
+  await examsInHistory(reopened).click();
+  await sees(reopened, '18 needed to pass · time ran out');
+  await press(reopened, 'Go to Mistakes');
+  await sees(reopened, '1 question');
+});
+
+test('acceptance 9: a wrong answer is in Mistakes until it is answered rightly twice in a row', async ({ page }) => {
+  await openApp(page, '/tests/banks/driving-theory');
+  await press(page, /^Загальні положення/);
+  const question = await answer(page, false);
+  await sees(page, 'Wrong');
+  await page.getByRole('link', { name: 'ПДР. Розділ 1. Загальні положення' }).click();
+  await expect(page).toHaveURL(/law\/pdr(:|%3A)1\.1/);
+
+  await openTab(page, 'Tests');
+  await press(page, /^Mistakes/);
+  for (const toGo of [2, 1]) {
+    await sees(page, question);
+    await sees(page, `Загальні положення · ${toGo} more right in a row`);
+    await press(page, 'Practise the mistakes');
+    await answer(page, true);
+    await sees(page, 'Right');
+    await press(page, 'Result');
+    await sees(page, '1 of 1');
+    await press(page, 'Back');
+  }
+  await sees(page, 'No mistakes');
+});
+
+test('cards are graded by their user and feed Mistakes, which outlive their questions', async ({ page }) => {
+  await openApp(page, '/tests/banks/police-service');
+  await sees(page, 'Unverified copy · undated');
+  await expect(page.getByRole('button', { name: 'Start the exam' })).toHaveCount(0);
+  await press(page, /^Тактична підготовка/);
+  await press(page, 'Show the answer');
+  const question = await screen(page).getByTestId('question').textContent();
+  await press(page, 'I didn’t');
+  await press(page, 'Show the answer');
+  await press(page, 'I knew it');
+  await press(page, 'Back');
+  await expect(page.getByRole('button', { name: /^Тактична підготовка/ })).toHaveText(/1 of \d+$/);
+
+  const where = { bankId: 'police-service', topic: 'Вигадана тема' };
+  const mistake = { ...where, id: 'gone', text: 'Вигадане питання?', options: ['Так'], correctIndex: 0 };
+  const record = { ...where, id: 'police-service/gone', asked: 1, right: 0, streak: 0, answeredAt: 1, mistake };
+  await storeRecord(page, 'questionProgress', record.id, record, 'mistake');
+  await page.goto('/tests/mistakes');
+  await sees(page, question);
+  await sees(page, 'Вигадана тема · removed from its bank');
+  await press(page, 'Practise the mistakes');
+  await sees(page, 'Вигадане питання?');
+  await expect(screen(page).getByText(/Its answer may be out of date/)).toBeVisible();
+});
