@@ -1,6 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { doubtAbout, knownKeys, questionKey, type Doubt, type Question } from '@traffic-law/core/exam';
-import { countByTopic, getQuestions, listBanks, type Bank, type TopicCount } from '@traffic-law/pack/questions';
+import {
+  countByTopic,
+  getQuestions,
+  listBanks,
+  type Bank,
+  type TopicCount,
+} from '@traffic-law/pack/questions';
 import { usePackQuery } from '../../data/pack';
 import { useRecords } from '../../data/personal';
 import { progress } from './records';

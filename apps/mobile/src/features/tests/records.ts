@@ -49,7 +49,9 @@ function inTurn(write: () => Promise<boolean>): Promise<boolean> {
 async function count(answers: readonly Answer[], attemptId: string): Promise<boolean> {
   const counted = answers
     .filter(({ chosen }) => chosen !== null)
-    .map(async (answer) => withAnswer(await progress.get(questionKey(answer.question)), answer, attemptId, Date.now()));
+    .map(async (answer) =>
+      withAnswer(await progress.get(questionKey(answer.question)), answer, attemptId, Date.now()),
+    );
   return progress.put(...(await Promise.all(counted)));
 }
 
@@ -60,7 +62,9 @@ export const saveExam = (exam: Exam): Promise<boolean> =>
 
 /** The attempt is closed last: a submission that was cut short runs again, and its answers still count once. */
 export const submitExam = (exam: Exam): Promise<boolean> =>
-  inTurn(async () => (await isFinished(exam)) || ((await count(exam.answers, exam.id)) && attempts.put(exam)));
+  inTurn(
+    async () => (await isFinished(exam)) || ((await count(exam.answers, exam.id)) && attempts.put(exam)),
+  );
 
 export const saveRound = (round: Round): Promise<boolean> =>
   inTurn(async () => (await count(round.answers, round.id)) && attempts.put(round));

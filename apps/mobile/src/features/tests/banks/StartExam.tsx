@@ -27,7 +27,13 @@ export function StartExam({ bank }: { bank: Bank }) {
   if (running?.[0] && !start.isPending) return <ResumeNotice exam={running[0]} />;
   return (
     <Stack gap="xs">
-      <Button kind="primary" icon="timer-outline" label={t.start} disabled={start.isPending} onPress={() => start.mutate()} />
+      <Button
+        kind="primary"
+        icon="timer-outline"
+        label={t.start}
+        disabled={start.isPending}
+        onPress={() => start.mutate()}
+      />
       <Text variant="caption" color="muted" center>
         {t.format(bank.exam)}
       </Text>

@@ -63,7 +63,13 @@ export function TestsScreen() {
           value={mistakes ? String(mistakes) : undefined}
           onPress={() => go('Mistakes')}
         />
-        <Row strong icon="stats-chart-outline" title={s.history} subtitle={t.historyAbout} onPress={() => go('History')} />
+        <Row
+          strong
+          icon="stats-chart-outline"
+          title={s.history}
+          subtitle={t.historyAbout}
+          onPress={() => go('History')}
+        />
       </Section>
     </Screen>
   );

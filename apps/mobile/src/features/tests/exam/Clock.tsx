@@ -12,7 +12,13 @@ export function Clock({ actor }: { actor: ExamActor }) {
   const left = useSelector(actor, ({ context }) => timeLeft(context.exam));
   const color = left <= LAST_MINUTE_MS ? 'bad' : 'ink';
   return (
-    <Inline gap="xs" role="timer" aria-label={`${t.timeLeft} ${formatClock(left)}`} accessible style={{ paddingRight: space.m }}>
+    <Inline
+      gap="xs"
+      role="timer"
+      aria-label={`${t.timeLeft} ${formatClock(left)}`}
+      accessible
+      style={{ paddingRight: space.m }}
+    >
       <Icon name={color === 'bad' ? 'alarm' : 'timer-outline'} color={color} size={18} />
       <Text variant="label" color={color} maxScale={1.5} style={{ fontVariant: ['tabular-nums'] }}>
         {formatClock(left)}

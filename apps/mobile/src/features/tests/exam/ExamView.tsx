@@ -37,7 +37,14 @@ export function ExamView({ actor }: { actor: ExamActor }) {
     const text = unanswered ? t.unanswered(unanswered) : t.allAnswered;
     if (await confirm({ title: t.finishAsk, text, action: t.submit })) submit();
   }
-  const finishButton = <Button kind={hasNext ? 'plain' : 'primary'} label={t.finish} style={hasNext ? null : share} onPress={() => void finish()} />;
+  const finishButton = (
+    <Button
+      kind={hasNext ? 'plain' : 'primary'}
+      label={t.finish}
+      style={hasNext ? null : share}
+      onPress={() => void finish()}
+    />
+  );
 
   return (
     <Screen
@@ -46,8 +53,17 @@ export function ExamView({ actor }: { actor: ExamActor }) {
       actions={<Clock actor={actor} />}
       footer={
         <Footer>
-          <IconButton icon="chevron-back" label={t.previous} disabled={at === 0} onPress={() => open(at - 1)} />
-          {hasNext ? <Button kind="primary" label={s.next} style={share} onPress={() => open(next)} /> : finishButton}
+          <IconButton
+            icon="chevron-back"
+            label={t.previous}
+            disabled={at === 0}
+            onPress={() => open(at - 1)}
+          />
+          {hasNext ? (
+            <Button kind="primary" label={s.next} style={share} onPress={() => open(next)} />
+          ) : (
+            finishButton
+          )}
         </Footer>
       }
     >
@@ -55,12 +71,18 @@ export function ExamView({ actor }: { actor: ExamActor }) {
       <ScrollView key={at} tabIndex={0}>
         <Stack padded gap="l">
           <Stack gap="xs">
-            <Text variant="kicker" color="muted" role="heading" aria-level={2}>
+            <Text variant="caption" color="muted" role="heading" aria-level={2}>
               {s.questionOf(at + 1, answers.length)}
             </Text>
-            <QuestionText question={answer.question} doubt={answer.question.lawChanged ? 'lawChanged' : null} />
+            <QuestionText
+              question={answer.question}
+              doubt={answer.question.lawChanged ? 'lawChanged' : null}
+            />
           </Stack>
-          <Options answer={answer} onChoose={(option) => actor.send({ type: 'choose', question: at, option })} />
+          <Options
+            answer={answer}
+            onChoose={(option) => actor.send({ type: 'choose', question: at, option })}
+          />
           {hasNext && finishButton}
         </Stack>
       </ScrollView>

@@ -21,8 +21,17 @@ export function QuestionStrip({ answers, at, onOpen }: QuestionStripProps) {
     if (width) strip.current?.scrollTo({ x: Math.max(0, (at + 0.5) * TARGET - width / 2) });
   }, [at, width]);
   return (
-    <View aria-label={t.questions} role="group" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <ScrollView ref={strip} horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+    <View
+      aria-label={t.questions}
+      role="group"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <ScrollView
+        ref={strip}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.strip}
+      >
         {answers.map(({ chosen }, index) => (
           <Touchable
             key={index}
@@ -32,7 +41,12 @@ export function QuestionStrip({ answers, at, onOpen }: QuestionStripProps) {
             style={[styles.cell, { borderColor: index === at ? colors.accent : 'transparent' }]}
           >
             <View style={[styles.number, chosen !== null && { backgroundColor: colors.ink }]}>
-              <Text variant="label" color={chosen !== null ? 'paper' : index === at ? 'accent' : 'muted'} maxScale={1.3} center>
+              <Text
+                variant="label"
+                color={chosen !== null ? 'paper' : index === at ? 'accent' : 'muted'}
+                maxScale={1.3}
+                center
+              >
                 {index + 1}
               </Text>
             </View>

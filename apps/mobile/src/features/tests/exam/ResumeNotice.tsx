@@ -8,7 +8,11 @@ export function ResumeNotice({ exam }: { exam: Exam }) {
   const t = useStrings(strings);
   const title = exam.bank.title[useLanguage()];
   return (
-    <Notice tone="warn" title={t.running} text={`${title}. ${t.answered(countAnswered(exam), exam.answers.length)}`}>
+    <Notice
+      tone="warn"
+      title={t.running}
+      text={`${title}. ${t.answered(countAnswered(exam), exam.answers.length)}`}
+    >
       <Button kind="primary" label={t.resume} onPress={() => go('Attempt', { id: exam.id })} />
     </Notice>
   );

@@ -26,7 +26,13 @@ function Summary() {
       {weakest.length > 0 && (
         <Section title={t.weakest} aside={t.rightAnswers}>
           {weakest.map(({ bankId, topic, right, asked }) => (
-            <ProgressRow key={`${bankId}/${topic}`} title={topic} part={right} whole={asked} onPress={() => go('Practice', { bankId, topic })} />
+            <ProgressRow
+              key={`${bankId}/${topic}`}
+              title={topic}
+              part={right}
+              whole={asked}
+              onPress={() => go('Practice', { bankId, topic })}
+            />
           ))}
         </Section>
       )}
@@ -58,7 +64,8 @@ export function HistoryScreen() {
       <Loaded query={useRecords(attempts, { limit })}>
         {(latest) => {
           const finished = latest.filter(({ finishedAt }) => finishedAt !== null);
-          if (finished.length === 0) return <DeadEnd icon="stats-chart-outline" title={t.noAttempts} text={t.noAttemptsAbout} />;
+          if (finished.length === 0)
+            return <DeadEnd icon="stats-chart-outline" title={t.noAttempts} text={t.noAttemptsAbout} />;
           return (
             <List
               data={finished}

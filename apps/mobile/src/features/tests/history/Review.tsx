@@ -34,13 +34,15 @@ export function Review({ attempt }: { attempt: Attempt }) {
         <>
           <Score attempt={attempt} />
           <Section title={t.review} />
-          {wrong.length > 0 && <FilterBar label={t.review} options={filters} value={wrongOnly} onChange={setWrongOnly} />}
+          {wrong.length > 0 && (
+            <FilterBar label={t.review} options={filters} value={wrongOnly} onChange={setWrongOnly} />
+          )}
         </>
       }
       renderItem={({ item: { answer, number } }) => (
         <Stack padded>
           <Inline style={{ justifyContent: 'space-between' }}>
-            <Text variant="kicker" color="muted" role="heading" aria-level={3}>
+            <Text variant="caption" color="muted" role="heading" aria-level={3}>
               {s.questionOf(number, numbered.length)}
             </Text>
             <Verdict answer={answer} />

@@ -1,5 +1,12 @@
 import { formatMoment } from '@traffic-law/core/dates';
-import { formatClock, hasPassed, ranOutOfTime, scoreOf, type Attempt, type Exam } from '@traffic-law/core/exam';
+import {
+  formatClock,
+  hasPassed,
+  ranOutOfTime,
+  scoreOf,
+  type Attempt,
+  type Exam,
+} from '@traffic-law/core/exam';
 import { useRecords } from '../../../data/personal';
 import { useStrings } from '../../../i18n';
 import { replace } from '../../../navigation/go';
@@ -50,9 +57,20 @@ export function Score({ attempt }: { attempt: Attempt }) {
         {attempt.mode === 'exam' && <Outcome exam={attempt} />}
       </Stack>
       <Inline>
-        {source && <Button kind="primary" label={t.carryOn} style={share} onPress={() => replace('Practice', source)} />}
-        {hasMistakes && ofMistakes && <Button kind="primary" label={t.carryOn} style={share} onPress={() => replace('MistakesRound')} />}
-        {hasMistakes && !ofMistakes && <Button label={t.toMistakes} style={share} onPress={() => replace('Mistakes')} />}
+        {source && (
+          <Button
+            kind="primary"
+            label={t.carryOn}
+            style={share}
+            onPress={() => replace('Practice', source)}
+          />
+        )}
+        {hasMistakes && ofMistakes && (
+          <Button kind="primary" label={t.carryOn} style={share} onPress={() => replace('MistakesRound')} />
+        )}
+        {hasMistakes && !ofMistakes && (
+          <Button label={t.toMistakes} style={share} onPress={() => replace('Mistakes')} />
+        )}
       </Inline>
     </Stack>
   );

@@ -36,7 +36,8 @@ export function AskedView({ answer, doubt, revealed, onChoose }: AskedViewProps)
           </Text>
           <QuestionText question={question} doubt={doubt} />
         </Stack>
-        {!revealed && (card ? <Text color="muted">{t.recall}</Text> : <Options answer={answer} onChoose={onChoose} />)}
+        {!revealed &&
+          (card ? <Text color="muted">{t.recall}</Text> : <Options answer={answer} onChoose={onChoose} />)}
         {revealed && <MarkedOptions answer={answer} />}
         {revealed && (
           <Stack gap="s" role="alert" onLayout={card ? undefined : bringIntoSight}>

@@ -13,7 +13,8 @@ function Mistakes({ mistakes }: { mistakes: Mistake[] }) {
   const t = useStrings(strings);
   const s = useStrings(shared);
   const doubtOf = useDoubts(mistakes.map(({ mistake }) => mistake));
-  if (mistakes.length === 0) return <DeadEnd icon="checkmark-done-outline" title={t.noMistakes} text={t.mistakesAbout} />;
+  if (mistakes.length === 0)
+    return <DeadEnd icon="checkmark-done-outline" title={t.noMistakes} text={t.mistakesAbout} />;
   return (
     <List
       data={mistakes}
@@ -34,7 +35,11 @@ function Mistakes({ mistakes }: { mistakes: Mistake[] }) {
           <Row
             title={mistake.text}
             subtitle={`${mistake.topic} · ${removed ? t.removed : t.toGo(RIGHT_TO_CLEAR - streak)}`}
-            action={removed && <IconButton icon="trash-outline" label={t.forget} onPress={() => void progress.remove(id)} />}
+            action={
+              removed && (
+                <IconButton icon="trash-outline" label={t.forget} onPress={() => void progress.remove(id)} />
+              )
+            }
           />
         );
       }}
@@ -46,7 +51,9 @@ export function MistakesScreen() {
   const s = useStrings(shared);
   return (
     <Screen title={s.mistakes} scroll={false}>
-      <Loaded query={useRecords(progress, MISTAKES)}>{(records) => <Mistakes mistakes={records.filter(isMistake)} />}</Loaded>
+      <Loaded query={useRecords(progress, MISTAKES)}>
+        {(records) => <Mistakes mistakes={records.filter(isMistake)} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -29,7 +29,8 @@ export function RoundView({ title, asked, start }: RoundViewProps) {
   const { question } = current;
   const answer = answers[at] ?? { question, chosen: null };
   const isLast = at + 1 === asked.length;
-  const save = (all: Answer[]) => saveRound({ ...start, mode: 'practice', answers: all, finishedAt: Date.now() });
+  const save = (all: Answer[]) =>
+    saveRound({ ...start, mode: 'practice', answers: all, finishedAt: Date.now() });
 
   function choose(chosen: number): Answer[] {
     const all = [...answers.slice(0, at), { question, chosen }];
@@ -45,11 +46,23 @@ export function RoundView({ title, asked, start }: RoundViewProps) {
 
   const revealed = answer.chosen !== null || revealedAt === at;
   const buttons = !isCard(question) ? (
-    <Button kind="primary" label={isLast ? t.result : s.next} disabled={!revealed} style={share} onPress={() => void next(answers)} />
+    <Button
+      kind="primary"
+      label={isLast ? t.result : s.next}
+      disabled={!revealed}
+      style={share}
+      onPress={() => void next(answers)}
+    />
   ) : revealed ? (
     <>
       <Button icon="close" label={t.didNotKnow} style={share} onPress={grade(DID_NOT_KNOW)} />
-      <Button kind="primary" icon="checkmark" label={t.knew} style={share} onPress={grade(question.correctIndex)} />
+      <Button
+        kind="primary"
+        icon="checkmark"
+        label={t.knew}
+        style={share}
+        onPress={grade(question.correctIndex)}
+      />
     </>
   ) : (
     <Button kind="primary" label={t.reveal} style={share} onPress={() => setRevealedAt(at)} />

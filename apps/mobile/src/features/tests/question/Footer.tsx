@@ -11,7 +11,13 @@ export const Footer = ({ children }: { children: ReactNode }) => (
 );
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s, paddingHorizontal: GUTTER, paddingVertical: space.s },
+  buttons: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    paddingHorizontal: GUTTER,
+    paddingVertical: space.s,
+  },
   share: { flexGrow: 1 },
 });
 

@@ -8,7 +8,17 @@ import { strings } from './strings';
 
 const SEARCH_LENGTH = 200;
 
-function Link({ icon, label, quiet, onPress }: { icon: IconName; label: string; quiet?: true; onPress: () => void }) {
+function Link({
+  icon,
+  label,
+  quiet,
+  onPress,
+}: {
+  icon: IconName;
+  label: string;
+  quiet?: true;
+  onPress: () => void;
+}) {
   const color = quiet ? 'muted' : 'accent';
   return (
     <Touchable role="link" onPress={onPress} style={styles.link}>
@@ -32,7 +42,11 @@ export function Grounds({ question, reportable }: { question: Question; reportab
       {explanation ? <Text>{explanation}</Text> : null}
       {ref ? <Link icon="book-outline" label={citation(ref)} onPress={() => previewRef(ref)} /> : null}
       {!ref && section && (
-        <Link icon="book-outline" label={`${t.roadRules}. ${section.label}`} onPress={() => openRef(section.opensAt)} />
+        <Link
+          icon="book-outline"
+          label={`${t.roadRules}. ${section.label}`}
+          onPress={() => openRef(section.opensAt)}
+        />
       )}
       {!ref && <Link icon="search-outline" label={t.findLaw} onPress={search} />}
       {reportable && <Link quiet icon="flag-outline" label={t.report} onPress={report} />}

@@ -23,7 +23,17 @@ function useBox() {
   ];
 }
 
-function Words({ number, text, look, tag }: { number: number | null; text: string; look: Look; tag?: string }) {
+function Words({
+  number,
+  text,
+  look,
+  tag,
+}: {
+  number: number | null;
+  text: string;
+  look: Look;
+  tag?: string;
+}) {
   const stacked = useLargeText();
   const { ink } = LOOKS[look];
   return (
@@ -56,7 +66,14 @@ export function Options({ answer, onChoose }: { answer: Answer; onChoose: (optio
         const chosen = index === answer.chosen;
         const look = chosen ? 'chosen' : 'plain';
         return (
-          <Touchable key={index} role="radio" aria-checked={chosen} filled={chosen} style={box(look)} onPress={() => onChoose(index)}>
+          <Touchable
+            key={index}
+            role="radio"
+            aria-checked={chosen}
+            filled={chosen}
+            style={box(look)}
+            onPress={() => onChoose(index)}
+          >
             <Words number={index + 1} text={text} look={look} />
           </Touchable>
         );

@@ -7,7 +7,7 @@ export function QuestionText({ question, doubt }: { question: Question; doubt: D
   const t = useStrings(strings);
   return (
     <Stack gap="s">
-      <Text variant="law" testID="question" scale={1.06}>
+      <Text variant="law" testID="question">
         {question.text}
       </Text>
       {doubt && <Notice tone="warn" text={t.doubts[doubt]} />}

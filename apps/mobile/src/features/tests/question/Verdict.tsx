@@ -16,7 +16,7 @@ export function Verdict({ answer }: { answer: Answer }) {
   return (
     <Inline gap="xs">
       <Icon name={icon} color={color} size={20} />
-      <Text variant="label" color={color}>
+      <Text variant="label" color={color} maxScale={2.4}>
         {t[verdict]}
       </Text>
     </Inline>

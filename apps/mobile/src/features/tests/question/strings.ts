@@ -30,7 +30,8 @@ export const strings = defineStrings({
     doubts: {
       removed: 'This question has been removed from its bank. Its answer may be out of date.',
       edited: 'This question has been edited since. It is shown here as you saw it.',
-      lawChanged: 'The provision was amended after this question was checked. Compare the answer with the law.',
+      lawChanged:
+        'The provision was amended after this question was checked. Compare the answer with the law.',
     },
   },
 });
