@@ -10,7 +10,7 @@ const FORMULA_ERROR = /^#(N\/A|Н\/Д|[\p{L}/0]+[!?]|ERROR_.*)$/u;
 export const tidy = (cell: Cell | undefined): string =>
   String(cell ?? '')
     .normalize()
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/[\u200b\ufeff]|[^\P{Cc}\s]/gu, '')
     .replace(/\s+/g, (space) => (/[\r\n]/.test(space) ? '\n' : ' '))
     .trim();
 
