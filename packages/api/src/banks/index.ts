@@ -1,0 +1,3 @@
+export { DEFAULT_FORMAT, MOST_BANK_BYTES, STANDINGS, type Standing } from '@traffic-law/core/exam';
+export * from './details.ts';
+export * from './endpoints.ts';
