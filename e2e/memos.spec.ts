@@ -25,9 +25,12 @@ test('offline and free, a stopped driver reads a statement, its law and its fine
 });
 
 test('after a crash the numbers are in sight and dial, and the checklist is a tap on', async ({ page }) => {
-  await page.addInitScript(() => {
-    window.open = (url) => ((document.body.dataset.opened = String(url)), null);
-  });
+  // The browser has no dialler: note where the page is sent, and keep it here.
+  await page.addInitScript(`navigation.addEventListener('navigate', (event) => {
+    if (!event.destination.url.startsWith('tel:')) return;
+    document.body.dataset.opened = event.destination.url;
+    event.preventDefault();
+  })`);
   await openApp(page, '/memos/after-crash');
   await expect(screen(page).getByRole('button', { name: /^Call 112/ })).toBeInViewport();
   await screen(page)
