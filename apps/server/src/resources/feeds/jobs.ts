@@ -1,0 +1,103 @@
+import { z } from 'zod';
+import type { Services } from '../../resource.ts';
+import type { CollectionSpec } from '../../store/index.ts';
+import { latestCounts } from './border/latestCounts.ts';
+import { readEQueue } from './border/readEQueue.ts';
+import { readGuardPage } from './border/readGuardPage.ts';
+import { withIds } from './cameras/cameraIds.ts';
+import { readCameraMap } from './cameras/readCameraMap.ts';
+import { cameraReadings, eQueueReadings, guardReadings, LAST, type Reading } from './collections.ts';
+import { download } from './download.ts';
+import type { Parsed } from './feed.ts';
+
+const address = z.url({ protocol: /^https?$/ }).optional();
+
+function parseHeaders(json: string, context: z.RefinementCtx): Record<string, string> {
+  try {
+    return Object.fromEntries(new Headers(z.record(z.string(), z.string()).parse(JSON.parse(json))));
+  } catch {
+    context.addIssue('expected a JSON object of header names and values');
+    return z.NEVER;
+  }
+}
+
+/** No source is read until the operator names its address. */
+export const feedSettings = z.object({
+  BORDER_URL: address,
+  ECHERHA_URL: address,
+  ECHERHA_HEADERS: z.string().transform(parseHeaders).optional(),
+  CAMERAS_URL: address,
+  /** A map with less than this share of the last one's cameras is taken for broken. */
+  CAMERAS_MIN_SHARE: z.coerce.number().min(0).max(1).default(0.5),
+});
+
+interface Source<Row> {
+  name: string;
+  schedule: string;
+  url: string | undefined;
+  headers?: Record<string, string>;
+  readings: CollectionSpec<Reading<Row>>;
+  /** Throws on an empty or garbled reply, which leaves the last reading in place. */
+  read(text: string, before: Row[]): Parsed<Row>;
+}
+
+function addSource<Row>(
+  { jobs, store, core }: Services,
+  { name, schedule, url, headers, ...source }: Source<Row>,
+) {
+  if (!url) return;
+  const readings = store.collection(source.readings);
+  jobs.add({
+    name,
+    schedule,
+    eager: true,
+    // Naming the address is telling the server to use it, unless OUTSIDE_JOBS says otherwise.
+    outside: core.OUTSIDE_JOBS !== undefined,
+    async run({ signal }) {
+      const text = await download(url, signal, headers);
+      const { rows, skipped } = source.read(text, (await readings.get(LAST))?.rows ?? []);
+      await readings.put({ id: LAST, rows, updatedAt: new Date().toISOString(), monthOnly: false });
+      const unread =
+        skipped.length > 0 ? `. Не прочитано ${skipped.length}: ${skipped.slice(0, 5).join('; ')}` : '';
+      return `Рядків: ${rows.length}${unread}`.slice(0, 500);
+    },
+  });
+}
+
+export function addJobs(services: Services, settings: z.output<typeof feedSettings>): void {
+  addSource(services, {
+    name: 'border',
+    schedule: '7,37 * * * *',
+    url: settings.BORDER_URL,
+    readings: guardReadings,
+    read(html, before) {
+      const { rows, skipped } = readGuardPage(html);
+      return { rows: latestCounts([...before, ...rows]), skipped };
+    },
+  });
+
+  addSource(services, {
+    name: 'echerha',
+    schedule: '12,42 * * * *',
+    url: settings.ECHERHA_URL,
+    headers: settings.ECHERHA_HEADERS,
+    readings: eQueueReadings,
+    read: readEQueue,
+  });
+
+  addSource(services, {
+    name: 'cameras',
+    schedule: '20 */2 * * *',
+    url: settings.CAMERAS_URL,
+    readings: cameraReadings,
+    read(kml, before) {
+      const { rows, skipped } = readCameraMap(kml);
+      if (rows.length < before.length * settings.CAMERAS_MIN_SHARE) {
+        throw new Error(
+          `Камер на мапі ${rows.length}, а було ${before.length}. Якщо це так, зменште CAMERAS_MIN_SHARE`,
+        );
+      }
+      return { rows: withIds(rows, before), skipped };
+    },
+  });
+}

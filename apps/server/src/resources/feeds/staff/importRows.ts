@@ -1,0 +1,47 @@
+import type { FeedValues } from '@traffic-law/api/feeds';
+import { Refusal } from '../../../http/refusal.ts';
+import type { DocumentStore } from '../../../store/index.ts';
+import type { Feed } from '../feed.ts';
+import { changeRows } from './correctedRows.ts';
+import { badRows, correctRow, identified } from './correctRow.ts';
+import { readRows } from './readRows.ts';
+
+const FAULTS_SHOWN = 20;
+
+/** A new count replaces the old one whole: what it leaves out is unknown, not the older figure under a newer time. */
+function withWholeCount<Entry extends FeedValues>(
+  { together, blank }: Feed<Entry>,
+  values: FeedValues,
+): FeedValues {
+  if (!together.some((field) => field in values)) return values;
+  return { ...Object.fromEntries(together.map((field) => [field, blank[field] ?? null])), ...values };
+}
+
+/** Makes each row of the file a correction. With a fault in any row, none is made. */
+export async function importRows<Entry extends FeedValues>(
+  store: DocumentStore,
+  feed: Feed<Entry>,
+  bytes: Buffer,
+  by: string,
+) {
+  const fileRows = await readRows(feed, bytes);
+  return changeRows(store, feed, (rows) => {
+    const counts = { added: 0, changed: 0, same: 0 };
+    const known = Array.from(rows.values(), ({ entry }) => entry);
+    const lineOf = new Map<string, number>();
+    const faults: string[] = [];
+    for (const { line, values } of fileRows) {
+      try {
+        const change = identified(feed, known, withWholeCount(feed, values()));
+        if (lineOf.has(change.id)) throw badRows(`Описує те саме, що й рядок ${lineOf.get(change.id)}`);
+        lineOf.set(change.id, line);
+        counts[correctRow(feed, rows, change, by).outcome]++;
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        if (faults.push(`Рядок ${line}. ${error.message}`) === FAULTS_SHOWN) break;
+      }
+    }
+    if (faults.length > 0) throw badRows(['Нічого не імпортовано.', ...faults].join('\n'));
+    return counts;
+  });
+}

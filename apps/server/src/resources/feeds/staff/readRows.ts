@@ -1,0 +1,76 @@
+import { MAX_CORRECTIONS, type FeedValues } from '@traffic-law/api/feeds';
+import { causes } from '@traffic-law/builder/banks';
+import { fold } from '@traffic-law/core/text';
+import type { Feed } from '../feed.ts';
+import { badRows, wanted } from './correctRow.ts';
+import { readSheet } from './readSheet.ts';
+
+export interface FileRow {
+  /** As a spreadsheet numbers it. */
+  line: number;
+  /** Throws if a cell cannot be read. Empty cells are left out. */
+  values(): FeedValues;
+}
+
+const UNKNOWN = /^([-–—?]|невідомо|unknown|null|n\/a|н\/д)$/i;
+const GARBLED = /\uFFFD|\?{3}|[ЂЃѓЉЊЌЋЏђљњќћџЎўЈјЅѕ]|[ÐÑ][\u0080-\u00bf]/;
+const ROW_NUMBER = /^(№|n|id|)$/;
+
+const tidy = (cell = '') =>
+  cell
+    .normalize()
+    .replace(/[\u200b\ufeff]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+const plain = (heading: string) => fold(tidy(heading)).replace(/[\s_:*-]/g, '');
+
+function fieldFinder<Entry extends FeedValues>({ columns }: Feed<Entry>) {
+  const fields = new Map<string, keyof Entry & string>();
+  for (const field in columns)
+    for (const name of [field, ...columns[field].headings]) fields.set(plain(name), field);
+  return (heading: string) => fields.get(plain(heading));
+}
+
+export async function readRows<Entry extends FeedValues>(
+  feed: Feed<Entry>,
+  bytes: Buffer,
+): Promise<FileRow[]> {
+  const fieldOf = fieldFinder(feed);
+  const table = await readSheet(bytes, (row) => row.filter(fieldOf).length >= 2);
+  const known = Object.values(feed.columns)
+    .map(({ headings }) => `«${headings[0]}»`)
+    .join(', ');
+  if (!table) throw badRows(`Немає рядка з назвами стовпців. Потрібні хоча б два з цих: ${known}`);
+
+  const header = table.sheet[table.headerAt] ?? [];
+  const fields = header.map(fieldOf);
+  header.forEach((heading, at) => {
+    // A mistyped heading would otherwise drop its column without a word.
+    if (!fields[at] && !ROW_NUMBER.test(plain(heading))) {
+      throw badRows(`Невідомий стовпець «${tidy(heading).slice(0, 40)}». Можливі такі: ${known}`);
+    }
+    if (fields[at] && fields.indexOf(fields[at]) < at) throw badRows(causes.columnTwice(heading).uk);
+  });
+
+  function valuesOf(cells: string[]): FeedValues {
+    const values: FeedValues = {};
+    cells.forEach((cell, at) => {
+      const field = fields[at];
+      if (GARBLED.test(cell)) throw badRows(causes.garbled.uk);
+      if (cell && at > 0 && !tidy(header[at])) throw badRows(causes.strayCell(cell).uk);
+      if (!field || !cell || UNKNOWN.test(cell)) return;
+      const value = feed.columns[field].read(cell);
+      if (value === undefined) throw badRows(`${wanted(feed, field)}, а не «${cell.slice(0, 40)}»`);
+      values[field] = value;
+    });
+    return values;
+  }
+
+  const rows = table.sheet
+    .map((cells, index) => ({ cells: cells.map(tidy), line: index + 1 }))
+    .slice(table.headerAt + 1)
+    .filter(({ cells }) => cells.some(Boolean) && cells.some((cell, at) => cell !== tidy(header[at])));
+  if (rows.length === 0) throw badRows('Під назвами стовпців немає рядків');
+  if (rows.length > MAX_CORRECTIONS) throw badRows(`У файлі може бути не більше ${MAX_CORRECTIONS} рядків`);
+  return rows.map(({ cells, line }) => ({ line, values: () => valuesOf(cells) }));
+}

@@ -1,0 +1,85 @@
+import { feedEndpoints, MAX_IMPORT_BYTES, type FeedRow, type FeedValues } from '@traffic-law/api/feeds';
+import { tidyRoad } from '@traffic-law/core/cameras';
+import { filterBy, fold } from '@traffic-law/core/text';
+import { notFound } from '../../../http/refusal.ts';
+import type { Services } from '../../../resource.ts';
+import type { Feed } from '../feed.ts';
+import { changeRows, correctedRows, type CorrectedRow } from './correctedRows.ts';
+import { badRows, correctRow, identified } from './correctRow.ts';
+
+const withoutId = ({ id, ...values }: FeedValues): FeedValues => values;
+
+const toFeedRow = ({ entry, source, correction }: CorrectedRow<FeedValues>): FeedRow => ({
+  id: entry.id,
+  values: withoutId(entry),
+  source: source ? withoutId(source) : null,
+  hidden: correction?.hidden ?? false,
+  correction: correction
+    ? { fields: Object.keys(correction.values), at: correction.at, by: correction.by }
+    : null,
+});
+
+export function addStaffRoutes<Entry extends FeedValues>(
+  { routes, store }: Services,
+  feed: Feed<Entry>,
+): void {
+  const endpoints = feedEndpoints(feed.name);
+
+  routes.staff(endpoints.list, async ({ page, perPage, q = '', corrected }) => {
+    const matches = filterBy(tidyRoad(q));
+    const rows = (await correctedRows(store, feed)).filter(
+      ({ entry, correction }) => (!corrected || correction) && matches(fold(Object.values(entry).join(' '))),
+    );
+    return { data: rows.slice((page - 1) * perPage, page * perPage).map(toFeedRow), total: rows.length };
+  });
+
+  routes.staff(endpoints.get, async ({ id }) => {
+    const row = (await correctedRows(store, feed)).find(({ entry }) => entry.id === id);
+    if (!row) throw notFound('row');
+    return toFeedRow(row);
+  });
+
+  routes.staff(endpoints.add, async ({ values }, { login, audit }) => {
+    const { row } = await changeRows(store, feed, (rows) => {
+      const change = identified(
+        feed,
+        Array.from(rows.values(), ({ entry }) => entry),
+        values,
+      );
+      if (rows.has(change.id)) throw badRows(`Такий рядок уже є (${change.id}): виправте його`);
+      return correctRow(feed, rows, change, login);
+    });
+    await audit(`${feed.name}.add`, row.entry.id);
+    return toFeedRow(row);
+  });
+
+  routes.staff(endpoints.correct, async (change, { login, audit }) => {
+    const { row, outcome } = await changeRows(store, feed, (rows) => {
+      if (!rows.has(change.id)) throw notFound('row');
+      return correctRow(feed, rows, change, login);
+    });
+    if (outcome !== 'same') await audit(`${feed.name}.correct`, change.id);
+    return toFeedRow(row);
+  });
+
+  routes.staff(endpoints.revert, async ({ id }, { audit }) => {
+    await changeRows(store, feed, (rows) => {
+      if (!rows.get(id)?.correction) throw notFound('correction');
+      rows.delete(id);
+    });
+    await audit(`${feed.name}.revert`, id);
+    return { id };
+  });
+
+  routes.upload(
+    endpoints.import,
+    async (_, { bytes, login, audit }) => {
+      // The spreadsheet libraries would slow every start.
+      const { importRows } = await import('./importRows.ts');
+      const counts = await importRows(store, feed, bytes, login);
+      await audit(`${feed.name}.import`, undefined, `Додано: ${counts.added}, виправлено: ${counts.changed}`);
+      return counts;
+    },
+    { maxBodyBytes: MAX_IMPORT_BYTES },
+  );
+}

@@ -1,0 +1,3 @@
+export * from './border.ts';
+export * from './cameras.ts';
+export * from './staffEndpoints.ts';
