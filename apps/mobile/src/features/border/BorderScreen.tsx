@@ -1,0 +1,80 @@
+import { getBorder, type BorderPoint } from '@traffic-law/api/feeds';
+import { groupCrossings, NEIGHBOUR_NAMES, NEIGHBOURS, type Neighbour } from '@traffic-law/core/border';
+import { useState } from 'react';
+import { RefreshControl, ScrollView } from 'react-native';
+import { api } from '../../data/api';
+import { definePreference } from '../../data/personal';
+import { FeedScreen, FeedStatus, useFeed, type Feed } from '../../feeds';
+import { useLanguage, useStrings } from '../../i18n';
+import { common } from '../../i18n/common';
+import { FilterBar, Section, Stack } from '../../ui';
+import { CrossingRow } from './CrossingRow';
+import { Sources } from './Sources';
+import { strings } from './strings';
+
+const favouriteCrossings = definePreference<string[]>('favouriteCrossings', []);
+
+function toggleFavourite(id: string) {
+  const ids = favouriteCrossings.get();
+  void favouriteCrossings.set(ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]);
+}
+
+function Crossings({ points, feed }: { points: BorderPoint[]; feed: Feed<BorderPoint> }) {
+  const t = useStrings(strings);
+  const { all } = useStrings(common);
+  const language = useLanguage();
+  const favourites = favouriteCrossings.use();
+  const [chosen, setChosen] = useState<Neighbour | 'all'>('all');
+
+  const countries = NEIGHBOURS.filter((code) => points.some(({ neighbour }) => neighbour === code));
+  const country = countries.find((code) => code === chosen) ?? 'all';
+  const shown = points.filter(({ neighbour }) => country === 'all' || neighbour === country);
+  const options = countries.map((value) => ({ value, label: NEIGHBOUR_NAMES[value][language] }));
+
+  return (
+    <>
+      <FilterBar
+        label={t.country}
+        options={[{ value: 'all' as const, label: all }, ...options]}
+        value={country}
+        onChange={setChosen}
+      />
+      <ScrollView
+        key={country}
+        refreshControl={<RefreshControl refreshing={feed.refreshing} onRefresh={feed.refresh} />}
+      >
+        <Stack padded style={{ paddingBottom: 0 }}>
+          <FeedStatus feed={{ ...feed, rows: shown }} staleAdvice={t.staleAdvice} />
+        </Stack>
+        {groupCrossings(shown, favourites).map(({ key, points: group }) => (
+          <Section
+            key={key}
+            title={key === 'favourites' ? t.favourites : NEIGHBOUR_NAMES[key][language]}
+            aside={t.outbound}
+          >
+            {group.map((point) => (
+              <CrossingRow
+                key={point.id}
+                point={point}
+                now={feed.now}
+                favourite={key === 'favourites'}
+                onToggle={() => toggleFavourite(point.id)}
+              />
+            ))}
+          </Section>
+        ))}
+        <Sources withEQueue={points.some(({ eQueue }) => eQueue)} />
+      </ScrollView>
+    </>
+  );
+}
+
+export function BorderScreen() {
+  const t = useStrings(strings);
+  const feed = useFeed('border', () => api.call(getBorder, {}));
+  return (
+    <FeedScreen title={t.title} feed={feed}>
+      {(points) => <Crossings points={points} feed={feed} />}
+    </FeedScreen>
+  );
+}

@@ -1,0 +1,5 @@
+export { Credit } from './Credit';
+export { FeedScreen } from './FeedScreen';
+export { FeedStatus } from './FeedStatus';
+export { formatDated, strings as feedStrings } from './strings';
+export { useFeed, type Feed } from './useFeed';
