@@ -55,7 +55,8 @@ export function useFeed<Row>(name: string, fetchRows: () => Promise<Row[]>): Fee
     setRefreshing(true);
     const result = await refetch();
     setRefreshing(false);
-    toast(currentStrings(strings)[result.isError ? 'unreachable' : 'refreshed']);
+    const t = currentStrings(strings);
+    if (result.data?.length) toast(result.isError ? t.saved : t.refreshed);
   }
 
   return { rows: data, failed: isError, refreshing, refresh: () => void refresh(), now };

@@ -52,7 +52,12 @@ export function feedEndpoints(feed: FeedName) {
       method: 'POST',
       path: `${path}/imports`,
       request: z.object({}),
-      reply: z.object({ added: z.int(), changed: z.int(), same: z.int() }),
+      reply: z.object({
+        added: z.int(),
+        changed: z.int(),
+        same: z.int(),
+        ignoredColumns: z.array(z.string()),
+      }),
     }),
   };
 }

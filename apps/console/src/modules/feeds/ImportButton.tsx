@@ -17,7 +17,10 @@ import { useFeedView } from './feedViews.ts';
 
 function ImportDialog({ onClose }: { onClose: () => void }) {
   const { feed, fields, importAdvice } = useFeedView();
-  const [outcome, setOutcome] = useState<{ severity: 'info' | 'success' | 'error'; text: string }>();
+  const [outcome, setOutcome] = useState<{
+    severity: 'info' | 'success' | 'warning' | 'error';
+    text: string;
+  }>();
   const refresh = useRefresh();
   const logoutIfDenied = useLogoutIfAccessDenied();
 
@@ -26,11 +29,20 @@ function ImportDialog({ onClose }: { onClose: () => void }) {
     if (!file) return;
     setOutcome({ severity: 'info', text: 'Надсилаємо…' });
     try {
-      const { added, changed, same } = await staffApi.upload(feedEndpoints(feed).import, {}, file);
-      setOutcome({
-        severity: 'success',
-        text: `Додано: ${added}. Виправлено: ${changed}. Без змін: ${same}.`,
-      });
+      const { added, changed, same, ignoredColumns } = await staffApi.upload(
+        feedEndpoints(feed).import,
+        {},
+        file,
+      );
+      const text = `Додано: ${added}. Виправлено: ${changed}. Без змін: ${same}.`;
+      setOutcome(
+        ignoredColumns.length > 0
+          ? {
+              severity: 'warning',
+              text: `${text}\nПропущено невідомі стовпці: ${ignoredColumns.join(', ')}.`,
+            }
+          : { severity: 'success', text },
+      );
       refresh();
     } catch (error) {
       if (!(await logoutIfDenied(error))) setOutcome({ severity: 'error', text: (error as Error).message });

@@ -8,7 +8,7 @@ import { Empty, FilterBar, List, SearchField, Section, Stack, Text, type ListHan
 import { CameraRow } from './CameraRow';
 import { OrderChoice } from './OrderChoice';
 import { strings } from './strings';
-import { useWhereabouts } from './useWhereabouts';
+import type { Whereabouts } from './useWhereabouts';
 
 const TYPES = ['fixed', 'average'] as const;
 const MINISTRY_PAGE =
@@ -30,13 +30,18 @@ function Source() {
   );
 }
 
-export function CameraList({ cameras, feed }: { cameras: Camera[]; feed: Feed<Camera> }) {
+interface Props {
+  cameras: Camera[];
+  feed: Feed<Camera>;
+  whereabouts: Whereabouts;
+}
+
+export function CameraList({ cameras, feed, whereabouts }: Props) {
   const t = useStrings(strings);
   const { all, nothingFound } = useStrings(common);
   const list = useRef<ListHandle<Camera>>(null);
   const [query, setQuery] = useState('');
   const [type, setType] = useState<Camera['type'] | 'all'>('all');
-  const whereabouts = useWhereabouts();
   const { position } = whereabouts;
 
   const ordered = useMemo(
@@ -53,11 +58,6 @@ export function CameraList({ cameras, feed }: { cameras: Camera[]; feed: Feed<Ca
   function filter(text: string) {
     setQuery(text);
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  }
-
-  function refresh() {
-    feed.refresh();
-    if (position) whereabouts.find();
   }
 
   return (
@@ -79,7 +79,7 @@ export function CameraList({ cameras, feed }: { cameras: Camera[]; feed: Feed<Ca
         keyExtractor={({ id }) => id}
         renderItem={renderCamera}
         refreshing={feed.refreshing}
-        onRefresh={refresh}
+        onRefresh={feed.refresh}
         ListHeaderComponent={
           <>
             <Stack padded gap="s" style={{ paddingBottom: 0 }}>

@@ -17,7 +17,7 @@ afterAll(() => server.close());
 test('rows correct what they describe and add the rest; a figure left out is unknown', async () => {
   const csv =
     'Черги\n\nПункт пропуску;Країна;Вантажівки;Станом на\nягодин;;1 250;02.07.2026 9:05\nНове – Інше;Молдова;0;2026-07-02T06:00:00Z\n';
-  expect(await send('border', csv)).toEqual({ added: 1, changed: 1, same: 0 });
+  expect(await send('border', csv)).toEqual({ added: 1, changed: 1, same: 0, ignoredColumns: [] });
   expect(await server.border()).toMatchObject([
     {
       name: 'Ягодин – Дорогуськ',
@@ -32,6 +32,7 @@ test('rows correct what they describe and add the rest; a figure left out is unk
     added: 0,
     changed: 0,
     same: 2,
+    ignoredColumns: [],
   });
 });
 
@@ -55,17 +56,22 @@ test('a workbook’s date is Kyiv time', async () => {
 test('a camera is found by its place, and an empty cell changes nothing', async () => {
   const csv =
     'Широта;Довгота;Дорога;Обмеження;Тип\n50,4001;30,5;;70 км/год;\n49;32;m 5 Схід;;Середня швидкість';
-  expect(await send('cameras', csv)).toEqual({ added: 1, changed: 1, same: 0 });
+  expect(await send('cameras', csv)).toEqual({ added: 1, changed: 1, same: 0, ignoredColumns: [] });
   expect(await server.cameras()).toMatchObject([
     { road: 'вул. Тиха', lat: 50.4, speedLimit: 70 },
     { road: 'М-05 Схід', type: 'average', speedLimit: null },
   ]);
 });
 
+test('names the columns that it did not use, and drops control characters', async () => {
+  const { ignoredColumns } = await send('cameras', 'lat,lon,note,Обмеженя\n49,32,Біля мосту\0,90');
+  expect(ignoredColumns).toEqual(['Обмеженя']);
+  expect((await server.cameras())[1]).toMatchObject({ note: 'Біля мосту', speedLimit: null });
+});
+
 test.each([
   ['border', '', /Немає рядка з назвами/],
   ['border', 'name,cars\n', /немає рядків/],
-  ['border', 'name,cars,Вантажівкі\nЯгодин,1,2', /Невідомий стовпець «Вантажівкі»/],
   ['border', 'name,cars\nЯгодин,5', /Рядок 2\. «Станом на»/],
   [
     'border',

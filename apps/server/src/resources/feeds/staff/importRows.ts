@@ -24,7 +24,7 @@ export async function importRows<Entry extends FeedValues>(
   bytes: Buffer,
   by: string,
 ) {
-  const fileRows = await readRows(feed, bytes);
+  const { fileRows, ignoredColumns } = await readRows(feed, bytes);
   return changeRows(store, feed, (rows) => {
     const counts = { added: 0, changed: 0, same: 0 };
     const known = Array.from(rows.values(), ({ entry }) => entry);
@@ -42,6 +42,6 @@ export async function importRows<Entry extends FeedValues>(
       }
     }
     if (faults.length > 0) throw badRows(['Нічого не імпортовано.', ...faults].join('\n'));
-    return counts;
+    return { ...counts, ignoredColumns };
   });
 }

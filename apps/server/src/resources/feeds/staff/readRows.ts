@@ -14,13 +14,12 @@ export interface FileRow {
 
 const UNKNOWN = /^([-–—?]|невідомо|unknown|null|n\/a|н\/д)$/i;
 const GARBLED = /\uFFFD|\?{3}|[ЂЃѓЉЊЌЋЏђљњќћџЎўЈјЅѕ]|[ÐÑ][\u0080-\u00bf]/;
-const ROW_NUMBER = /^(№|n|id|)$/;
 
 const tidy = (cell = '') =>
   cell
     .normalize()
     .replace(/[\u200b\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 const plain = (heading: string) => fold(tidy(heading)).replace(/[\s_:*-]/g, '');
 
@@ -34,7 +33,7 @@ function fieldFinder<Entry extends FeedValues>({ columns }: Feed<Entry>) {
 export async function readRows<Entry extends FeedValues>(
   feed: Feed<Entry>,
   bytes: Buffer,
-): Promise<FileRow[]> {
+): Promise<{ fileRows: FileRow[]; ignoredColumns: string[] }> {
   const fieldOf = fieldFinder(feed);
   const table = await readSheet(bytes, (row) => row.filter(fieldOf).length >= 2);
   const known = Object.values(feed.columns)
@@ -45,10 +44,6 @@ export async function readRows<Entry extends FeedValues>(
   const header = table.sheet[table.headerAt] ?? [];
   const fields = header.map(fieldOf);
   header.forEach((heading, at) => {
-    // A mistyped heading would otherwise drop its column without a word.
-    if (!fields[at] && !ROW_NUMBER.test(plain(heading))) {
-      throw badRows(`Невідомий стовпець «${tidy(heading).slice(0, 40)}». Можливі такі: ${known}`);
-    }
     if (fields[at] && fields.indexOf(fields[at]) < at) throw badRows(causes.columnTwice(heading).uk);
   });
 
@@ -72,5 +67,11 @@ export async function readRows<Entry extends FeedValues>(
     .filter(({ cells }) => cells.some(Boolean) && cells.some((cell, at) => cell !== tidy(header[at])));
   if (rows.length === 0) throw badRows('Під назвами стовпців немає рядків');
   if (rows.length > MAX_CORRECTIONS) throw badRows(`У файлі може бути не більше ${MAX_CORRECTIONS} рядків`);
-  return rows.map(({ cells, line }) => ({ line, values: () => valuesOf(cells) }));
+  return {
+    fileRows: rows.map(({ cells, line }) => ({ line, values: () => valuesOf(cells) })),
+    ignoredColumns: header
+      .filter((heading) => !fieldOf(heading))
+      .map(tidy)
+      .filter(Boolean),
+  };
 }
