@@ -114,7 +114,17 @@ const STANDINGS = [
   ['grace', true, { expiresAt: inDays(-2.9) }],
 ] as const;
 
-const TOOLS = ['shifts', 'drafts', 'draft', 'vin', 'calculator', 'checklist', 'standards'];
+const TOOLS = [
+  'shifts',
+  'drafts',
+  'draft',
+  'vin',
+  'calculator',
+  'checklist',
+  'standards',
+  'border',
+  'cameras',
+];
 
 test('every gate, for free, trial, paid, grace and expired', async ({ page }) => {
   const inEachStanding = async (gate, check) => {

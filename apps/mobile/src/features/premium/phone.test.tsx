@@ -135,6 +135,15 @@ test('restoring tells having nothing from not being able to look', async () => {
   expect(await restore(billing)).toBe('unreachable');
 });
 
+test.each(['pending', 'on-hold', 'paused'])(
+  'restoring does not deny a subscription that is %s',
+  async (state) => {
+    storeLists('7');
+    serverSays(state);
+    expect([await restore(billing), hasPremium()]).toEqual([null, false]);
+  },
+);
+
 test('the phone’s store is offered only if the server can check its receipts', async () => {
   call.mockResolvedValueOnce({ stores: [] }).mockResolvedValueOnce({ stores: ['google', 'apple'] });
   expect([(await openShop()).seller, (await openShop()).seller]).toEqual([null, billing]);

@@ -1,5 +1,5 @@
 import { listStores } from '@traffic-law/api/purchases';
-import { PLANS } from '@traffic-law/core/entitlement';
+import { isOver, PLANS } from '@traffic-law/core/entitlement';
 import { api } from '../../../data/api';
 import { cachedEntitlement, hasPremium } from '../../../data/premium';
 import { billing } from '../../../platform/billing';
@@ -24,13 +24,16 @@ export async function openShop(): Promise<Shop> {
 /** What to tell the user, where the entitlement itself does not say it. */
 export type Outcome = 'refused' | 'awaitingApproval' | 'nothingToRestore' | 'unreachable' | null;
 
+/** The server's last answer names a subscription that is active, pending, paused or on hold. */
+const isSubscribed = () => !isOver(cachedEntitlement.get()?.state ?? 'unknown');
+
 export async function buy(seller: Billing, offer: Offer): Promise<Outcome> {
   const checkout = await seller.buy(offer).catch(() => ({ status: 'refused' as const }));
   if (checkout.status === 'refused') return 'refused';
   if (checkout.status === 'pending') return 'awaitingApproval';
   if (checkout.status === 'bought') await keepReceipt(checkout.receipt);
   if (!(await checkUntilSettled())) return checkout.status === 'bought' ? null : 'unreachable';
-  return hasPremium() || cachedEntitlement.get()?.state === 'pending' ? null : 'refused';
+  return isSubscribed() ? null : 'refused';
 }
 
 export async function restore(seller: Billing | null): Promise<Outcome> {
@@ -39,7 +42,7 @@ export async function restore(seller: Billing | null): Promise<Outcome> {
     () => false,
   );
   const answered = await checkUntilSettled();
-  if (hasPremium()) return null;
+  if (hasPremium() || (answered && isSubscribed())) return null;
   return synced && answered ? 'nothingToRestore' : 'unreachable';
 }
 

@@ -6,6 +6,7 @@ import { common } from '../../../i18n/common';
 import { go } from '../../../navigation/go';
 import type { ScreenProps } from '../../../navigation/routes';
 import { List, Loaded, Screen, Section, Stack, Text } from '../../../ui';
+import { AdBanner } from '../../premium';
 import { DeadEnd } from '../DeadEnd';
 import { knownIn, useBanks, useKnown } from '../packQueries';
 import { shared } from '../strings';
@@ -70,7 +71,7 @@ export function BankScreen({ params }: ScreenProps<'Bank'>) {
   const t = useStrings(strings);
   const { tabs } = useStrings(common);
   return (
-    <Screen title={tabs.Tests} scroll={false}>
+    <Screen title={tabs.Tests} scroll={false} footer={<AdBanner />}>
       <Loaded query={useBanks()}>
         {(banks) => {
           const bank = banks.find(({ id }) => id === params.id);

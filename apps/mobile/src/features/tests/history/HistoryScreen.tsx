@@ -5,6 +5,7 @@ import { useRecords } from '../../../data/personal';
 import { useStrings } from '../../../i18n';
 import { go } from '../../../navigation/go';
 import { Button, List, Loaded, Row, Screen, Section, Stack } from '../../../ui';
+import { AdBanner } from '../../premium';
 import { ProgressRow } from '../banks/ProgressRow';
 import { DeadEnd } from '../DeadEnd';
 import { attempts, isExam, progress } from '../records';
@@ -60,7 +61,7 @@ export function HistoryScreen() {
   const s = useStrings(shared);
   const [limit, setLimit] = useState(PAGE);
   return (
-    <Screen title={s.history} scroll={false}>
+    <Screen title={s.history} scroll={false} footer={<AdBanner />}>
       <Loaded query={useRecords(attempts, { limit })}>
         {(latest) => {
           const finished = latest.filter(({ finishedAt }) => finishedAt !== null);

@@ -3,6 +3,7 @@ import { useRecords } from '../../../data/personal';
 import { useStrings } from '../../../i18n';
 import { go } from '../../../navigation/go';
 import { Button, IconButton, List, Loaded, Row, Screen, Section, Stack, Text } from '../../../ui';
+import { AdBanner } from '../../premium';
 import { DeadEnd } from '../DeadEnd';
 import { useDoubts } from '../packQueries';
 import { isMistake, MISTAKES, progress, type Mistake } from '../records';
@@ -50,7 +51,7 @@ function Mistakes({ mistakes }: { mistakes: Mistake[] }) {
 export function MistakesScreen() {
   const s = useStrings(shared);
   return (
-    <Screen title={s.mistakes} scroll={false}>
+    <Screen title={s.mistakes} scroll={false} footer={<AdBanner />}>
       <Loaded query={useRecords(progress, MISTAKES)}>
         {(records) => <Mistakes mistakes={records.filter(isMistake)} />}
       </Loaded>
