@@ -4,12 +4,13 @@ import { z } from 'zod';
 import { drafts } from '../features/drafts/store';
 import { bookmarks, notes } from '../features/notes/records';
 import { shiftOverrides, shiftPatterns } from '../features/shifts/records';
+import { attempts, progress } from '../features/tests/records';
 
 const texts = z.array(z.string());
 
 /** All that is the user's own: what an export holds, and what sync can show. A test keeps the list whole. */
 export const personalData: Catalogue = {
-  collections: [notes, bookmarks, shiftPatterns, shiftOverrides, drafts],
+  collections: [notes, bookmarks, shiftPatterns, shiftOverrides, drafts, attempts, progress],
   settings: {
     theme: z.enum(['system', 'light', 'dark']),
     language: z.enum(['system', 'uk', 'en']),
@@ -17,6 +18,7 @@ export const personalData: Catalogue = {
     pinnedActs: texts,
     recentlyRead: texts,
     recentQueries: texts,
+    favouriteCrossings: texts,
     signalDrafts: z.record(
       z.string(),
       z.object({ type: z.enum(SIGNAL_TYPES), reference: z.string(), text: z.string() }),
@@ -37,8 +39,12 @@ export const personalData: Catalogue = {
 /** The collections and preferences that belong to one device or one purchase, and never leave it. */
 export const deviceOnly = [
   'entitlement',
-  'downloadedPack',
+  'entitlementClock',
+  'receipts',
+  'changesSeen',
+  // Consent is given on each device.
   'noticeAccepted',
+  'personalisedAds',
   'usesICloud',
   'syncInstallation',
   // The server knows a signal by the device that sent it.
