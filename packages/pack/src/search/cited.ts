@@ -42,5 +42,6 @@ export async function findCited(db: Sql, catalogue: Catalogue, citation: Citatio
     return [{ doc, part: readings[rank]?.part ?? null, likelihood }];
   });
   cited.sort((a, b) => b.likelihood - a.likelihood);
-  return cited.slice(0, cited.filter(({ likelihood }) => likelihood >= 0).length + MOST_FOLLOWERS);
+  const distinct = cited.filter(({ doc }, at) => cited.findIndex((other) => other.doc === doc) === at);
+  return distinct.slice(0, distinct.filter(({ likelihood }) => likelihood >= 0).length + MOST_FOLLOWERS);
 }

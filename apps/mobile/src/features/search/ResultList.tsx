@@ -1,37 +1,43 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { usePack } from '../../data/pack';
 import { useStrings } from '../../i18n';
-import { Button, GUTTER, List, Section, space, Span, Text, type ListHandle } from '../../ui';
+import { Button, GUTTER, Section, space, Span, Text } from '../../ui';
 import { arrange, type Line } from './arrange';
 import { ResultRow } from './ResultRow';
 import type { Results } from './results';
 import { strings } from './strings';
+import { useGrowingList } from './useGrowingList';
 
 const NONE: string[] = [];
 
 export function ResultList({ results, onOpen }: { results: Results; onOpen: () => void }) {
   const t = useStrings(strings);
   const { acts } = usePack();
-  const list = useRef<ListHandle<Line>>(null);
   const [unfolded, setUnfolded] = useState({ results, actIds: NONE });
   const opened = unfolded.results === results ? unfolded.actIds : NONE;
   const lines = useMemo(() => arrange(results.answer, opened), [results, opened]);
   const { corrected } = results.answer;
+  const { count, scrollProps } = useGrowingList(results);
 
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [results]);
-
-  const renderLine = ({ item }: { item: Line }) => {
+  const renderLine = (item: Line) => {
     switch (item.type) {
       case 'heading':
-        return <Section title={t[item.title]} />;
+        return <Section key={item.key} title={t[item.title]} />;
       case 'act':
-        return <Section title={acts.get(item.actId)?.shortName ?? item.actId} aside={t.found(item.count)} />;
+        return (
+          <Section
+            key={item.key}
+            title={acts.get(item.actId)?.shortName ?? item.actId}
+            aside={t.found(item.count)}
+          />
+        );
       case 'hit':
-        return <ResultRow results={results} match={item.match} onOpen={onOpen} />;
+        return <ResultRow key={item.key} results={results} match={item.match} onOpen={onOpen} />;
       case 'more':
         return (
           <Button
+            key={item.key}
             kind="plain"
             label={t.more(item.count)}
             style={styles.more}
@@ -42,25 +48,19 @@ export function ResultList({ results, onOpen }: { results: Results; onOpen: () =
   };
 
   return (
-    <List
-      ref={list}
-      data={lines}
-      renderItem={renderLine}
-      keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
-      keyboardDismissMode="on-drag"
-      ListHeaderComponent={
-        corrected ? (
-          <Text role="status" color="muted" style={styles.corrected}>
-            {t.corrected} <Span color="ink">«{corrected}»</Span>
-          </Text>
-        ) : null
-      }
-    />
+    <ScrollView {...scrollProps} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {corrected && (
+        <Text role="status" color="muted" style={styles.corrected}>
+          {t.corrected} <Span color="ink">«{corrected}»</Span>
+        </Text>
+      )}
+      {lines.slice(0, count).map(renderLine)}
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingBottom: space.xxl },
   corrected: { paddingHorizontal: GUTTER, paddingTop: space.m },
   more: { alignSelf: 'flex-start' },
 });

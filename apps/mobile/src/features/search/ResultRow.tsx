@@ -4,12 +4,14 @@ import { isExtra, type ExtraKind, type Match } from '@traffic-law/pack/search';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useStrings } from '../../i18n';
-import { MarkedText, useCitation } from '../../law';
-import { GUTTER, space, Span, Text, Touchable, useColors } from '../../ui';
+import { MarkedText, SignPicture, useCitation } from '../../law';
+import { GUTTER, space, Span, Text, Touchable, useColors, useLargeText } from '../../ui';
 import { openHit } from './openHit';
 import type { Result, Results } from './results';
 import { strings } from './strings';
 import { useResult } from './useResults';
+
+const PICTURE_SIZE = 64;
 
 function useSource({ kind, id, part, restsOn, penalties, offence }: Result): string {
   const t = useStrings(strings);
@@ -67,16 +69,21 @@ interface ResultRowProps {
 /** Where it is, what it is called, the words that answer, and what it costs. */
 export const ResultRow = memo(function ResultRow({ results, match, onOpen }: ResultRowProps) {
   const colors = useColors();
+  const largeText = useLargeText();
   const result = useResult(results, match);
   if (!result) return <View style={styles.unread} />;
+  const pictured = result.kind === 'sign' || result.kind === 'marking';
   const open = () => {
     onOpen();
     openHit(result);
   };
   return (
     <Touchable testID="result" onPress={open} style={styles.row}>
-      <View style={[styles.words, { borderColor: colors.rule }]}>
-        <Words result={result} />
+      <View style={[styles.content, !largeText && styles.beside, { borderColor: colors.rule }]}>
+        {pictured && <SignPicture id={result.id} size={PICTURE_SIZE} />}
+        <View style={styles.words}>
+          <Words result={result} />
+        </View>
       </View>
     </Touchable>
   );
@@ -84,7 +91,9 @@ export const ResultRow = memo(function ResultRow({ results, match, onOpen }: Res
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: GUTTER },
-  words: { gap: space.xs, paddingVertical: space.m, borderBottomWidth: 1 },
-  // About a row's height, so that the list reads only the rows in sight.
+  content: { gap: space.m, paddingVertical: space.m, borderBottomWidth: 1 },
+  beside: { flexDirection: 'row' },
+  words: { flexGrow: 1, flexShrink: 1, gap: space.xs },
+  // About a row's height, so that the list does not jump when the row is read.
   unread: { minHeight: 150 },
 });

@@ -23,11 +23,11 @@ export interface Results {
   query: string;
   collection: SearchCollection | null;
   answer: Answer;
-  /** Those of the first screen, by document. The rest are read as they scroll into sight. */
+  /** Those of the first screen, by document. The rest are read once typing pauses. */
   ready: Map<number, Result>;
 }
 
-const FIRST_SCREEN = 7;
+const FIRST_SCREEN = 3;
 
 async function withPenalties(db: Sql, hit: Hit): Promise<Result> {
   const all = hit.punishes && hit.inForce && !isExtra(hit) ? await getProvisionPenalties(db, hit.id) : [];
