@@ -56,6 +56,13 @@ describeWith(['corpus'], 'on the corpus', ({ corpus }) => {
     expect(await find('поліція ')).toEqual(await find('поліції '));
   });
 
+  test('an act’s name offers the act first, and Russian fillers are not corrected', async () => {
+    const { extras, provisions } = await search.find('закон про поліцію');
+    expect(extras[0]).toMatchObject({ kind: 'act', actId: '580-19' });
+    expect(extras[0].score).toBeGreaterThan(provisions[0].score);
+    expect((await search.find('что будет если без страховки')).corrected).toBeNull();
+  });
+
   test('a number that acts share offers each', async () => {
     expect((await find('185')).slice(0, 2).sort()).toEqual(['kk:185', 'kupap:185']);
     expect((await find('1.1')).slice(0, 3).sort()).toEqual(['marking:1.1', 'pdr:1.1', 'sign:1.1']);
@@ -64,6 +71,11 @@ describeWith(['corpus'], 'on the corpus', ({ corpus }) => {
   test.each([
     ['сзч', 'kk:407', null],
     ['дезертирство', 'kk:408', null],
+    ['п’яний за кермом', 'kupap:130', '1'],
+    ['130 1', 'kupap:130', '1'],
+    ['210 1 купап', 'kupap:210-1', null],
+    ['cn 130 x 1', 'kupap:130', '1'],
+    ['ст 35 зу про нп', '580-19:35', null],
     ['130 ч1', 'kupap:130', '1'],
     ['не пристебнувся', 'kupap:121', '5'],
   ])('«%s» names a part only if it means one', async (query, id, part) =>

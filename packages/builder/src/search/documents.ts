@@ -84,17 +84,18 @@ function ofProvision(provision: Provision, act: LawAct, phrases: Phrases[], extr
 /** Where the pack lacks an offence's article, the offence answers to the article's number and phrases. */
 function ofExtra(extra: Extra, phrases: Phrases[], standsAlone: boolean): SearchDocument {
   const { kind, id, restsOn, title, collection, paragraphs } = extra;
-  const cited = kind === 'offence' && restsOn ? parseRef(restsOn) : null;
+  const cited = kind !== 'memo' && restsOn ? parseRef(restsOn) : null;
+  const inStead = standsAlone && kind === 'offence';
   const own = phrases.filter(({ part }) => !part || part === cited?.part);
   return {
-    shelf: { kind, collection, actId: restsOn && actIdOf(restsOn) },
+    shelf: { kind, collection, actId: restsOn ? actIdOf(restsOn) : id },
     id,
     restsOn,
     title,
-    numbers: cited && standsAlone ? [cited.number] : [],
-    prior: kind === 'offence' ? 0.3 + 0.1 * Math.max(0, ...own.map(({ weight }) => weight)) : 0.5,
+    numbers: cited && inStead ? [cited.number] : [],
+    prior: cited ? 0.3 + 0.1 * Math.max(0, ...own.map(({ weight }) => weight)) : 0.5,
     flags: kind === 'offence' ? PUNISHES : 0,
-    labels: [...extraLabels(extra, null), ...(cited && standsAlone ? own.flatMap(phraseLabels) : [])],
+    labels: [...extraLabels(extra, null), ...(cited && inStead ? own.flatMap(phraseLabels) : [])],
     context: { act: '', offence: 'штраф', fabula: 'фабула', memo: 'пам’ятка' }[kind],
     paragraphs,
   };

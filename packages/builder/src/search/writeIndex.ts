@@ -1,3 +1,4 @@
+import type { NamedAct } from '@traffic-law/core/citation';
 import { soundOf } from '@traffic-law/core/query';
 import {
   encodePostings,
@@ -5,12 +6,12 @@ import {
   SEARCH_SCHEMA,
   type Expression,
   type Related,
-  type SearchAct,
 } from '@traffic-law/pack/search';
 import type Database from 'better-sqlite3';
 import type { BuildContext } from '../context/index.ts';
 import type { SearchDocument } from './documents.ts';
 import { windowSizeOf } from './invert.ts';
+import { namesOf } from './namesOf.ts';
 import type { Meanings, Terms } from './terms.ts';
 
 const rounded = (value: number) => Math.round(value * 100) / 100;
@@ -36,17 +37,7 @@ function writeDocuments({ db, acts }: BuildContext, documents: readonly SearchDo
     ];
   });
 
-  const named = [...acts.values()].map(({ id, nreg, title, shortName, aliases }): SearchAct => ({
-    id,
-    shortName,
-    // The long titles of orders name their subjects, and nobody cites by them.
-    names: [
-      shortName,
-      ...aliases,
-      ...(title.length < 130 && !/\d/.test(title) ? [title] : []),
-      ...(/^\d+-\d\d$/.test(nreg) ? [nreg] : []),
-    ],
-  }));
+  const named = [...acts.values()].map((act): NamedAct => ({ id: act.id, names: namesOf(act) }));
   db.prepare('INSERT INTO search_info VALUES (?, ?, ?)').run(
     `[${[...shelves.keys()].join()}]`,
     JSON.stringify(named),

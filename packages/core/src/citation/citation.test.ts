@@ -22,7 +22,6 @@ test.each([
   ['122 - 4', undefined, '122-4', null],
   ['ст. 122(4) кпап', 'kupap', '122-4', null],
   ['210 прим купап', 'kupap', '210-1', null],
-  ['210 1 купап', 'kupap', '210-1', null],
   ['п 1 ст 247 купап', 'kupap', '247', null],
   ['п. 12,4 пдр', 'pdr', '12.4', null],
   ['п.2.1 а правил дорожнього руху', 'pdr', '2.1', null],
@@ -53,12 +52,18 @@ test.each([
   ['1.1', null],
 ])('%s cites the kind %s', (query, kind) => expect(read(query)).toMatchObject({ kind, firm: true }));
 
+test('a dotted point has no reading as a part', () => {
+  expect(read('12.4').readings.map(({ part }) => part)).toEqual([null, null]);
+});
+
 test('an unclear number has several readings', () => {
   expect(read('130.1').readings).toEqual([
     { number: '130.1', part: null },
     { number: '130-1', part: null },
     { number: '130', part: '1' },
   ]);
+  expect(read('210 1 купап').readings).toContainEqual({ number: '210-1', part: null });
+  expect(read('ст 12.1').readings).toContainEqual({ number: '12', part: '1' });
   expect(read('1224').readings).toContainEqual({ number: '122-4', part: null });
 });
 

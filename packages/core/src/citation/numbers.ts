@@ -37,6 +37,7 @@ const NUMERALS = [
   'xv',
 ];
 const MOST_PARTS = 20;
+const ROAD_RULES_SECTIONS = 34;
 
 export const roleOf = (word: string): Role | undefined => MARKERS.find(([marker]) => marker.test(word))?.[1];
 
@@ -65,7 +66,7 @@ export function markNumbers(typed: readonly string[]): MarkedNumbers {
     const pictured = role === 'sign' || role === 'marking';
     const places = pictured ? [...free] : [at + step, at - step];
     const place = places.find(
-      (near) => isFreeNumber(near) && (!pictured || /^\d\D\d/.test(tokens[near] ?? '')),
+      (near) => isFreeNumber(near) && (!pictured || /^\d\D\d/.test(tokens.slice(near, near + 2).join())),
     );
     if (!role || place === undefined) continue;
     marked[role] ??= tokens[place];
@@ -82,7 +83,8 @@ function spellingsOf(number: string, part: string | null): Reading[] {
   const numbers = [number, pieces.join('-'), pieces.join('.')];
   if (/^\d{4,5}$/.test(number)) numbers.push(`${number.slice(0, 3)}-${number.slice(3)}`);
   const readings = [...new Set(numbers)].map((spelling) => ({ number: spelling, part }));
-  if (pieces.length < 2 || part) return readings;
+  const isDottedPoint = number.includes('.') && Number(pieces[0]) <= ROAD_RULES_SECTIONS;
+  if (pieces.length < 2 || part || isDottedPoint || Number(pieces.at(-1)) >= MOST_PARTS) return readings;
   return [...readings, { number: pieces.slice(0, -1).join('-'), part: pieces.at(-1) ?? null }];
 }
 
@@ -96,13 +98,14 @@ export function readNumbers({ marked, bare }: MarkedNumbers): {
   const isItem = Number(marked.point) <= MOST_PARTS && parseInt(bare[0] ?? '', 10) > MOST_PARTS;
   const kind = named ?? (marked.point && !isItem ? 'point' : null);
   const [first, ...others] = [...(kind ? [marked[kind] ?? ''] : []), ...bare];
-  if (!first) return { kind, readings: [] };
+  // The points of «розділ 15» are those that begin so.
+  if (!first) return { kind, readings: marked.section ? [{ number: marked.section, part: null }] : [] };
 
   const swapped = Number(first) <= MOST_PARTS && parseInt(marked.part ?? '', 10) > MOST_PARTS;
   const [number, part] = swapped ? [marked.part ?? '', first] : [first, marked.part ?? null];
-  const readings = spellingsOf(number, part);
+  const readings = spellingsOf(kind === 'article' ? number.replace('.', '/') : number, part);
   const tail = others.filter((other) => Number(other) <= MOST_PARTS * 2).slice(0, 2);
-  if (tail.length) readings.unshift(...spellingsOf([number, ...tail].join('-'), part));
+  if (tail.length) readings.unshift(...spellingsOf([number, ...tail].join('/'), part));
   const numeral = NUMERALS[Number(marked.section) - 1]?.toUpperCase();
   if (numeral)
     readings.unshift(

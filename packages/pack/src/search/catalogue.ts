@@ -1,6 +1,6 @@
-import { indexActNames, type ActNames } from '@traffic-law/core/citation';
+import { indexActNames, type ActNames, type NamedAct } from '@traffic-law/core/citation';
 import { queryOne, type Sql } from '../sql/index.ts';
-import { DOCUMENT_BYTES, EXTRA_KINDS, type SearchAct, type Shelf } from './schema.ts';
+import { DOCUMENT_BYTES, EXTRA_KINDS, type Shelf } from './schema.ts';
 
 export const isExtra = ({ kind }: Pick<Shelf, 'kind'>): boolean =>
   EXTRA_KINDS.some((extra) => extra === kind);
@@ -12,7 +12,7 @@ export class Catalogue {
 
   constructor(
     private readonly shelves: readonly Shelf[],
-    readonly acts: readonly SearchAct[],
+    acts: readonly NamedAct[],
     private readonly bytes: Uint8Array,
   ) {
     this.size = bytes.length / DOCUMENT_BYTES;
@@ -47,9 +47,5 @@ export async function readCatalogue(db: Sql): Promise<Catalogue> {
     'SELECT shelves, acts, documents FROM search_info',
   );
   if (!row) throw new Error('The pack has no search index');
-  return new Catalogue(
-    JSON.parse(row.shelves) as Shelf[],
-    JSON.parse(row.acts) as SearchAct[],
-    row.documents,
-  );
+  return new Catalogue(JSON.parse(row.shelves) as Shelf[], JSON.parse(row.acts) as NamedAct[], row.documents);
 }

@@ -27,7 +27,7 @@ export async function findCited(db: Sql, catalogue: Catalogue, citation: Citatio
   const pictured = kind === 'sign' || kind === 'marking';
   const cited = rows.flatMap(({ number, doc }): CitedDocument[] => {
     const shelf = catalogue.shelf(doc);
-    const actRank = act?.actIds.indexOf(shelf.actId ?? '') ?? -1;
+    const actRank = act?.actIds.indexOf(shelf.actId) ?? -1;
     const rank = readings.findIndex((reading) => reading.number === number);
     if ((act?.explicit && actRank < 0) || (pictured && shelf.kind !== kind)) return [];
     if (rank < 0)
@@ -35,7 +35,8 @@ export async function findCited(db: Sql, catalogue: Catalogue, citation: Citatio
 
     const isPicture = shelf.kind === 'sign' || shelf.kind === 'marking';
     const likelihood =
-      (readings.length - rank) * 2 +
+      // The number as typed comes first. Between guesses, as for «130 1», what is more sought decides.
+      (rank ? 2 - rank * 0.15 : 4) +
       (actRank < 0 ? 0 : 4 - Math.min(actRank, 3) * 0.2) +
       (shelf.kind === kind ? 1 : isPicture ? -0.15 : 0) +
       (catalogue.has(doc, NOT_IN_FORCE) ? 0 : 1 + catalogue.prior(doc));

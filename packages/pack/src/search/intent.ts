@@ -19,7 +19,7 @@ const ASKS_EXTRA: Partial<Record<Shelf['kind'], RegExp>> = { fabula: anyOf('фа
 /** What a document gains or loses by being the kind of thing that the query asks for. */
 export function intentOf(
   text: string,
-  { act }: Citation,
+  { act, rest, readings }: Citation,
   catalogue: Catalogue,
 ): (doc: number, shelf: Shelf) => number {
   const penalty = ASKS_PENALTY.test(text);
@@ -28,10 +28,11 @@ export function intentOf(
   const ofPunishing = penalty ? WEIGHTS.penalty : rule ? WEIGHTS.rule : 0;
   const ofPicture = ASKS_PICTURE.test(text) && !penalty ? WEIGHTS.picture : WEIGHTS.unaskedPicture;
   const actIds = act?.explicit ? act.actIds : [];
+  const asksForAct = !rest.length && !readings.length;
   return (doc, { kind, actId }) =>
     (catalogue.has(doc, PUNISHES) ? ofPunishing : 0) +
     (definition && catalogue.has(doc, DEFINES) ? WEIGHTS.definition : 0) +
     (kind === 'sign' || kind === 'marking' ? ofPicture : 0) +
     (ASKS_EXTRA[kind]?.test(text) ? WEIGHTS.extra : 0) +
-    (actId && actIds.includes(actId) ? WEIGHTS.act : 0);
+    (actIds.includes(actId) ? (kind === 'act' && asksForAct ? WEIGHTS.extra * 2 : WEIGHTS.act) : 0);
 }

@@ -39,7 +39,7 @@ export function rank(catalogue: Catalogue, question: Question, docs: readonly nu
   const intent = intentOf(question.text, citation, catalogue);
   const { act, rest } = citation;
   const inNamedAct = ({ actId }: Shelf) =>
-    act?.actIds.includes(actId ?? '') && rest.every((word) => act.words.includes(word));
+    act?.actIds.includes(actId) && rest.every((word) => act.words.includes(word));
 
   const matches = docs.map((doc): Match => {
     const shelf = catalogue.shelf(doc);

@@ -1,4 +1,3 @@
-import type { NamedAct } from '@traffic-law/core/citation';
 import type { Pattern } from '@traffic-law/core/query';
 import { ACT_COLLECTIONS } from '../law/index.ts';
 
@@ -34,12 +33,8 @@ export type ExtraKind = (typeof EXTRA_KINDS)[number];
 export interface Shelf {
   kind: DocumentKind;
   collection: SearchCollection;
-  /** For our own writing, the act that it rests on, if any. */
-  actId: string | null;
-}
-
-export interface SearchAct extends NamedAct {
-  shortName: string;
+  /** For our own writing, the act that it rests on. */
+  actId: string;
 }
 
 /** `search_info.documents` has these bytes for each document: its shelf (two), its prior, its flags, its count of labels. */

@@ -9,7 +9,7 @@ import { describe, type Hit } from './describe.ts';
 import { Lexicon } from './lexicon.ts';
 import { keepQuoting, mayHavePhrases } from './quotes.ts';
 import { rank, type Match } from './rank.ts';
-import type { SearchAct, SearchCollection } from './schema.ts';
+import type { SearchCollection } from './schema.ts';
 import { fillSlots } from './slots.ts';
 import { inRightAlphabet, readWords, type TypedWord } from './spelling.ts';
 
@@ -29,7 +29,6 @@ export interface Answer {
 }
 
 export interface Search {
-  acts: readonly SearchAct[];
   find(query: string, collection?: SearchCollection): Promise<Answer>;
 }
 
@@ -38,7 +37,6 @@ const MOST_MATCHES = 200;
 const isSlight = ({ word }: TypedWord) => isFiller(word) || word.length < 3;
 
 class PackSearch implements Search {
-  readonly acts: readonly SearchAct[];
   private readonly lexicon: Lexicon;
   private readonly shortlist: Shortlist;
 
@@ -46,7 +44,6 @@ class PackSearch implements Search {
     private readonly db: Sql,
     private readonly catalogue: Catalogue,
   ) {
-    this.acts = catalogue.acts;
     this.lexicon = new Lexicon(db);
     this.shortlist = new Shortlist(catalogue);
   }

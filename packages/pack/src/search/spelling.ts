@@ -1,4 +1,11 @@
-import { isFiller, isNumber, latinReadings, russianLetterReadings, wordsIn } from '@traffic-law/core/query';
+import {
+  isFiller,
+  isNumber,
+  latinReadings,
+  russianLetterReadings,
+  vaguenessOf,
+  wordsIn,
+} from '@traffic-law/core/query';
 import { completions, guess, type Guess, type Sense } from './guesses.ts';
 import type { Lexicon, Term } from './lexicon.ts';
 import { FOLLOWER_LETTERS } from './schema.ts';
@@ -23,8 +30,8 @@ export async function inRightAlphabet(lexicon: Lexicon, query: string): Promise<
     words.reduce((sum, word) => sum + (known.has(word) && !isNumber(word) ? word.length ** 2 : 0), 0),
   );
   const best = Math.max(...scores);
-  // With no whole word to go by, as in an unfinished one, the layout is the likeliest cause.
-  if (best <= 1 && !/[а-яєії]/i.test(query)) return readings[0] ?? query;
+  // Other things being equal, as with an unfinished word, the layout is the likeliest cause.
+  if ((best <= 1 || best === scores[1]) && !/[а-яєії]/i.test(query)) return readings[0] ?? query;
   return options[scores.indexOf(best)]?.text ?? query;
 }
 
@@ -96,7 +103,7 @@ export async function readWords(
         },
       ];
     }
-    if (guessesLeft-- <= 0) return [{ word, senses: [] }];
+    if (vaguenessOf(word) < 1 || guessesLeft-- <= 0) return [{ word, senses: [] }];
     const guessed = await guess(lexicon, word, last);
     const pieces = guessed.senses.length ? [] : await splitInTwo(lexicon, word);
     return pieces.length ? pieces : [{ word, ...guessed }];

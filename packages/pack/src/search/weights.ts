@@ -21,7 +21,7 @@ export const WEIGHTS = {
   definition: 0.7,
   /** An article with very many labels has one for nearly any query. */
   crowded: -0.5,
-  /** The query asks for a fabula or a memo, and this is one. */
+  /** The query asks for a fabula, a memo or an act, and this is one. */
   extra: 1,
   /** The query names the act. */
   act: 0.3,

@@ -18,7 +18,7 @@ const section = (title: 'best' | 'practical', matches: Match[]): Line[] =>
   matches.length ? [{ type: 'heading', key: title, title }, ...matches.map(hit)] : [];
 
 function byAct(matches: readonly Match[], opened: readonly string[]): Line[] {
-  const actIds = [...new Set(matches.map(({ actId }) => actId ?? ''))];
+  const actIds = [...new Set(matches.map(({ actId }) => actId))];
   return actIds.flatMap((actId): Line[] => {
     const all = matches.filter((match) => match.actId === actId);
     const whole = opened.includes(actId) || actIds.length === 1 || all.length === SHOWN_OF_ACT + 1;

@@ -1,0 +1,16 @@
+import type { LawAct } from '../law/index.ts';
+
+/** Longer titles, those of orders, name their subjects, and nobody cites by them. */
+const LONGEST_CITED_TITLE = 130;
+
+/** All that an act is cited by: «Про Національну поліцію» is also «про НП» and `580-19`. */
+export function namesOf({ nreg, title, shortName, aliases }: LawAct): string[] {
+  const [, first, second] = /^Про (.)\S+ (.)\S+$/.exec(title) ?? [];
+  return [
+    shortName,
+    ...aliases,
+    ...(title.length < LONGEST_CITED_TITLE && !/\d/.test(title) ? [title] : []),
+    ...(first && second ? [`про ${first}${second}`] : []),
+    ...(/^\d+-\d\d$/.test(nreg) ? [nreg] : []),
+  ];
+}
