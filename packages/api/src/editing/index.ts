@@ -1,2 +1,3 @@
 export * from './entries.ts';
 export * from './pictures.ts';
+export * from './fabulaGaps.ts';

@@ -1,3 +1,19 @@
+import InventoryIcon from '@mui/icons-material/Inventory2Outlined';
+import { DRAFT_JOB } from '@traffic-law/api/packs';
 import type { ConsoleModule } from '../types.ts';
+import { PackList } from './PackList.tsx';
+import { PackPage } from './PackPage.tsx';
 
-export const packs: ConsoleModule = { resources: [] };
+export const packs: ConsoleModule = {
+  resources: [
+    { name: 'packs', list: PackList, show: PackPage, icon: InventoryIcon, options: { label: 'Пакети' } },
+  ],
+  actions: { 'pack.publish': 'Публікація пакета', 'pack.rollback': 'Повернення до пакета' },
+  jobs: { [DRAFT_JOB]: 'Збирання чернетки', portal: 'Оновлення з порталу Верховної Ради' },
+  refusals: {
+    'pack-overtaken': 'Тим часом опубліковано інший пакет. Перегляньте зміни ще раз.',
+    'pack-published': 'Цей пакет уже опубліковано.',
+    'pack-without-texts': 'Пакет без текстів актів не може замінити пакет із текстами.',
+    'pack-losses': 'У пакеті бракує текстів. Підтвердьте, що так і має бути.',
+  },
+};

@@ -1,6 +1,7 @@
 import type { EntryKind } from '@traffic-law/api/editing';
 import { readContent } from '@traffic-law/builder/context';
 import { fabulaSchema } from '@traffic-law/builder/fabulas';
+import { memoSchema } from '@traffic-law/builder/memos';
 import { offenceSchema, readOffences } from '@traffic-law/builder/offences';
 import { z } from 'zod';
 import { paths } from '../../../paths.ts';
@@ -21,7 +22,7 @@ const asWritten = (folder: string) =>
 export const offenceFiles = once(() => readOffences(paths.content));
 
 export const KINDS: Record<EntryKind, { schema: z.ZodType<Fields>; inFiles: () => Fields[] }> = {
-  memos: { schema: z.looseObject({ id: z.string(), title: z.string() }), inFiles: asWritten('memos') },
+  memos: { schema: memoSchema, inFiles: asWritten('memos') },
   fabulas: { schema: fabulaSchema, inFiles: asWritten('fabulas') },
   offences: { schema: offenceSchema, inFiles: () => offenceFiles().entries },
 };

@@ -22,12 +22,13 @@ export async function tryEdit(storage: Storage, folder: string, proposal: Propos
   const others = await storage.store.collection(edits).find({ where: { id: { ne: id } } });
   const sources = await layOutSources(storage.files, folder, /^acts\//);
   const checked = new Map<string, string>();
+  const unknown = new Set<string>();
   const citeForOthers = citeLiveLaw(others);
 
   const cite: Cite = (context, ref, citer) => {
     if (!fields || editId(citer.folder, citer.entry) !== id) return citeForOthers(context, ref, citer);
     const provision = lookUp(context, ref);
-    if (provision === null) throw new Error(`${id} cites ${ref}, which does not exist`);
+    if (provision === null) unknown.add(ref);
     if (provision) checked.set(ref, fingerprintOf(provision, ref));
     return citeLiveLaw([{ id, checked: [...checked] }])(context, ref, citer);
   };
@@ -40,6 +41,7 @@ export async function tryEdit(storage: Storage, folder: string, proposal: Propos
       overrides: overridesOf(fields ? [...others, { kind, fields }] : others),
       steps: stepsCiting(cite, LAST_STEP),
     });
+    if (unknown.size > 0) return { fault: `The law's text has no ${[...unknown].join(', ')}` };
     const warnings = report.findings
       .filter(({ step, entry, level }) => level === 'warning' && editId(step, entry ?? '') === id)
       .map(({ message }) => message);

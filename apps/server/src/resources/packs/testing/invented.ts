@@ -25,7 +25,19 @@ export const inventedCode = (asOf: string, fine: string, ...more: string[]): str
     ...more,
   ]);
 
-export async function writeCorpus(folder: string, pages: string[]): Promise<string> {
+export const inventedRoadRules = (): string =>
+  inventedPage('1306-2001-п', '2024-01-01', [
+    'ПРАВИЛА ДОРОЖНЬОГО РУХУ',
+    '1. ЗАГАЛЬНІ ПОЛОЖЕННЯ',
+    '1.1. Хмари пливуть праворуч.',
+    '33. ДОРОЖНІ ЗНАКИ',
+    '1. Небесні знаки',
+    '1.1 “Змій”.',
+    '1.2 “Куля”.',
+    '1.3 “Дощ”.',
+  ]);
+
+async function writeCorpus(folder: string, pages: string[]): Promise<string> {
   await mkdir(join(folder, 'acts'), { recursive: true });
   for (const [at, page] of pages.entries()) await writeFile(join(folder, 'acts', `${at}.html`), page);
   return folder;

@@ -1,0 +1,70 @@
+import { Box, Tab, Tabs, Typography } from '@mui/material';
+import type { PackDetails } from '@traffic-law/api/packs';
+import { useState } from 'react';
+import { ListButton, Loading, Show, TopToolbar, useRecordContext } from 'react-admin';
+import { SERIF } from '../../shell/theme.ts';
+import { ActChanges, FineChanges } from './ChangeTables.tsx';
+import { ProvisionChanges } from './ProvisionChanges.tsx';
+import { Publish } from './Publish.tsx';
+import { Report } from './Report.tsx';
+import { StateChip } from './StateChip.tsx';
+
+function Details({ pack }: { pack: PackDetails }) {
+  const { comparison, report } = pack;
+  const [chosen, setChosen] = useState(0);
+  const warnings = report?.findings.filter(({ level }) => level === 'warning').length ?? 0;
+  const tabs = [
+    ...(comparison
+      ? [
+          {
+            label: `Статті: ${comparison.provisions.length}`,
+            view: <ProvisionChanges packId={pack.id} {...comparison} />,
+          },
+          { label: `Штрафи: ${comparison.fines.length}`, view: <FineChanges {...comparison} /> },
+          { label: `Акти: ${comparison.acts.length}`, view: <ActChanges {...comparison} /> },
+        ]
+      : []),
+    { label: `Звіт, попереджень: ${warnings}`, view: <Report report={report} /> },
+  ];
+  const at = Math.min(chosen, tabs.length - 1);
+
+  return (
+    <Box sx={{ p: 1, display: 'grid', gridTemplateColumns: 'minmax(0, 1fr)', gap: 2 }}>
+      <div>
+        <Typography variant="h5" component="h2" sx={{ fontFamily: SERIF }}>
+          {pack.version} <StateChip state={pack.state} />
+        </Typography>
+        {comparison && (
+          <Typography sx={{ color: 'text.secondary' }}>
+            Порівняно з опублікованим {comparison.against.version}
+          </Typography>
+        )}
+      </div>
+      {pack.state !== 'published' && <Publish key={comparison?.against.id} pack={pack} />}
+      <Tabs value={at} onChange={(_, index: number) => setChosen(index)} variant="scrollable">
+        {tabs.map(({ label }) => (
+          <Tab key={label} label={label} />
+        ))}
+      </Tabs>
+      {tabs[at]?.view}
+    </Box>
+  );
+}
+
+function Pack() {
+  const pack = useRecordContext<PackDetails>();
+  // Until the comparison comes, the record is the list's row.
+  return pack?.comparison === undefined ? <Loading /> : <Details pack={pack} />;
+}
+
+const actions = (
+  <TopToolbar sx={{ justifyContent: 'flex-start' }}>
+    <ListButton />
+  </TopToolbar>
+);
+
+export const PackPage = () => (
+  <Show title="Пакет" actions={actions} queryOptions={{ refetchOnWindowFocus: false }}>
+    <Pack />
+  </Show>
+);

@@ -1,0 +1,153 @@
+import { mkdirSync, mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import AxeBuilder from '@axe-core/playwright';
+import type { Browser, Page, Route } from '@playwright/test';
+import { run } from '../scripts/run.ts';
+import { need } from '../testing/needs.ts';
+import {
+  expect,
+  openApp,
+  openTab,
+  screen,
+  STAFF,
+  startServer,
+  storeRecord,
+  test as base,
+} from './support/index.ts';
+
+/** A server that has published the three acts of 2022, and whose corpus holds today's editions of them. */
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  baseURL: async ({}, use) => {
+    const [corpus, folder] = [need('corpus')!, mkdtempSync(join(tmpdir(), 'traffic-law-updates-'))];
+    const older = join(folder, 'older.db');
+    run(`tsx apps/server/src/cli/main.ts build --corpus "${corpus}/older" --out "${older}" >/dev/null 2>&1`);
+    mkdirSync(join(folder, 'acts'));
+    for (const name of readdirSync(join(corpus, 'older')))
+      symlinkSync(join(corpus, 'acts', name), join(folder, 'acts', name));
+    const server = await startServer({ args: ['--pack', older], env: { CORPUS_DIR: folder } });
+    await use(server.url);
+    await server.stop();
+    rmSync(folder, { recursive: true });
+  },
+});
+
+// Requests that pass through a service worker cannot be tampered with.
+test.use({ serviceWorkers: 'block' });
+
+const SLOW = { timeout: 90_000 };
+const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
+const violations = async (page: Page) =>
+  (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations.map(
+    ({ id, nodes }) => [id, nodes[0]?.html],
+  );
+const storedPacks = (page: Page) =>
+  page.evaluate(async () =>
+    (await (await caches.open('packs')).keys()).map(({ url }) => url).filter((url) => !url.endsWith('.json')),
+  );
+
+async function editAndPublish(browser: Browser, url: string) {
+  const page = await (await browser.newContext({ viewport: { width: 1280, height: 800 } })).newPage();
+  await page.goto(`${url}/admin`);
+  await page.getByLabel('Логін').fill(STAFF.login);
+  await page.getByLabel(/^Пароль/).fill(STAFF.password);
+  await button(page, 'Увійти').click();
+
+  await page.getByRole('menuitem', { name: 'Пам’ятки' }).click();
+  await page.getByText('Мене зупинила поліція').click();
+  const summary = page.getByLabel('Коротка відповідь');
+  await summary.fill('Сплатіть 340 грн.');
+  await button(page, 'Перевірити й зберегти').click();
+  await expect(page.getByText(/must state no sum/)).toBeVisible();
+  await summary.fill('Зберігайте <b>спокій</b>.');
+  await button(page, 'Перевірити й зберегти').click();
+  await expect(page.getByText('Змінено редакцією')).toBeVisible(SLOW);
+
+  await page.getByRole('menuitem', { name: 'Пакети' }).click();
+  await button(page, 'Зібрати чернетку').click();
+  await page.getByText('Чернетка', { exact: true }).click(SLOW);
+  await page.getByLabel('Знайти серед змін').fill('ст. 130 купап');
+  await button(page, /ст\. 130 КУпАП/).click();
+  await expect(page.locator('ins').first()).toBeVisible();
+  await page.getByRole('tab', { name: /Штрафи/ }).click();
+  await expect(page.getByRole('cell', { name: /₴/ }).first()).toBeVisible();
+  await button(page, 'Опублікувати').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Опублікувати' }).click();
+  await expect(page.getByText('Опубліковано', { exact: true })).toBeVisible();
+  await page.context().close();
+}
+
+test('a pack published in the console reaches the app whole or not at all, with what changed', async ({
+  page,
+  context,
+  browser,
+  baseURL,
+}) => {
+  test.slow();
+  const latest = async () => (await page.request.get('/content/latest')).json();
+  const old = await latest();
+  await openApp(page);
+  const note = { id: 'mine', provisionId: 'kupap:210', text: 'Моя нотатка', createdAt: 1, updatedAt: 1 };
+  await storeRecord(page, 'notes', note.id, note);
+  const otherTab = await context.newPage();
+  await otherTab.goto('/profile');
+  await expect(screen(otherTab).getByText('You have the latest texts')).toBeVisible();
+
+  await editAndPublish(browser, baseURL!);
+  const next = await latest();
+
+  await test.step('bad downloads leave the old pack', async () => {
+    const bytes = await (await page.request.get(next.url)).body();
+    const flipped = Buffer.from(bytes).fill(bytes[100_000]! ^ 1, 100_000, 100_001);
+    await openTab(page, 'Profile');
+    for (const body of [bytes.subarray(0, bytes.length / 2), flipped]) {
+      await page.route(`**${next.url}`, (route: Route) => route.fulfill({ body }), { times: 1 });
+      await Promise.all([page.waitForResponse(`**${next.url}`), button(page, /Check for updates/).click()]);
+      await expect(screen(page).getByText(`Update failed, using version ${old.version}`)).toBeVisible();
+    }
+    expect(await storedPacks(page)).toEqual([expect.stringContaining(old.checksum)]);
+  });
+
+  await test.step('the next launch updates both tabs', async () => {
+    await page.goto('/');
+    await screen(page).getByRole('button', { name: 'What changed' }).click(SLOW);
+    await expect(screen(otherTab).getByText(next.version)).toBeVisible();
+    await otherTab.close();
+    await expect.poll(() => storedPacks(page)).toEqual([expect.stringContaining(next.checksum)]);
+
+    await expect(screen(page).getByRole('heading', { level: 2 }).first()).toHaveText(
+      'With your notes and bookmarks',
+    );
+    await screen(page)
+      .getByRole('button', { name: /ст\. 210 КУпАП/ })
+      .click();
+    await expect(
+      screen(page)
+        .getByRole('group', { name: /removed:.*added:/ })
+        .first(),
+    ).toBeVisible();
+    expect(await violations(page)).toEqual([]);
+    await screen(page).getByRole('radio', { name: 'Fines and penalties' }).click();
+    await expect(
+      screen(page)
+        .getByRole('button', { name: /Was: .*₴.*ст\. 210 КУпАП/ })
+        .first(),
+    ).toBeVisible();
+    await page.goto('/memos/stopped');
+    await expect(screen(page).getByText('Зберігайте <b>спокій</b>.')).toBeVisible();
+  });
+
+  await test.step('a damaged pack is downloaded again, and the note is kept', async () => {
+    await page.evaluate(
+      async (url) => (await caches.open('packs')).put(url, new Response('rubbish')),
+      (await storedPacks(page))[0]!,
+    );
+    await Promise.all([page.waitForResponse(`**${next.url}`), page.goto('/profile')]);
+    await expect(screen(page).getByText(next.version)).toBeVisible(SLOW);
+    await screen(page)
+      .getByRole('button', { name: /^Notes/ })
+      .click();
+    await expect(screen(page).getByText(note.text)).toBeVisible();
+  });
+});
