@@ -40,7 +40,12 @@ afterEach(() => rm(inCheckout('.data'), { recursive: true, force: true }));
 afterAll(() => Promise.all([removeFolder(folder), commons.close()]));
 
 function cli(PORTAL_URL: string, ...args: string[]) {
-  const env = { PORTAL_URL, PORTAL_PAUSE_MS: '0', COMMONS_URL: commons.url, COMMONS_CONTACT: 'law@example.org' };
+  const env = {
+    PORTAL_URL,
+    PORTAL_PAUSE_MS: '0',
+    COMMONS_URL: commons.url,
+    COMMONS_CONTACT: 'law@example.org',
+  };
   return new Promise<{ failed: boolean; out: string; progress: string }>((resolve) =>
     execFile(
       process.execPath,
