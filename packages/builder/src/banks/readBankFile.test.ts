@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from '@jest/globals';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeWorkbook from 'write-excel-file/node';
 import { describeWith } from '../../../../testing/describeWith.ts';
 import { describeFault, readBankFile } from './index.ts';
@@ -81,7 +81,16 @@ test('a question and its answer alone are a card, whose id does not depend on it
 const withRow = (line: string) => `${csv(CLEAN)}\n${line}\n`;
 const withCell = (cell) => workbook([...CLEAN, ['4', 'Якорі', 'Коли?', '1', cell, 'Ніколи']]);
 
+async function withSheetRow(xml: string) {
+  const files = unzipSync(await workbook(CLEAN));
+  const name = 'xl/worksheets/sheet1.xml';
+  const sheet = strFromU8(files[name] as Uint8Array).replace('</sheetData>', `${xml}</sheetData>`);
+  return Buffer.from(zipSync({ ...files, [name]: new Uint8Array(strToU8(sheet)) }));
+}
+
 test.each([
+  [() => withSheetRow('<row r="5"><c r="G5" t="e"><v>#NAME?</v></c></row>'), 'row 5: the cell under «G» holds a formula'],
+  [() => withSheetRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'), 'the cell XFD1048576 stretches'],
   [() => withRow('4,Якорі,Коли?,3,Так,Ні'), 'row 6: the right answer «3» is not'],
   [() => withRow('4,Якорі,Коли?,0,Так,Ні'), 'row 6: the right answer «0» is not'],
   [() => withRow('4,Якорі,Коли?,"1,2",Так,Ні'), 'row 6: the right answer «1,2» is not'],

@@ -1,28 +1,16 @@
-import { unzipSync } from 'fflate';
 import readWorkbook from 'read-excel-file/node';
+import { checkWorkbook } from './checkWorkbook.ts';
 import { causes, Unreadable } from './faults.ts';
 import { headerIndex } from './header.ts';
-import { LIMITS } from './limits.ts';
 import type { Table } from './types.ts';
 
 /** XLSX is a zip archive; XLS, and XLSX under a password, begin with the second signature. */
 export const isWorkbook = (bytes: Buffer): boolean =>
   /^(504b0304|d0cf11e0)/.test(bytes.toString('hex', 0, 4));
 
-function unpackedSize(bytes: Buffer): number {
-  let size = 0;
-  unzipSync(bytes, {
-    filter({ originalSize }) {
-      size += originalSize;
-      return false;
-    },
-  });
-  return size;
-}
-
 async function readSheets(bytes: Buffer) {
   try {
-    if (unpackedSize(bytes) > LIMITS.unpackedBytes) throw new Unreadable(causes.unpacksTooLarge);
+    checkWorkbook(bytes);
     return await readWorkbook(bytes);
   } catch (error) {
     throw error instanceof Unreadable ? error : new Unreadable(causes.notXlsx);
