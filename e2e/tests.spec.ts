@@ -1,5 +1,5 @@
-import { expect, goOffline, openApp, openTab, screen, STAFF, test } from './support/index.ts';
-import { answer } from './support/questions.ts';
+import { expect, goOffline, openApp, openTab, screen, STAFF, startServer, test } from './support/index.ts';
+import { answer, packEditedBy } from './support/questions.ts';
 
 const MINUTE = 60_000;
 const press = (page, name) => page.getByRole('button', { name, exact: true }).first().click();
@@ -127,11 +127,46 @@ test('cards are graded by their user and feed Mistakes', async ({ page }) => {
   await sees(page, '1 question');
 });
 
+test('attempts and mistakes outlive a pack that edits one question and removes another', async ({ page }, {
+  outputDir,
+}) => {
+  let server = await startServer();
+  try {
+    await openApp(page, `${server.url}/tests/banks/driving-theory`);
+    await press(page, /^Загальні положення/);
+    const edited = await answer(page, false);
+    await press(page, 'Next');
+    const removed = await answer(page, false);
+    await openTab(page, 'Tests');
+    await expect(page.getByRole('button', { name: /^Mistakes/ })).toHaveText(/2$/);
+
+    await server.stop();
+    const pack = packEditedBy(
+      outputDir,
+      `UPDATE questions SET text = 'Нове питання?' WHERE position = 0; DELETE FROM questions WHERE position = 1`,
+    );
+    server = await startServer({ args: ['--port', new URL(server.url).port, '--pack', pack] });
+    await page.goto(`${server.url}/tests/mistakes`);
+    await expect(screen(page).getByText(/removed from its bank/)).toBeVisible({ timeout: 30_000 });
+    await sees(page, removed);
+    await press(page, 'Practise the mistakes');
+    await sees(page, 'Нове питання?');
+
+    await openTab(page, 'Tests');
+    await press(page, /^History/);
+    await press(page, /Practice · /);
+    await sees(page, edited);
+    await expect(screen(page).getByText(/has been edited since/)).toBeVisible();
+  } finally {
+    await server.stop();
+  }
+});
+
 test('staff see a file’s faults by row, then its preview, and import it', async ({ page }) => {
   await page.setViewportSize({ width: 1280, height: 900 });
   await page.goto('/admin');
   await page.getByLabel('Логін').fill(STAFF.login);
-  await page.getByLabel('Пароль').first().fill(STAFF.password);
+  await page.getByLabel(/^Пароль/).fill(STAFF.password);
   await press(page, 'Увійти');
   await page.getByRole('menuitem', { name: 'Банки питань' }).click();
   await page.getByRole('link', { name: 'Імпортувати банк' }).click();

@@ -1,5 +1,8 @@
+import { copyFileSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { openPack } from '@traffic-law/builder/sqlite';
 import { expect, type Page } from '@playwright/test';
+import Database from 'better-sqlite3';
 import { paths } from '../../apps/server/src/paths.ts';
 import { screen } from './app.ts';
 
@@ -18,4 +21,13 @@ export async function answer(page: Page, rightly: boolean): Promise<string> {
   if (!found) throw new Error(`The pack has no question «${text}» with these options in this order`);
   await radios.nth(rightly ? found.index : (found.index + 1) % options.length).click();
   return text;
+}
+
+/** A copy of the built pack, as a later edition with these changes. */
+export function packEditedBy(folder: string, sql: string): string {
+  const file = join(folder, 'pack.db');
+  mkdirSync(folder, { recursive: true });
+  copyFileSync(paths.lastBuiltPack, file);
+  new Database(file).exec(`UPDATE info SET version = version || '-edited'; ${sql}`).close();
+  return file;
 }

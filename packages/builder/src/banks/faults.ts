@@ -36,7 +36,10 @@ export const causes = {
     `Банк вміщує щонайбільше ${LIMITS.questions} питань у ${LIMITS.rows} рядках.`,
   ),
   farCell: (address: string) =>
-    say(`the cell ${address} stretches the workbook past ${LIMITS.cells} cells: clear it`, `Клітинка ${address} розтягує книгу понад ${LIMITS.cells} клітинок. Очистьте її.`),
+    say(
+      `the cell ${address} stretches the workbook past ${LIMITS.cells} cells: clear it`,
+      `Клітинка ${address} розтягує книгу понад ${LIMITS.cells} клітинок. Очистьте її.`,
+    ),
   notXlsx: say(
     'the file is damaged, locked by a password, or of another format such as XLS or ODS: save it as XLSX or CSV',
     'Файл пошкоджений, захищений паролем або має інший формат, як-от XLS чи ODS. Збережіть його як XLSX або CSV.',

@@ -89,8 +89,14 @@ async function withSheetRow(xml: string) {
 }
 
 test.each([
-  [() => withSheetRow('<row r="5"><c r="G5" t="e"><v>#NAME?</v></c></row>'), 'row 5: the cell under «G» holds a formula'],
-  [() => withSheetRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'), 'the cell XFD1048576 stretches'],
+  [
+    () => withSheetRow('<row r="5"><c r="G5" t="e"><v>#NAME?</v></c></row>'),
+    'row 5: the cell under «G» holds a formula',
+  ],
+  [
+    () => withSheetRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
+    'the cell XFD1048576 stretches',
+  ],
   [() => withRow('4,Якорі,Коли?,3,Так,Ні'), 'row 6: the right answer «3» is not'],
   [() => withRow('4,Якорі,Коли?,0,Так,Ні'), 'row 6: the right answer «0» is not'],
   [() => withRow('4,Якорі,Коли?,"1,2",Так,Ні'), 'row 6: the right answer «1,2» is not'],

@@ -4,11 +4,10 @@ import { doubtAbout, searchWordsOf } from './question.ts';
 import { knownKeys, weakestTopics } from './statistics.ts';
 import { inventQuestion } from './testing/invented.ts';
 
-/** `+` is a right answer and `-` a wrong one, each in an attempt of its own. */
+/** `+` is a right answer and `-` a wrong one. */
 const after = (marks: string, question = inventQuestion(1), now = 0) =>
   [...marks].reduce<Progress | null>(
-    (before, mark, at) =>
-      withAnswer(before, { question, chosen: mark === '+' ? 1 : 0 }, `attempt ${at}`, now),
+    (before, mark) => withAnswer(before, { question, chosen: mark === '+' ? 1 : 0 }, now),
     null,
   ) as Progress;
 
@@ -22,11 +21,6 @@ test.each([
   ['-+++', false],
 ])('after %s the question is a mistake: %s', (marks, isMistake) => {
   expect(after(marks).mistake !== null).toBe(isMistake);
-});
-
-test('an attempt that is submitted again counts once', () => {
-  const once = after('-+');
-  expect(withAnswer(once, { question: inventQuestion(1), chosen: 1 }, once.attemptId, 5)).toEqual(once);
 });
 
 test('a round asks the unseen first, then the wrong, then the longest unseen', () => {

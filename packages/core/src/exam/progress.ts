@@ -16,20 +16,12 @@ export const progressSchema = z.object({
   /** Right answers since the last wrong one. */
   streak: z.int(),
   answeredAt: z.number(),
-  attemptId: z.string(),
   /** A copy of the question, for as long as it is among the mistakes. */
   mistake: questionSchema.nullable(),
 });
 export type Progress = z.infer<typeof progressSchema>;
 
-/** An attempt asks a question once, so counting its answer a second time changes nothing. */
-export function withAnswer(
-  before: Progress | null,
-  answer: Answer,
-  attemptId: string,
-  now: number,
-): Progress {
-  if (before?.attemptId === attemptId) return before;
+export function withAnswer(before: Progress | null, answer: Answer, now: number): Progress {
   const { question } = answer;
   const right = isRight(answer);
   const streak = right ? (before?.streak ?? 0) + 1 : 0;
@@ -42,7 +34,6 @@ export function withAnswer(
     right: (before?.right ?? 0) + Number(right),
     streak,
     answeredAt: now,
-    attemptId,
     mistake: isMistake ? question : null,
   };
 }

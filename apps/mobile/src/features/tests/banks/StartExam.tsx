@@ -7,7 +7,7 @@ import { useStrings } from '../../../i18n';
 import { go } from '../../../navigation/go';
 import { Button, Notice, Stack, Text, toast } from '../../../ui';
 import { ResumeNotice } from '../exam/ResumeNotice';
-import { saveExam, useRunningExams } from '../records';
+import { saveAttempt, useRunningExams } from '../records';
 import { strings } from './strings';
 
 /** One exam runs at a time, so one that is under way takes the button's place. */
@@ -18,7 +18,7 @@ export function StartExam({ bank }: { bank: Bank }) {
   const start = useMutation({
     async mutationFn() {
       const exam = startExam(randomUUID(), bank, await drawExam(db, bank), Date.now());
-      if (await saveExam(exam)) go('Attempt', { id: exam.id });
+      if (await saveAttempt(exam)) go('Attempt', { id: exam.id });
     },
     onError: () => toast(t.notStarted),
   });

@@ -2,13 +2,13 @@ import { examMachine, type Exam, type ExamActor, type ExamPorts } from '@traffic
 import { useActorRef } from '@xstate/react';
 import { useEffect } from 'react';
 import { create } from 'zustand';
-import { saveExam, submitExam, useRunningExams } from '../records';
+import { saveAttempt, useRunningExams } from '../records';
 
 const ports: ExamPorts = {
   now: () => Date.now(),
-  save: (exam) => void saveExam(exam),
+  save: (exam) => void saveAttempt(exam),
   async submit(exam) {
-    if (!(await submitExam(exam))) throw new Error('The exam was not stored');
+    if (!(await saveAttempt(exam))) throw new Error('The exam was not stored');
   },
 };
 

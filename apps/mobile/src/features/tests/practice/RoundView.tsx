@@ -4,7 +4,7 @@ import { useStrings } from '../../../i18n';
 import { replace } from '../../../navigation/go';
 import { Button, ProgressBar, Screen, space, Text } from '../../../ui';
 import { Footer, share } from '../question/Footer';
-import { saveRound } from '../records';
+import { saveAttempt } from '../records';
 import { shared } from '../strings';
 import { AskedView } from './AskedView';
 import type { Asked } from './rounds';
@@ -30,7 +30,7 @@ export function RoundView({ title, asked, start }: RoundViewProps) {
   const answer = answers[at] ?? { question, chosen: null };
   const isLast = at + 1 === asked.length;
   const save = (all: Answer[]) =>
-    saveRound({ ...start, mode: 'practice', answers: all, finishedAt: Date.now() });
+    saveAttempt({ ...start, mode: 'practice', answers: all, finishedAt: Date.now() });
 
   function choose(chosen: number): Answer[] {
     const all = [...answers.slice(0, at), { question, chosen }];
