@@ -84,7 +84,7 @@
     act: Що зроблено
 
 - id: no-overtaking-sign
-  title: Порушення вимоги знака «Обгін заборонено»
+  title: Порушення вимоги знака «Обгін заборонено» без інших порушень правил обгону
   offence: no-overtaking-sign
   part: 'kupap:122#1'
   rules: ['pdr:8.4', 'sign:3.25']

@@ -5,7 +5,7 @@ offences:
     title: Перевищення швидкості більш як на 20 км/год (до 50 включно)
     part: 'kupap:122#1'
     rules: ['pdr:12.4', 'pdr:12.5', 'pdr:12.6', 'pdr:12.9']
-    signs: ['sign:3.29', 'sign:3.30', 'sign:3.31', 'sign:3.32', 'sign:5.49', 'marking:1.31']
+    signs: ['sign:3.29', 'sign:3.31', 'sign:5.49', 'marking:1.31']
     keywords: [швидкість, радар, трукам, камера, автофіксація, лист щастя, швидко їхав]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: speeding-over-50
@@ -16,13 +16,13 @@ offences:
     keywords: [швидкість, радар, трукам, камера, автофіксація, перегони]
     checked: { on: '2026-02-22', nmMin: 100, nmMax: null, decidedBy: [police] }
   - id: speeding-novice-driver
-    title: Водій зі стажем до 2 років перевищив свою межу швидкості більш як на 20 км/год
+    title: Водій зі стажем до 2 років перевищив свою межу швидкості більш як на 20 км/год (до 50 включно)
     part: 'kupap:122#1'
     rules: ['pdr:12.6', 'pdr:12.9']
     keywords: [новачок, початківець, знак 70]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: speeding-residential-zone
-    title: Перевищення швидкості в житловій чи пішохідній зоні більш як на 20 км/год
+    title: Перевищення швидкості в житловій чи пішохідній зоні більш як на 20 км/год (до 50 включно)
     part: 'kupap:122#1'
     rules: ['pdr:12.5', 'pdr:12.9']
     signs: ['sign:5.34', 'sign:5.36']
@@ -32,7 +32,7 @@ offences:
     title: Рух повільніше, ніж вимагає знак мінімальної швидкості
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
-    signs: ['sign:4.12', 'sign:4.13', 'sign:5.24', 'sign:5.25']
+    signs: ['sign:4.12', 'sign:5.24', 'sign:5.25']
     keywords: [повільна їзда]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: speeding-up-to-20

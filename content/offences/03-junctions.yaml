@@ -8,7 +8,7 @@ offences:
     keywords: [червоне світло, на червоне, заборонний сигнал, проскочив світлофор]
     checked: { on: '2026-02-22', nmMin: 30, nmMax: null, decidedBy: [police] }
   - id: yellow-light
-    title: Проїзд на жовтий сигнал світлофора
+    title: Проїзд на жовтий сигнал світлофора, коли можна було зупинитися без екстреного гальмування
     part: 'kupap:122#2'
     rules: ['pdr:8.7.3', 'pdr:8.11']
     keywords: [жовте світло, на жовте, заборонний сигнал]
@@ -36,14 +36,13 @@ offences:
     title: Не дав дорогу тому, хто їде головною дорогою
     part: 'kupap:122#2'
     rules: ['pdr:16.11']
-    signs: ['sign:2.1', 'sign:2.3', 'marking:1.13']
+    signs: ['sign:2.1', 'sign:2.2', 'marking:1.13']
     keywords: [не пропустив, другорядна, поступитися, уступи дорогу]
     checked: { on: '2026-02-22', nmMin: 30, nmMax: null, decidedBy: [police] }
   - id: not-yielding-from-right
     title: Не дав дорогу транспорту праворуч на рівнозначному перехресті
     part: 'kupap:122#2'
     rules: ['pdr:16.12']
-    signs: ['sign:2.4']
     keywords: [перешкода справа, правило правої руки]
     checked: { on: '2026-02-22', nmMin: 30, nmMax: null, decidedBy: [police] }
   - id: not-yielding-left-turn
@@ -79,7 +78,7 @@ offences:
     keywords: [поворот, пішохід]
     checked: { on: '2026-02-22', nmMin: 30, nmMax: null, decidedBy: [police] }
   - id: stop-line
-    title: Заїзд за стоп-лінію
+    title: Зупинка за стоп-лінією без виїзду на перехрестя
     part: 'kupap:122#1'
     rules: ['pdr:8.10']
     signs: ['marking:1.12', 'sign:5.69']

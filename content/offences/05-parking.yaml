@@ -19,41 +19,41 @@ offences:
     title: Стоянка понад дозволений час у зоні обмеженої стоянки
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
-    signs: ['sign:3.38', 'sign:3.39']
+    signs: ['sign:3.38']
     keywords: [парковка]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-on-pavement
-    title: Стоянка на тротуарі
+    title: Стоянка на тротуарі з порушенням правил, що не заважає пішоходам
     part: 'kupap:122#1'
     rules: ['pdr:15.10']
     keywords: [парковка на тротуарі, паркування, менше 2 метрів]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stopping-at-crossing
     title: Зупинка на пішохідному переході чи ближче 10 м від нього
-    part: 'kupap:122#1'
-    rules: ['pdr:15.9']
+    part: 'kupap:122#3'
+    rules: ['pdr:15.9', 'kupap:265-4#3']
     signs: ['sign:5.38.1', 'sign:5.38.2']
     keywords: [парковка на зебрі, паркування]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: stopping-at-junction
     title: Зупинка на перехресті чи ближче 10 м від нього
-    part: 'kupap:122#1'
-    rules: ['pdr:15.9']
+    part: 'kupap:122#3'
+    rules: ['pdr:15.9', 'kupap:265-4#3']
     keywords: [парковка на розі]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: stopping-at-bus-stop
     title: Зупинка ближче 30 м від зупинки громадського транспорту
-    part: 'kupap:122#1'
-    rules: ['pdr:15.9']
+    part: 'kupap:122#3'
+    rules: ['pdr:15.9', 'kupap:265-4#3']
     signs: ['sign:5.45.1', 'sign:5.46.1', 'sign:5.47.1', 'marking:1.17.1', 'marking:1.17.2']
     keywords: [парковка на зупинці]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: stopping-at-driveway
     title: Зупинка на виїзді з двору чи ближче 10 м від нього
-    part: 'kupap:122#1'
-    rules: ['pdr:15.9']
+    part: 'kupap:122#3'
+    rules: ['pdr:15.9', 'kupap:265-4#3']
     keywords: [прилегла територія, парковка біля виїзду]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: parking-on-lawn
     title: Стоянка на газоні
     part: 'kupap:122#1'
@@ -62,16 +62,16 @@ offences:
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: stopping-on-bridge
     title: Зупинка на мосту, естакаді, під ними чи в тунелі
-    part: 'kupap:122#1'
-    rules: ['pdr:15.9']
+    part: 'kupap:122#3'
+    rules: ['pdr:15.9', 'kupap:265-4#3']
     keywords: [шляхопровід]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: stopping-near-solid-line
     title: Зупинка, коли до суцільної лінії лишається менше 3 м
-    part: 'kupap:122#1'
-    rules: ['pdr:15.9']
+    part: 'kupap:122#3'
+    rules: ['pdr:15.9', 'kupap:265-4#3']
     keywords: [три метри]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
+    checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: parking-near-bins
     title: Стоянка ближче 5 м від сміттєвих контейнерів
     part: 'kupap:122#1'
@@ -100,25 +100,25 @@ offences:
     keywords: [сімейна парковка]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: parking-obstructing
-    title: Зупинка чи стоянка, що заважає руху або загрожує безпеці
+    title: Зупинка чи стоянка, що заважає транспорту або пішоходам чи загрожує безпеці
     part: 'kupap:122#3'
-    rules: ['pdr:15.9', 'pdr:15.10']
-    keywords: [евакуатор, перекрив проїзд, заблокував виїзд, парковка]
+    rules: ['pdr:15.9', 'pdr:15.10', 'kupap:265-4#3']
+    keywords: [евакуатор, перекрив проїзд, заблокував виїзд, парковка, перекрив тротуар, парковка на велодоріжці]
     checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: double-parking
-    title: Стоянка другим рядом, що заважає руху
+    title: Стоянка другим рядом
     part: 'kupap:122#3'
-    rules: ['pdr:15.4']
+    rules: ['pdr:15.4', 'kupap:265-4#3']
     keywords: [другий ряд, евакуатор, на аварійці]
     checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: stopping-on-tram-tracks
-    title: Зупинка на трамвайній колії, що заважає руху
+    title: Заборонена зупинка на трамвайній колії
     part: 'kupap:122#3'
-    rules: ['pdr:15.9', 'pdr:15.8']
+    rules: ['pdr:15.9', 'pdr:15.8', 'kupap:265-4#3']
     keywords: [рейки, заблокував трамвай]
     checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: parking-in-disabled-space
-    title: Зупинка чи стоянка на місці для людей з інвалідністю
+    title: Зупинка чи стоянка на місці для людей з інвалідністю без права на це
     part: 'kupap:122#6'
     rules: ['pdr:8.4']
     signs: ['sign:7.17', 'marking:1.35']
@@ -144,7 +144,7 @@ offences:
     keywords: [зарядка, електрокар]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: 30, decidedBy: [police] }
   - id: unpaid-parking
-    title: Неоплачене паркування на платному майданчику
+    title: Неоплачене паркування на платному майданчику понад 10 хвилин
     part: 'kupap:152-1#1'
     signs: ['marking:1.33']
     keywords: [не заплатив за парковку, інспектор з паркування]
@@ -171,7 +171,7 @@ offences:
     keywords: [місце для інвалідів, майданчик]
     checked: { on: '2026-02-22', nmMin: 60, nmMax: 100, decidedBy: [police] }
   - id: car-park-electric-space
-    title: Паркування на майданчику на місці для електромобілів
+    title: Паркування авто без електродвигуна на місці майданчика для електромобілів
     part: 'kupap:152-1#8'
     signs: ['sign:7.23', 'marking:1.38']
     keywords: [зарядка]

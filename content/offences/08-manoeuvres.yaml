@@ -2,14 +2,14 @@ topic: manoeuvres
 title: Обгін, смуги й маневри
 offences:
   - id: crossing-solid-line
-    title: Перетин суцільної лінії
+    title: Перетин суцільної лінії без руху зустрічною смугою
     part: 'kupap:122#1'
     rules: ['pdr:8.5.1']
     signs: ['marking:1.1', 'marking:1.11']
     keywords: [суцільна, розмітка, через суцільну]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: crossing-double-line
-    title: Перетин подвійної суцільної лінії
+    title: Перетин подвійної суцільної лінії без руху зустрічною смугою
     part: 'kupap:122#1'
     rules: ['pdr:8.5.1']
     signs: ['marking:1.3']
@@ -85,7 +85,6 @@ offences:
     title: Не дав дорогу під час утрудненого зустрічного роз’їзду
     part: 'kupap:122#2'
     rules: ['pdr:13.4', 'pdr:28.1']
-    signs: ['sign:1.6', 'sign:1.7']
     keywords: [вузька дорога, спуск]
     checked: { on: '2026-02-22', nmMin: 30, nmMax: null, decidedBy: [police] }
   - id: motorway-rules
@@ -102,7 +101,7 @@ offences:
     keywords: [вчив водити, без інструктора, учень]
     checked: { on: '2026-02-22', nmMin: 30, nmMax: null, decidedBy: [police] }
   - id: bus-lane
-    title: Рух або зупинка на смузі громадського транспорту
+    title: Рух або зупинка на смузі громадського транспорту без права на це
     part: 'kupap:122#3'
     rules: ['pdr:17.1']
     signs: ['sign:5.8', 'sign:5.11', 'marking:1.27', 'marking:1.28.1']
@@ -115,7 +114,7 @@ offences:
     keywords: [мигалки, сирена, маячки]
     checked: { on: '2026-02-22', nmMin: 40, nmMax: null, decidedBy: [police] }
   - id: not-yielding-to-bus
-    title: Не дав автобусу чи тролейбусу виїхати із зупинки
+    title: Не дав автобусу чи тролейбусу виїхати із зупинки-«кишені» в населеному пункті
     part: 'kupap:122#3'
     rules: ['pdr:17.4']
     keywords: [маршрутка, кишеня]

@@ -9,7 +9,7 @@ offences:
     keywords: [цегла, під цеглу, кирпич]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: wrong-way-one-way
-    title: Рух назустріч на дорозі з одностороннім рухом
+    title: Рух назустріч усупереч знакам одностороннього руху
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
     signs: ['sign:5.5', 'sign:5.7.1', 'sign:5.7.2', 'sign:3.21']
@@ -44,10 +44,10 @@ offences:
     keywords: [рух по смугах, стрілки на асфальті]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: no-overtaking-sign
-    title: Порушення вимоги знака «Обгін заборонено»
+    title: Порушення вимоги знака «Обгін заборонено» без інших порушень правил обгону
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
-    signs: ['sign:3.25', 'sign:3.26', 'sign:3.27', 'sign:3.28', 'sign:3.42']
+    signs: ['sign:3.25', 'sign:3.27']
     keywords: [обгін під знак]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: no-lorries-sign
@@ -82,14 +82,14 @@ offences:
     title: Об’їзд перешкоди не з того боку, який вказує знак
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
-    signs: ['sign:4.7', 'sign:4.8', 'sign:4.9']
+    signs: ['sign:4.7', 'sign:4.8']
     keywords: [острівець]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: oncoming-priority-sign
     title: В’їзд на вузьку ділянку всупереч знаку «Перевага зустрічного руху»
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
-    signs: ['sign:2.5', 'sign:2.6']
+    signs: ['sign:2.5']
     keywords: [вузький міст]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: checkpoint-sign
@@ -116,21 +116,15 @@ offences:
     title: Рух без ланцюгів там, де їх вимагає знак
     part: 'kupap:122#1'
     rules: ['pdr:8.4']
-    signs: ['sign:4.21', 'sign:4.22']
+    signs: ['sign:4.21']
     keywords: [ланцюги проти ковзання]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: driving-on-cycle-path
     title: Рух авто велодоріжкою, велосмугою чи доріжкою для вершників
     part: 'kupap:122#1'
     rules: ['pdr:8.4', 'pdr:8.5.1']
-    signs: ['sign:4.14', 'sign:4.15', 'sign:4.17', 'sign:4.18', 'sign:4.19', 'sign:5.88', 'marking:1.2', 'marking:1.28.2', 'marking:1.36']
+    signs: ['sign:4.14', 'sign:4.17', 'sign:4.18', 'sign:4.19', 'sign:5.88', 'marking:1.28.2', 'marking:1.36']
     keywords: [велосипедна смуга]
-    checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
-  - id: shared-road-sign
-    title: Рух вантажівки дорогою для легкових авто й велосипедистів
-    part: 'kupap:122#1'
-    rules: ['pdr:8.4']
-    signs: ['sign:4.23', 'sign:4.24']
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: driving-on-island
     title: Заїзд на напрямний острівець чи острівець безпеки
@@ -140,7 +134,7 @@ offences:
     keywords: [заштрихована зона]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: pedestrian-zone-entry
-    title: В’їзд у пішохідну зону без права на це
+    title: В’їзд у пішохідну зону всупереч знаку, без права на це
     part: 'kupap:122#1'
     rules: ['pdr:26.3']
     signs: ['sign:5.36', 'sign:3.1']

@@ -44,7 +44,7 @@ offences:
     keywords: [забруднений, нечитабельний, сніг]
     checked: { on: '2026-02-22', nmMin: 70, nmMax: null, decidedBy: [police] }
   - id: unlit-number-plate
-    title: Неосвітлений номерний знак
+    title: Неосвітлений номерний знак у темряві чи за недостатньої видимості
     part: 'kupap:121-3#1'
     rules: ['pdr:2.9']
     keywords: [підсвітка номера, не горить лампочка]
@@ -93,9 +93,9 @@ offences:
     keywords: [не горить фара, перегоріла лампа, габарити]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: tinted-windows
-    title: Тонування чи предмети на склі, що обмежують оглядовість
+    title: Тонування понад норму чи предмети на склі, що обмежують оглядовість
     part: 'kupap:121#1'
-    rules: ['pdr:31.4.7']
+    rules: ['pdr:31.4.7', 'pdr:31.5']
     repeat: 'kupap:121#4'
     keywords: [тонування, тоніровка, плівка]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
@@ -116,7 +116,7 @@ offences:
   - id: missing-equipment
     title: Немає аптечки, вогнегасника чи знака аварійної зупинки
     part: 'kupap:121#1'
-    rules: ['pdr:31.4.7']
+    rules: ['pdr:31.4.7', 'pdr:31.5']
     repeat: 'kupap:121#4'
     keywords: [аптечка, вогнегасник, трикутник]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }

@@ -128,7 +128,7 @@ offences:
     subject: citizens
     checked: { on: '2026-02-22', nmMin: 20, nmMax: 30, decidedBy: [court] }
   - id: animal-cruelty
-    title: Жорстоке поводження з твариною або залишення її напризволяще
+    title: Жорстоке поводження з твариною без тілесних ушкоджень або залишення її напризволяще
     part: 'kupap:89#1'
     repeat: 'kupap:89#2'
     keywords: [знущання, викинув собаку]
@@ -139,7 +139,7 @@ offences:
       also: з конфіскацією тварини, якщо у власника їй загрожує небезпека
       decidedBy: [police, court, other]
   - id: burning-vegetation
-    title: Випалювання трави, стерні чи опалого листя
+    title: Випалювання трави, стерні чи опалого листя поза заповідними територіями
     part: 'kupap:77-1#1'
     keywords: [палити листя, сухостій, підпал трави]
     subject: citizens

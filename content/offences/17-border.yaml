@@ -60,7 +60,7 @@ offences:
     keywords: [посвідка]
     checked: { on: '2026-02-22', nmMin: 200, nmMax: 300, decidedBy: [other] }
   - id: people-smuggling
-    title: Незаконне переправлення людей через кордон
+    title: Незаконне переправлення людини через кордон без корисливого мотиву, змови чи інших обтяжувальних ознак
     part: 'kk:332#1'
     repeat: 'kk:332#2'
     keywords: [переправник]

@@ -2,7 +2,7 @@ topic: freight
 title: Вантажі
 offences:
   - id: unsecured-load
-    title: Незакріплений вантаж або вантаж, що закриває огляд, фари чи номер
+    title: Незакріплений вантаж або вантаж, що закриває огляд чи фари
     part: 'kupap:122#1'
     rules: ['pdr:22.2', 'pdr:22.3']
     keywords: [перевезення вантажу, сиплеться, без тенту]
@@ -14,7 +14,7 @@ offences:
     keywords: [негабарит, прапорець]
     checked: { on: '2026-02-22', nmMin: 20, nmMax: null, decidedBy: [police] }
   - id: overweight-vehicle
-    title: Перевищення габаритно-вагових норм
+    title: Перевищення габаритно-вагових норм на 5% і більше без дозволу
     part: 'kupap:132-1#2'
     rules: ['pdr:22.5']
     keywords: [перевантаження, перевага, фура, WIM, зважування]
@@ -46,7 +46,7 @@ offences:
     subject: drivers
     checked: { on: '2026-02-22', nmMin: 30, nmMax: null, decidedBy: [police] }
   - id: oversize-vehicle-rules
-    title: Порушення правил проїзду великогабаритного чи великовагового транспорту
+    title: Порушення правил проїзду великогабаритного чи великовагового транспорту, крім перевищення маси й габаритів
     part: 'kupap:132-1#1'
     rules: ['pdr:22.5', 'pdr:22.6']
     keywords: [негабарит, трал]

@@ -81,7 +81,7 @@ offences:
     rules: ['pdr:31.1']
     checked: { on: '2026-02-22', nmMin: 50, nmMax: null, decidedBy: [police] }
   - id: admitting-unfit-driver
-    title: Допуск до керування нетверезого, хворого чи не оглянутого водія
+    title: Допуск посадовою особою до керування нетверезого, хворого чи не оглянутого водія
     part: 'kupap:129#1'
     keywords: [роботодавець, автопарк]
     checked: { on: '2026-02-22', nmMin: 25, nmMax: null, decidedBy: [police] }
