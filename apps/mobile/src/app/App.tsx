@@ -1,8 +1,8 @@
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { declareCatalogue, useFailedWrites } from '../data/personal';
-import { persistOptions, queryClient } from '../data/queryClient';
+import { queryClient } from '../data/queryClient';
 import { currentStrings } from '../i18n';
 import { common } from '../i18n/common';
 import { toast } from '../ui';
@@ -17,13 +17,13 @@ export function App() {
   useEffect(() => useFailedWrites.subscribe(() => toast(currentStrings(common).saveFailed)), []);
   return (
     <SafeAreaProvider>
-      <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <QueryClientProvider client={queryClient}>
         <Frame>
           <Launch>
             <Navigator />
           </Launch>
         </Frame>
-      </PersistQueryClientProvider>
+      </QueryClientProvider>
     </SafeAreaProvider>
   );
 }

@@ -5,24 +5,22 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { startPack, usePackState } from '../data/pack';
 import { loadPreferences } from '../data/personal';
+import { restoreServerCache } from '../data/queryClient';
 import { noticeAccepted } from '../data/settings';
 import { Disclaimer } from '../features/profile';
 import { useStrings } from '../i18n';
 import { common } from '../i18n/common';
 import { keepPageOffline } from '../platform/offlinePage';
 import { Button, Empty, Failure, layout, Loading, ProgressBar, Rule, space, Stack, Text } from '../ui';
-import { iconFont } from '../ui/Icon';
 import { fonts } from '../ui/typography';
 import { strings } from './strings';
 
 async function prepare(): Promise<true> {
   // Without its typefaces the app is plainer, but it still reads.
-  const typefaces = loadAsync({ ...fonts, ...iconFont }).catch((error) =>
-    console.warn('No typefaces', error),
-  );
+  const typefaces = loadAsync(fonts).catch((error) => console.warn('No typefaces', error));
   await loadPreferences();
   void startPack();
-  await typefaces;
+  await Promise.all([typefaces, restoreServerCache()]);
   return true;
 }
 

@@ -3,8 +3,6 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useStrings } from '../i18n';
-import { common } from '../i18n/common';
 import { PreviewHost } from '../law';
 import { isTab, navigationRef, stackOf } from '../navigation/go';
 import { createLinking } from '../navigation/linking';
@@ -15,6 +13,7 @@ import { CrashBoundary } from './CrashBoundary';
 import { features, screens } from './features';
 import { ScreenHost } from './ScreenHost';
 import { TabBar } from './TabBar';
+import { WarmUp } from './WarmUp';
 
 const Tabs = createBottomTabNavigator();
 const Stack = createNativeStackNavigator();
@@ -34,7 +33,6 @@ function TabStack({ tab }: { tab: Tab }) {
 }
 
 export function Navigator() {
-  const { appName } = useStrings(common);
   const colors = useColors();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.paper } }),
@@ -45,7 +43,7 @@ export function Navigator() {
       ref={navigationRef}
       linking={linking}
       theme={theme}
-      documentTitle={{ formatter: (options) => [options?.title, appName].filter(Boolean).join(' · ') }}
+      documentTitle={{ enabled: false }}
     >
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
@@ -62,6 +60,7 @@ export function Navigator() {
         <PreviewHost />
       </CrashBoundary>
       <ConfirmHost />
+      <WarmUp />
       {features.map(
         ({ Background }, index) =>
           Background && (

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
+import { dehydrate, hydrate, QueryClient, type Query } from '@tanstack/react-query';
 
 // The system's idea of being online is unreliable at a roadside: always try, and fall back to the cache.
 export const queryClient = new QueryClient({
@@ -11,12 +10,29 @@ export const queryClient = new QueryClient({
 /** Spread into a server query's options to keep its last reply across launches. */
 export const keptOffline = { gcTime: Infinity, meta: { keptOffline: true } } as const;
 
-export const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({ storage: AsyncStorage }),
-  maxAge: Infinity,
-  dehydrateOptions: {
+const persister = createAsyncStoragePersister({ storage: AsyncStorage });
+
+const isKept = (query: Query) => query.meta?.keptOffline === true;
+
+function storeServerCache() {
+  const clientState = dehydrate(queryClient, {
     // A failed refresh keeps its earlier data, and so must the stored copy.
-    shouldDehydrateQuery: ({ meta, state }) => meta?.keptOffline === true && state.data !== undefined,
+    shouldDehydrateQuery: (query) => isKept(query) && query.state.data !== undefined,
     shouldDehydrateMutation: () => false,
-  },
-};
+  });
+  void persister.persistClient({ buster: '', timestamp: Date.now(), clientState });
+}
+
+/** Brings back the stored replies, and from then on stores each new one. */
+export async function restoreServerCache(): Promise<void> {
+  try {
+    const stored = await persister.restoreClient();
+    if (stored) hydrate(queryClient, stored.clientState, { defaultOptions: { queries: keptOffline } });
+  } catch (error) {
+    console.warn('The stored replies could not be read, and will be fetched again', error);
+  }
+  // The library's own provider would walk the whole cache on every read of the pack.
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'updated' && isKept(query)) storeServerCache();
+  });
+}

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { GUTTER, space, TARGET, useColors, useLargeText } from './theme';
+import { GUTTER, space, TARGET, useLargeText } from './theme';
+import { themedStyles } from './themed';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface RowProps extends Omit<TouchableProps, 'children'> {
@@ -22,7 +23,7 @@ export interface RowProps extends Omit<TouchableProps, 'children'> {
 
 /** A line of a list, under a hairline. Without `onPress` it only shows. */
 export function Row({ title, subtitle, strong, icon, leading, value, action, selected, ...touch }: RowProps) {
-  const colors = useColors();
+  const styles = useStyles();
   const stacked = useLargeText();
   const content = (
     <>
@@ -48,43 +49,40 @@ export function Row({ title, subtitle, strong, icon, leading, value, action, sel
       )}
     </>
   );
-  const layout = [styles.content, stacked && styles.stacked];
+  const frame = [styles.frame, selected && styles.selected];
+  const layout = [styles.content, stacked && styles.stacked, action ? styles.besideAction : frame];
+  const body = touch.onPress ? (
+    <Touchable style={layout} {...touch}>
+      {content}
+    </Touchable>
+  ) : (
+    <View testID={touch.testID} style={layout}>
+      {content}
+    </View>
+  );
+  if (!action) return body;
   return (
-    <View style={[styles.row, selected && { backgroundColor: colors.tint }]}>
-      {touch.onPress ? (
-        <Touchable style={layout} {...touch}>
-          {content}
-        </Touchable>
-      ) : (
-        <View style={layout}>{content}</View>
-      )}
+    <View style={[styles.withAction, frame]}>
+      {body}
       {action}
-      <View style={[styles.hairline, { backgroundColor: colors.rule }]} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+const useStyles = themedStyles((colors) => ({
+  frame: { marginHorizontal: GUTTER, borderBottomWidth: 1, borderColor: colors.rule },
+  selected: { marginHorizontal: 0, paddingHorizontal: GUTTER, backgroundColor: colors.tint },
   content: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.m,
     minHeight: TARGET,
-    paddingHorizontal: GUTTER,
     paddingVertical: space.m,
   },
   stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: space.xs },
+  withAction: { flexDirection: 'row', alignItems: 'center' },
+  besideAction: { flex: 1 },
   words: { flex: 1, gap: 2 },
   stackedWords: { alignSelf: 'stretch', gap: 2 },
   value: { maxWidth: '45%', textAlign: 'right' },
-  hairline: {
-    position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
-    bottom: 0,
-    height: 1,
-    pointerEvents: 'none',
-  },
-});
+}));

@@ -1,9 +1,10 @@
-import { useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
+import { useFocusEffect, useRoute } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStrings } from '../i18n';
 import { common } from '../i18n/common';
 import { goBack, isTab } from '../navigation/go';
+import { setPageTitle } from '../platform/pageTitle';
 import { IconButton } from './Button';
 import { styles as layout } from './layout';
 import { Text } from './Text';
@@ -27,12 +28,10 @@ interface ScreenProps {
 export function Screen({ title, actions, scroll = true, wide, footer, children }: ScreenProps) {
   const t = useStrings(common);
   const colors = useColors();
-  const navigation = useNavigation();
   const first = isTab(useRoute().name);
   const width = !wide && layout.measure;
 
-  // The browser's tab and history take their title from here.
-  useEffect(() => navigation.setOptions({ title }), [navigation, title]);
+  useFocusEffect(useCallback(() => setPageTitle(`${title} · ${t.appName}`), [t, title]));
 
   return (
     <View testID="screen" style={[layout.fill, { backgroundColor: colors.paper }]}>

@@ -1,5 +1,6 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useLook, type ColorName } from './theme';
+import { styleFor } from './themed';
 import { typeStyle, type TextVariant } from './typography';
 
 export interface TextProps extends NativeTextProps {
@@ -23,19 +24,15 @@ export function Text({
   ...rest
 }: TextProps) {
   const { colors, fontScale } = useLook();
-  const look = typeStyle(variant, Math.min(fontScale, maxScale) * scale);
-  return (
-    <NativeText
-      allowFontScaling={false}
-      style={[
-        look,
-        { color: colors[color], flexShrink: 1, maxWidth: '100%' },
-        center && { textAlign: 'center' },
-        style,
-      ]}
-      {...rest}
-    />
-  );
+  const factor = Math.min(fontScale, maxScale) * scale;
+  const look = styleFor(`${variant} ${factor} ${colors[color]} ${center}`, () => ({
+    ...typeStyle(variant, factor),
+    ...(center && { textAlign: 'center' }),
+    color: colors[color],
+    flexShrink: 1,
+    maxWidth: '100%',
+  }));
+  return <NativeText allowFontScaling={false} style={style ? [look, style] : look} {...rest} />;
 }
 
 export interface SpanProps extends NativeTextProps {

@@ -1,5 +1,6 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { TARGET, useColors } from './theme';
+import { TARGET } from './theme';
+import { themedStyles } from './themed';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -9,18 +10,25 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** Anything that can be tapped: large enough for a thumb, and shows the press. */
 export function Touchable({ style, filled, disabled, role = 'button', ...rest }: TouchableProps) {
-  const colors = useColors();
+  const styles = useStyles();
   return (
     <Pressable
       role={role}
       disabled={disabled}
       style={({ pressed }) => [
-        { minHeight: TARGET, minWidth: TARGET },
+        styles.target,
         style,
-        pressed && (filled ? { opacity: 0.75 } : { backgroundColor: colors.inset }),
-        disabled && { opacity: 0.45 },
+        pressed && (filled ? styles.dimmed : styles.pressed),
+        disabled && styles.disabled,
       ]}
       {...rest}
     />
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: TARGET, minWidth: TARGET },
+  pressed: { backgroundColor: colors.inset },
+  dimmed: { opacity: 0.75 },
+  disabled: { opacity: 0.45 },
+}));

@@ -25,5 +25,6 @@ export {
   useLook,
   type ColorName,
 } from './theme';
+export { themedStyles } from './themed';
 export { toast } from './toast';
 export { Touchable } from './Touchable';

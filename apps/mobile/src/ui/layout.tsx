@@ -1,5 +1,6 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { GUTTER, MEASURE, space, useColors, type SpaceName } from './theme';
+import { styleFor } from './themed';
 
 interface GroupProps extends ViewProps {
   gap?: SpaceName;
@@ -9,7 +10,12 @@ interface GroupProps extends ViewProps {
 
 /** Children one under another. */
 export function Stack({ gap = 'm', padded, style, ...rest }: GroupProps) {
-  return <View style={[{ gap: space[gap] }, padded && styles.padded, style]} {...rest} />;
+  return (
+    <View
+      style={[styleFor(`gap ${gap}`, () => ({ gap: space[gap] })), padded && styles.padded, style]}
+      {...rest}
+    />
+  );
 }
 
 /** Children side by side, wrapping when they do not fit. */

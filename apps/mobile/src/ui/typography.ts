@@ -1,6 +1,7 @@
 import type { TextStyle } from 'react-native';
 
 export const fonts = {
+  Ionicons: require('@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/Ionicons.ttf'),
   Literata: require('@expo-google-fonts/literata/400Regular/Literata_400Regular.ttf'),
   LiterataSemiBold: require('@expo-google-fonts/literata/600SemiBold/Literata_600SemiBold.ttf'),
 };

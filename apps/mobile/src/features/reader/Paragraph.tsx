@@ -32,7 +32,7 @@ export const Paragraph = memo(function Paragraph({
   const opensPunishedPart =
     ofPart[0] === block && ofPart.some((each) => each.kind === 'sanction' && !each.void);
   return (
-    <View ref={ref} style={(partLabel !== null || opensPunishedPart) && styles.opensPart}>
+    <View ref={ref} testID="paragraph" style={(partLabel !== null || opensPunishedPart) && styles.opensPart}>
       {partLabel !== null && <PartLabel part={partLabel} />}
       {opensPunishedPart && <PenaltyLine part={toRef(provision.id, block.part)} />}
       {onPick && isLawText(block) && block.kind !== 'table' ? (
