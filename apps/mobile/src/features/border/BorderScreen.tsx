@@ -29,6 +29,8 @@ function Crossings({ points, feed }: { points: BorderPoint[]; feed: Feed<BorderP
   const countries = NEIGHBOURS.filter((code) => points.some(({ neighbour }) => neighbour === code));
   const country = countries.find((code) => code === chosen) ?? 'all';
   const shown = points.filter(({ neighbour }) => country === 'all' || neighbour === country);
+  // Fresh virtual queues must not make old counts look new.
+  const counted = shown.filter(({ countedAt }) => countedAt);
   const options = countries.map((value) => ({ value, label: NEIGHBOUR_NAMES[value][language] }));
 
   return (
@@ -44,7 +46,10 @@ function Crossings({ points, feed }: { points: BorderPoint[]; feed: Feed<BorderP
         refreshControl={<RefreshControl refreshing={feed.refreshing} onRefresh={feed.refresh} />}
       >
         <Stack padded style={{ paddingBottom: 0 }}>
-          <FeedStatus feed={{ ...feed, rows: shown }} staleAdvice={t.staleAdvice} />
+          <FeedStatus
+            feed={{ ...feed, rows: counted.length > 0 ? counted : shown }}
+            staleAdvice={t.staleAdvice}
+          />
         </Stack>
         {groupCrossings(shown, favourites).map(({ key, points: group }) => (
           <Section

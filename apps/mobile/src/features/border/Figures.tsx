@@ -55,7 +55,7 @@ export function Figures({
 
 const styles = StyleSheet.create({
   figures: { alignItems: 'flex-start' },
-  narrow: { minWidth: 72, flexGrow: 1, maxWidth: 140 },
-  wide: { minWidth: 176, flexGrow: 2 },
+  narrow: { minWidth: 76 },
+  wide: { minWidth: 176, flexGrow: 1 },
   stacked: { width: '100%' },
 });

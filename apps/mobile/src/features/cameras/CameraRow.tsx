@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { feedStrings } from '../../feeds';
 import { useStrings } from '../../i18n';
 import { openInMaps } from '../../platform/maps';
-import { IconButton, Row, space, Text, toast, useColors, useLook } from '../../ui';
+import { IconButton, Row, space, Text, toast, useColors, useLargeText, useLook } from '../../ui';
 import { strings } from './strings';
 
 const RING = 46;
@@ -31,6 +31,7 @@ function Limit({ limit }: { limit: number | null }) {
 
 export function CameraRow({ camera }: { camera: Camera & { metres?: number } }) {
   const t = useStrings(strings);
+  const stacked = useLargeText();
   const words = useStrings(feedStrings);
   const { road, km, region, direction, speedLimit, seasonalLimit, type, note, corrected, metres } = camera;
   const place = km ? `${road}, ${t.km(km)}` : road;
@@ -41,6 +42,21 @@ export function CameraRow({ camera }: { camera: Camera & { metres?: number } }) 
     t.faces(direction || words.unknown),
     [seasonalLimit && t.seasonal(seasonalLimit), note].filter(Boolean).join(' '),
   ];
+  const whereTo = (
+    <View style={stacked ? styles.under : styles.beside}>
+      {metres !== undefined && (
+        <Text variant="label" maxScale={RING_MAX_SCALE}>
+          {t.distance(metres)}
+        </Text>
+      )}
+      <IconButton
+        icon="map-outline"
+        color="accent"
+        label={`${t.openInMaps}: ${place}`}
+        onPress={() => void openInMaps(camera, place).catch(() => toast(words.cannotOpen))}
+      />
+    </View>
+  );
   return (
     <View testID="camera">
       <Row
@@ -48,21 +64,7 @@ export function CameraRow({ camera }: { camera: Camera & { metres?: number } }) 
         leading={<Limit limit={speedLimit} />}
         title={place}
         subtitle={lines.filter(Boolean).join('\n')}
-        action={
-          <View style={styles.action}>
-            {metres !== undefined && (
-              <Text variant="label" maxScale={RING_MAX_SCALE}>
-                {t.distance(metres)}
-              </Text>
-            )}
-            <IconButton
-              icon="map-outline"
-              color="accent"
-              label={`${t.openInMaps}: ${place}`}
-              onPress={() => void openInMaps(camera, place).catch(() => toast(words.cannotOpen))}
-            />
-          </View>
-        }
+        {...(stacked ? { value: whereTo } : { action: whereTo })}
       />
     </View>
   );
@@ -70,5 +72,6 @@ export function CameraRow({ camera }: { camera: Camera & { metres?: number } }) 
 
 const styles = StyleSheet.create({
   ring: { alignItems: 'center', justifyContent: 'center', borderWidth: 3 },
-  action: { alignItems: 'center', paddingRight: space.m, paddingVertical: space.xs },
+  under: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  beside: { alignItems: 'center', paddingRight: space.m, paddingVertical: space.xs },
 });
