@@ -150,8 +150,10 @@
   detail:
     uk: >-
       Це обов’язок кожного водія, навіть невинного. Вкажіть, де авто й пошкоджене майно, свій телефон, поштову та
-      електронну адресу. Поважну причину запізнення треба підтвердити документами.
+      електронну адресу. Поважну причину запізнення треба підтвердити документами. Якщо винуватець без поліса або
+      невідомий, повідомте й Моторне бюро (МТСБУ).
     en: >-
       Every driver must, at fault or not. Say where the vehicle and the damaged property are, and give your phone, postal
-      address and email. A good reason for being late must be shown by documents.
-  refs: ['3720-20:31#1']
+      address and email. A good reason for being late must be shown by documents. If the driver at fault is uninsured or
+      unknown, tell the Motor Insurance Bureau (МТСБУ) too.
+  refs: ['3720-20:31#1', '3720-20:43#1']

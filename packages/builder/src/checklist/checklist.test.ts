@@ -21,7 +21,7 @@ test.each(['report', 'police'])(
   async (route) => {
     const steps = stepsFor((await build()).steps, route, {});
     expect(steps[0].refs).toEqual(['pdr:2.10']);
-    expect(steps.at(-1)).toMatchObject({ workingDays: 3, refs: ['3720-20:31#1'] });
+    expect(steps.at(-1)).toMatchObject({ workingDays: 3, refs: ['3720-20:31#1', '3720-20:43#1'] });
     expect(steps.some(({ id }) => id === 'leave')).toBe(route === 'report');
   },
 );
