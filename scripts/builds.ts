@@ -22,9 +22,13 @@ export const buildWebApp = (): Promise<void> =>
     name: 'web app',
     inputs: [
       ...sourcesOf('core', 'pack', 'api'),
-      ...['src', 'app.json', 'metro.config.js', 'public/index.html'].map((path) => `apps/mobile/${path}`),
+      ...['src', 'app.config.ts', 'metro.config.js'].map((path) => `apps/mobile/${path}`),
+      ...['index.html', 'manifest.webmanifest', 'icons'].map((path) => `apps/mobile/public/${path}`),
       'scripts/webApp.ts',
     ],
+    settings: Object.entries(process.env)
+      .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+      .sort(),
     output: join(paths.webApp, 'sw.js'),
     make: async () => (await import('./webApp.ts')).exportWebApp(paths.webApp),
   });

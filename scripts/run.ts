@@ -21,3 +21,13 @@ export function run(command: string, folder = '.'): void {
   });
   if (status !== 0) throw new Error(`"${command}" failed`);
 }
+
+/** Ends a script that fails with its message alone, and no stack. */
+export async function orExit(work: () => Promise<void>): Promise<void> {
+  try {
+    await work();
+  } catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    process.exit(1);
+  }
+}

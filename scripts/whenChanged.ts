@@ -16,13 +16,15 @@ function filesUnder(path: string): string[] {
 interface Step {
   name: string;
   inputs: string[];
+  /** Values that are built into the output. */
+  settings?: unknown[];
   output: string;
   make: () => void | Promise<void>;
 }
 
 /** Makes an output unless it was already made from these very inputs. */
-export async function whenChanged({ name, inputs, output, make }: Step): Promise<void> {
-  const hash = createHash('sha1').update(output);
+export async function whenChanged({ name, inputs, settings = [], output, make }: Step): Promise<void> {
+  const hash = createHash('sha1').update(output).update(settings.join());
   for (const file of ['package-lock.json', ...inputs].flatMap((input) => filesUnder(resolve(root, input)))) {
     hash.update(file).update(readFileSync(file));
   }

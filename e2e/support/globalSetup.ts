@@ -1,5 +1,7 @@
 import { run } from '../../scripts/run.ts';
+import { need } from '../../testing/needs.ts';
 
 export default function globalSetup(): void {
-  run('tsx scripts/build.ts');
+  // With no corpus the tests are skipped, and a build would read the portal for nothing.
+  if (need('corpus')) run('tsx scripts/build.ts');
 }
