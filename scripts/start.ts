@@ -1,11 +1,7 @@
 import { buildAll } from './builds.ts';
+import { orExit } from './run.ts';
 
-try {
-  await buildAll();
-} catch (error) {
-  console.error(error instanceof Error ? error.message : error);
-  process.exit(1);
-}
+await orExit(buildAll);
 
 process.argv.splice(2, 0, 'serve');
 await import('../apps/server/src/cli/main.ts');

@@ -1,15 +1,24 @@
 import { join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
+import envPaths from 'env-paths';
 
-const root = fileURLToPath(new URL('../../..', import.meta.url));
-const data = resolve(process.env.DATA_DIR ?? join(root, '.data'));
+/** In an installed package, this file is part of the bundle dist/main.js. */
+export const isInstalled = !import.meta.url.endsWith('.ts');
+
+const root = fileURLToPath(new URL(isInstalled ? '..' : '../../..', import.meta.url));
+
+// An upgrade replaces a package's folder, so its data is kept in the user's own.
+const defaultData = isInstalled ? envPaths('traffic-law', { suffix: '' }).data : join(root, '.data');
+const data = resolve(process.env.DATA_DIR || defaultData);
+
+export const builtPackIn = (dataDir: string): string => resolve(dataDir, 'build/pack.db');
 
 /** Where the product finds its own files, and where it keeps what it makes. */
 export const paths = {
   content: join(root, 'content'),
-  webApp: join(root, 'apps/mobile/dist'),
-  console: join(root, 'apps/console/dist'),
-  defaultCorpus: resolve(root, '../shared/corpus'),
+  webApp: join(root, isInstalled ? 'dist/web' : 'apps/mobile/dist'),
+  console: join(root, isInstalled ? 'dist/console' : 'apps/console/dist'),
+  defaultCorpus: resolve(isInstalled ? '.' : root, '../shared/corpus'),
   data,
-  lastBuiltPack: join(data, 'build/pack.db'),
+  lastBuiltPack: builtPackIn(data),
 };

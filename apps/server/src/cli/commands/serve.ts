@@ -1,5 +1,7 @@
 import type { Command } from 'commander';
+import { isInstalled } from '../../paths.ts';
 import { startServer } from '../../startServer.ts';
+import { firstPack } from '../firstPack.ts';
 
 /** A job that does not heed the shutdown must not keep the process alive. */
 const SHUTDOWN_LIMIT_MS = 25_000;
@@ -12,14 +14,16 @@ interface Options {
 
 async function serve({ port, data, pack }: Options): Promise<void> {
   const { env } = process;
+  const named = pack ?? env.PACK_FILE;
   const server = await startServer({
     ...env,
     PORT: port ?? env.PORT,
     DATA_DIR: data ?? env.DATA_DIR,
-    PACK_FILE: pack ?? env.PACK_FILE,
+    PACK_FILE: named || (isInstalled ? await firstPack(data) : undefined),
   });
   const stopped = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   console.log(server.url);
+  console.error(`Open the app at ${server.url}/ and the staff console at ${server.url}/admin`);
   await stopped;
   setTimeout(() => process.exit(1), SHUTDOWN_LIMIT_MS).unref();
   await server.close();
