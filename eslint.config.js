@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
+import { hermes } from './eslint.hermes.js';
 
 export default defineConfig(
   globalIgnores([
@@ -14,6 +15,7 @@ export default defineConfig(
   ]),
   js.configs.recommended,
   tseslint.configs.strict,
+  hermes,
   {
     rules: {
       eqeqeq: ['error', 'smart'],
