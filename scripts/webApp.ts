@@ -37,14 +37,13 @@ export function precompress(folder: string): void {
   }
 }
 
-export async function exportWebApp(folder: string): Promise<void> {
-  await buildSqliteWorker();
-  run('expo export --platform web', 'apps/mobile');
+/** The service worker lists every file with its hash, so it changes whenever one of them does. */
+export async function writeServiceWorker(folder: string): Promise<void> {
   await generateSW({
     globDirectory: folder,
     globPatterns: ['**/*'],
     // The default leaves out node_modules, where the typefaces are exported to.
-    globIgnores: ['sw.js', 'metadata.json'],
+    globIgnores: ['sw.js', 'metadata.json', '**/*.br'],
     swDest: join(folder, 'sw.js'),
     maximumFileSizeToCacheInBytes: 16e6,
     navigateFallback: '/index.html',
@@ -55,5 +54,11 @@ export async function exportWebApp(folder: string): Promise<void> {
     skipWaiting: true,
     sourcemap: false,
   });
+}
+
+export async function exportWebApp(folder: string): Promise<void> {
+  await buildSqliteWorker();
+  run('expo export --platform web', 'apps/mobile');
+  await writeServiceWorker(folder);
   precompress(folder);
 }

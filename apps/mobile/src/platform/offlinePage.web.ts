@@ -1,6 +1,42 @@
+import { navigationRef } from '../navigation/go';
+
+const CHECK_EVERY_MS = 3_600_000;
+
+/** Whether a reload would lose nothing: every tab is on its first screen, with no sheet open and nothing typed. */
+function isAtRest(): boolean {
+  const tabs = (navigationRef.isReady() && navigationRef.getRootState()?.routes) || [];
+  const fields = document.querySelectorAll<HTMLInputElement>(
+    'textarea, input:not([type=checkbox], [type=radio])',
+  );
+  return (
+    tabs.every(({ state }) => (state?.routes.length ?? 0) <= 1) &&
+    !document.querySelector('[aria-modal]') &&
+    ![...fields].some(({ value }) => value)
+  );
+}
+
+/** A new version is cached in the background, and runs from the next launch, or once the page is out of sight and at rest. */
+async function keepCurrent(workers: ServiceWorkerContainer): Promise<void> {
+  let [isCached, isOutdated] = [workers.controller !== null, false];
+  function reloadIfSafe() {
+    if (isOutdated && document.hidden && isAtRest()) location.reload();
+  }
+  workers.addEventListener('controllerchange', () => {
+    [isCached, isOutdated] = [true, isCached];
+    reloadIfSafe();
+  });
+
+  const registration = await workers.register('/sw.js');
+  // A browser looks for a new version only when a page loads, and an installed one may stay open for weeks.
+  const check = () => void registration.update().catch(() => undefined);
+  setInterval(check, CHECK_EVERY_MS);
+  addEventListener('online', check);
+  document.addEventListener('visibilitychange', () => (document.hidden ? reloadIfSafe() : check()));
+}
+
 /** Caches the page's own files, and asks the browser not to evict them or the user's data. */
 export function keepPageOffline(): void {
-  if (__DEV__) return;
-  navigator.serviceWorker?.register('/sw.js').catch((error) => console.warn('The page is not cached', error));
+  if (__DEV__ || !navigator.serviceWorker) return;
+  keepCurrent(navigator.serviceWorker).catch((error) => console.warn('The page is not cached', error));
   void navigator.storage?.persist();
 }

@@ -1,0 +1,96 @@
+import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { paths } from '../apps/server/src/paths.ts';
+import { writeServiceWorker } from '../scripts/webApp.ts';
+import { expect, openApp, openTab, screen, startServer, test as base } from './support/index.ts';
+import { answer } from './support/questions.ts';
+
+/** A server of its own copy of the web app, and a way to deploy a later version there. */
+const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
+  site: async ({}, use) => {
+    const folder = mkdtempSync(join(tmpdir(), 'traffic-law-site-'));
+    cpSync(paths.webApp, folder, { recursive: true, filter: (path) => !path.endsWith('.br') });
+    const server = await startServer({ env: { WEB_APP_DIR: folder } });
+    async function deploy(version) {
+      const html = readFileSync(join(folder, 'index.html'), 'utf8');
+      const [, old] = /<script src="(.+?)"/.exec(html);
+      const renamed = old.replace(/[0-9a-f]{32}/, String(version).repeat(32));
+      writeFileSync(join(folder, renamed), `${readFileSync(join(folder, old))}\n;window.version=${version}`);
+      rmSync(join(folder, old));
+      writeFileSync(join(folder, 'index.html'), html.replace(old, renamed));
+      await writeServiceWorker(folder);
+    }
+    await use({ url: server.url, deploy });
+    await server.stop();
+    rmSync(folder, { recursive: true });
+  },
+  baseURL: ({ site }, use) => use(site.url),
+});
+
+const running = (page) => page.evaluate(() => window.version ?? 1).catch(() => 'reloading');
+const press = (page, name) => page.getByRole('button', { name }).first().click();
+
+/** A headless page is always visible. */
+const setHidden = (page, hidden) =>
+  page.evaluate((value) => {
+    Object.defineProperty(document, 'hidden', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, hidden);
+
+/** The user returns to the page, which fetches the new version; then leaves it for a moment. */
+async function returnAndLeave(page) {
+  await page.evaluate(
+    () => void navigator.serviceWorker.addEventListener('controllerchange', () => (window.fetched = true)),
+  );
+  await setHidden(page, false);
+  await page.waitForFunction(() => window.fetched);
+  await setHidden(page, true);
+  await page.waitForTimeout(500);
+  await setHidden(page, false);
+}
+
+test('a new web version replaces the cached one by itself, but not over typed text or an exam', async ({
+  page,
+  site,
+}) => {
+  await openApp(page, '/search');
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  const field = screen(page).locator('input');
+  await field.fill('ремінь безпеки');
+  await site.deploy(2);
+  await returnAndLeave(page);
+  expect(await running(page)).toBe(1);
+  await expect(field).toHaveValue('ремінь безпеки');
+
+  await field.fill('');
+  await setHidden(page, true);
+  await expect.poll(() => running(page)).toBe(2);
+
+  await openTab(page, 'Tests');
+  await press(page, /^Driving theory/);
+  await press(page, 'Start the exam');
+  const question = await answer(page, true);
+  await site.deploy(3);
+  await returnAndLeave(page);
+  expect(await running(page)).toBe(2);
+
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(screen(page).getByTestId('question')).toHaveText(question);
+  await expect(page.getByRole('button', { name: /, answered$/ })).toHaveCount(1);
+  expect(await running(page)).toBe(3);
+});
+
+test('Chromium finds a manifest with nothing wrong in it, and its icons', async ({ page, request }) => {
+  await page.goto('/law/kupap:122');
+  const { errors, data } = await (await page.context().newCDPSession(page)).send('Page.getAppManifest');
+  expect(errors).toEqual([]);
+  const { display, icons } = JSON.parse(data);
+  expect([display, icons.map(({ sizes }) => sizes)]).toEqual([
+    'standalone',
+    expect.arrayContaining(['192x192', '512x512']),
+  ]);
+  for (const { src } of icons) expect((await request.get(src)).headers()['content-type']).toBe('image/png');
+});
