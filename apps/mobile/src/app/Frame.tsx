@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, type ReactNode } from 'react';
-import { KeyboardAvoidingView, useColorScheme } from 'react-native';
+import { useEffect, useMemo, type ReactNode } from 'react';
+import { Appearance, KeyboardAvoidingView, useColorScheme } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themeSetting } from '../data/settings';
 import { useFontScale } from '../platform/fontScale';
@@ -17,6 +17,8 @@ export function Frame({ children }: { children: ReactNode }) {
     () => ({ colors: dark ? palettes.dark : palettes.light, fontScale }),
     [dark, fontScale],
   );
+  // The keyboard, Android's navigation bar and the system's dialogs follow the chosen theme too. Not on web.
+  useEffect(() => Appearance.setColorScheme?.(setting === 'system' ? 'unspecified' : setting), [setting]);
   return (
     <LookContext value={look}>
       <StatusBar style={dark ? 'light' : 'dark'} />

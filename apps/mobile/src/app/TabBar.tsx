@@ -4,6 +4,7 @@ import { useUnreadSignals } from '../features/signals';
 import { useStrings } from '../i18n';
 import { common } from '../i18n/common';
 import { TABS, type Tab } from '../navigation/routes';
+import { useKeyboardShown } from '../platform/keyboard';
 import { Icon, layout, space, Text, Touchable, useColors, useLook, type IconName } from '../ui';
 import { ToastHost } from '../ui/toast';
 
@@ -23,6 +24,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const colors = useColors();
   const labelled = useLook().fontScale <= LABELS_UP_TO;
   const unread = useUnreadSignals();
+  // The frame ends at the keyboard's top, where the tabs and the home bar's inset would crowd out the form.
+  const typing = useKeyboardShown();
 
   function open(index: number) {
     const route = state.routes[index];
@@ -36,14 +39,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View
       role="navigation"
       style={{
-        borderTopWidth: 1,
+        borderTopWidth: typing ? 0 : 1,
         borderColor: colors.ink,
         backgroundColor: colors.paper,
-        paddingBottom: insets.bottom,
+        paddingBottom: typing ? 0 : insets.bottom,
       }}
     >
       <ToastHost />
-      <View role="tablist" style={[layout.measure, styles.tabs]}>
+      <View role="tablist" style={[layout.measure, styles.tabs, typing && styles.hidden]}>
         {TABS.map((tab, index) => {
           const chosen = index === state.index;
           const color = chosen ? 'accent' : 'muted';
@@ -80,6 +83,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
+  hidden: { display: 'none' },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStrings } from '../i18n';
 import { common } from '../i18n/common';
+import { Overlay } from '../platform/overlay';
 import { IconButton } from './Button';
 import { styles as layout } from './layout';
 import { Text } from './Text';
@@ -22,17 +23,20 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.backdrop, { backgroundColor: colors.scrim, paddingTop: insets.top + space.xxl }]}
+        // The keyboard covers the home bar, so the panel's room for that goes under the keyboard too.
+        keyboardVerticalOffset={-insets.bottom}
+        style={[
+          styles.backdrop,
+          {
+            backgroundColor: colors.scrim,
+            paddingTop: insets.top + space.xxl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
@@ -54,7 +58,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           {footer}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 
