@@ -3,11 +3,20 @@ import { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Platform } from 'react-native';
 import { bundledAsset, bundledManifest } from './bundledPack';
 import { hexOf, type PackFiles } from './packFiles.types';
 
 const folder = new Directory(Paths.document, 'packs');
-const fileOf = (checksum: string) => new File(folder, `${checksum}.db`);
+// iCloud backs up all of Documents, and Expo cannot exempt a file. The copy of the bundled pack can always be made
+// again, so it lives in Caches. A downloaded pack does not: the system may empty Caches, and the law would go back.
+const copies = Platform.OS === 'ios' ? new Directory(Paths.cache, 'packs') : folder;
+
+function fileOf(checksum: string): File {
+  const copy = new File(copies, `${checksum}.db`);
+  return copy.exists || checksum === bundledManifest.checksum ? copy : new File(folder, copy.name);
+}
+
 const checksumOf = async (file: File) =>
   hexOf(await digest(CryptoDigestAlgorithm.SHA256, await file.bytes()));
 
@@ -17,8 +26,8 @@ function discard(file: File) {
 
 /** Fills a temporary file and renames it, so that a name never holds half a file. */
 async function store(target: File, fill: (partial: File) => Promise<void>) {
-  folder.create({ idempotent: true });
-  const partial = new File(folder, `${target.name}.partial`);
+  target.parentDirectory.create({ idempotent: true });
+  const partial = new File(`${target.uri}.partial`);
   discard(partial);
   await fill(partial);
   await partial.move(target, { overwrite: true });
@@ -39,7 +48,7 @@ export const packFiles: PackFiles = {
     const file = fileOf(checksum);
     if (!file.exists && checksum === bundledManifest.checksum) await store(file, copyBundled);
     if (!file.exists) throw new Error('The pack is not on this device');
-    const db = await openDatabaseAsync(file.name, { useNewConnection: true }, folder.uri);
+    const db = await openDatabaseAsync(file.name, { useNewConnection: true }, file.parentDirectory.uri);
     return {
       query: <Row>(sql: string, args: readonly SqlValue[] = []) => db.getAllAsync<Row>(sql, [...args]),
       close: () => db.closeAsync(),
@@ -72,7 +81,7 @@ export const packFiles: PackFiles = {
   },
 
   async keepOnly({ checksum }, text) {
-    for (const entry of folder.list())
+    for (const entry of [...new Set([folder, copies])].flatMap((one) => (one.exists ? one.list() : [])))
       if (![fileOf(checksum).name, text].includes(entry.name)) entry.delete();
   },
 

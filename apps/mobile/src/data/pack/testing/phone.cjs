@@ -14,6 +14,7 @@ function createPhone(root) {
     constructor(...parts) {
       this.uri = locate(parts);
       this.name = path.basename(this.uri);
+      this.parentDirectory = new Directory(path.dirname(this.uri));
     }
     get exists() {
       return fs.existsSync(this.uri);
@@ -54,6 +55,9 @@ function createPhone(root) {
     constructor(...parts) {
       this.uri = locate(parts);
     }
+    get exists() {
+      return fs.existsSync(this.uri);
+    }
     create = () => fs.mkdirSync(this.uri, { recursive: true });
     list = () => fs.readdirSync(this.uri).map((name) => new File(this, name));
   }
@@ -75,7 +79,7 @@ function createPhone(root) {
 
   const digest = async (_algorithm, bytes) => createHash('sha256').update(bytes).digest();
   phone.modules = {
-    'expo-file-system': { File, Directory, Paths: { document: root } },
+    'expo-file-system': { File, Directory, Paths: { document: root, cache: root } },
     'expo-sqlite': { openDatabaseAsync },
     'expo-crypto': { CryptoDigestAlgorithm: {}, digest },
     'expo-asset': { Asset: { fromModule: (localUri) => ({ downloadAsync: async () => ({ localUri }) }) } },
