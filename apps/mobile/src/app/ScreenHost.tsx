@@ -9,7 +9,7 @@ import { screens } from './features';
 
 const NO_PARAMS = {};
 
-function Gated({ name, params = NO_PARAMS }: RouteProp<ParamListBase>) {
+function Gated({ name, params = NO_PARAMS }: { name: string; params?: object }) {
   const premium = usePremium();
   // The Paywall stands in the screen's own place, so a purchase leaves the user on what they had tapped.
   const locked = screens[name]?.premium && !premium;
@@ -28,7 +28,7 @@ export function ScreenHost({ route }: { route: RouteProp<ParamListBase> }) {
         </Screen>
       )}
     >
-      <Gated {...route} />
+      <Gated name={route.name} params={route.params} />
     </CrashBoundary>
   );
 }

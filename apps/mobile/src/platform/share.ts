@@ -3,10 +3,11 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
 /** False where there is no share sheet, so that the caller can copy the text. */
-export async function openShareSheet(text: string): Promise<boolean> {
-  await Share.share({ message: text });
-  return true;
-}
+export const openShareSheet = (text: string): Promise<boolean> =>
+  Share.share({ message: text }).then(
+    () => true,
+    () => false,
+  );
 
 /** Hands a text file to the user: the share sheet on a phone, a download on web. */
 export async function shareFile(name: string, mimeType: string, text: string): Promise<void> {

@@ -37,7 +37,7 @@ export const inventedRoadRules = (): string =>
     '1.3 “Дощ”.',
   ]);
 
-async function writeCorpus(folder: string, pages: string[]): Promise<string> {
+export async function writeCorpus(folder: string, pages: string[]): Promise<string> {
   await mkdir(join(folder, 'acts'), { recursive: true });
   for (const [at, page] of pages.entries()) await writeFile(join(folder, 'acts', `${at}.html`), page);
   return folder;
