@@ -67,8 +67,8 @@ async function editAndPublish(browser: Browser, url: string) {
   await page.getByRole('menuitem', { name: 'Пакети' }).click();
   await button(page, 'Зібрати чернетку').click();
   await page.getByText('Чернетка', { exact: true }).click(SLOW);
-  await page.getByLabel('Знайти серед змін').fill('ст. 130 купап');
-  await button(page, /ст\. 130 КУпАП/).click();
+  await page.getByLabel('Знайти серед змін').fill('ст. 210 купап');
+  await button(page, /ст\. 210 КУпАП/).click();
   await expect(page.locator('ins').first()).toBeVisible();
   await page.getByRole('tab', { name: /Штрафи/ }).click();
   await expect(page.getByRole('cell', { name: /₴/ }).first()).toBeVisible();
@@ -145,9 +145,7 @@ test('a pack published in the console reaches the app whole or not at all, with 
     );
     await Promise.all([page.waitForResponse(`**${next.url}`), page.goto('/profile')]);
     await expect(screen(page).getByText(next.version)).toBeVisible(SLOW);
-    await screen(page)
-      .getByRole('button', { name: /^Notes/ })
-      .click();
+    await screen(page).getByRole('button', { name: /Notes/ }).click();
     await expect(screen(page).getByText(note.text)).toBeVisible();
   });
 });

@@ -36,7 +36,7 @@ function Save({ kind, entry }: { kind: EntryKind; entry?: Entry }) {
 
   async function save(values: FieldValues) {
     const fields = withoutBlanks(kind === 'fabulas' ? withUsedLabels(values) : values);
-    const input = { id: values.id as string, fields, editedAt: entry?.editedAt ?? null };
+    const input = { id: entry?.id ?? (values.id as string), fields, editedAt: entry?.editedAt ?? null };
     setFault(null);
     try {
       await staffApi.call(entryEndpoints(kind)[entry ? 'save' : 'create'], input, {
@@ -52,7 +52,7 @@ function Save({ kind, entry }: { kind: EntryKind; entry?: Entry }) {
   }
 
   return (
-    <>
+    <Box sx={{ position: 'sticky', bottom: 0, zIndex: 2, py: 2, bgcolor: 'background.default' }}>
       {fault && (
         <Alert severity="error" sx={{ mb: 2, overflowWrap: 'anywhere' }}>
           <AlertTitle>Не збережено</AlertTitle>
@@ -68,7 +68,7 @@ function Save({ kind, entry }: { kind: EntryKind; entry?: Entry }) {
       >
         {formState.isSubmitting ? 'Звіряємо з текстами законів…' : 'Перевірити й зберегти'}
       </Button>
-    </>
+    </Box>
   );
 }
 
@@ -90,6 +90,7 @@ export function EntryForm({ kind, label, Fields, isNew }: EntryFormProps) {
       <Title title={label} />
       <Box sx={{ display: 'flex', flexWrap: 'wrap', alignItems: 'center', gap: 2, mb: 2 }}>
         <ListButton />
+        {entry && <b>{entry.id}</b>}
         {entry && <Origin {...entry} />}
         {entry && entry.origin !== 'file' && <Revert kind={kind} entry={entry} />}
       </Box>
@@ -99,7 +100,7 @@ export function EntryForm({ kind, label, Fields, isNew }: EntryFormProps) {
         </Alert>
       ))}
       <Form key={entry?.editedAt} record={entry?.fields ?? {}} warnWhenUnsavedChanges>
-        <TextInput source="id" label="Ідентифікатор" readOnly={!isNew} validate={validId} />
+        {isNew && <TextInput source="id" label="Ідентифікатор" validate={validId} />}
         <Fields />
         <Save kind={kind} entry={entry} />
       </Form>

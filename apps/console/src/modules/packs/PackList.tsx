@@ -62,7 +62,7 @@ export const PackList = () => (
       rowClick="show"
       empty={<Empty>Пакетів ще немає. Зберіть чернетку.</Empty>}
     >
-      <Column label="Версія" render={({ version }) => version} />
+      <Column label="Версія" sx={{ whiteSpace: 'nowrap' }} render={({ version }) => version} />
       <Column label="Стан" render={({ state }) => <StateChip state={state} />} />
       <Column source="createdAt" label="Зібрано" field={MomentField} />
       <Column label="Актів із текстом" render={({ actsWithText }) => actsWithText} />

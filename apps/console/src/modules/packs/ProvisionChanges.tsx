@@ -66,8 +66,8 @@ function SideBySide({ against, ...input }: { id: string; against: string; provis
 export function ProvisionChanges({ packId, against, provisions }: Comparison & { packId: string }) {
   const [query, setQuery] = useState('');
   const words = query.toLowerCase().split(/\s+/);
-  const found = provisions.filter(({ citation, title, kind }) =>
-    words.every((word) => `${citation} ${title} ${KINDS[kind].label}`.toLowerCase().includes(word)),
+  const found = provisions.filter(({ id, citation, title, kind }) =>
+    words.every((word) => `${id} ${citation} ${title} ${KINDS[kind].label}`.toLowerCase().includes(word)),
   );
   return (
     <>

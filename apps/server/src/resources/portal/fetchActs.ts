@@ -60,12 +60,12 @@ export async function fetchActs(options: FetchOptions): Promise<FetchResult> {
 
   async function check(act: CatalogueEntry, place: number) {
     const key = `${folder}/${pageKey(act.nreg)}`;
-    const known = (await files.has(key)) ? state.acts[act.nreg] : undefined;
+    const known = (await files.has(key)) ? state.acts[pageKey(act.nreg)] : undefined;
     if (known && known.checkedAt > freshSince) return void result.unchanged++;
     onProgress?.(`Checking ${place}/${catalogue.length}: ${act.shortName}`);
     const page = await fetchAct(api, act, known?.stamp ?? null, today);
     if (page) await files.put(key, page.bytes);
-    state.acts[act.nreg] = {
+    state.acts[pageKey(act.nreg)] = {
       checkedAt: new Date().toISOString(),
       stamp: page?.stamp ?? known?.stamp ?? null,
     };

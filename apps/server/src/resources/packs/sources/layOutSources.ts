@@ -1,7 +1,7 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { FileStore } from '../../../files/index.ts';
-import { SOURCES } from './layout.ts';
+import { pageKey, SOURCES } from './layout.ts';
 import { pageHead } from './pageHead.ts';
 import { readPortalState } from './portalState.ts';
 
@@ -36,7 +36,7 @@ export async function layOutSources(files: FileStore, folder: string, only = /^(
   // The portal's page was in force when it was last checked, so only a text dated after that day replaces it.
   function portalHasIt(bytes: Buffer) {
     const head = pageHead(bytes);
-    const checked = head && acts[head.nreg];
+    const checked = head && acts[pageKey(head.nreg)];
     return Boolean(checked?.stamp && head && head.asOf <= checked.checkedAt);
   }
 

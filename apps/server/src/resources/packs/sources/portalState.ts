@@ -12,7 +12,7 @@ export interface CheckedAct {
 export interface PortalState {
   /** When the run began that has not yet reached its end. */
   unfinishedSince: string | null;
-  /** By nreg. */
+  /** By the key of the act's page. */
   acts: Record<string, CheckedAct>;
   /** The portal's allowance and its token both last a day. */
   day: { date: string; bytes: number; token: string | null } | null;
