@@ -80,7 +80,7 @@ export async function fetchActs(options: FetchOptions): Promise<FetchResult> {
         if (!(error instanceof ActFault)) throw error;
         result.faults.push(`${act.shortName}: ${error.message}`);
         // With someone waiting, a proxy or a sign-in page in the portal's place must not be asked about every act.
-        const nothingCame = result.faults.length === at + 1;
+        const nothingCame = at > 0 && result.faults.length === at + 1;
         if (nothingCame && Date.now() + portal.pauseMs > now.getTime() + (firstReplyWithinMs ?? Infinity))
           throw error;
       });

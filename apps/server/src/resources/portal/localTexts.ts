@@ -12,7 +12,7 @@ import { describeFetch, fetchActs } from './fetchActs.ts';
 import { portalSettings } from './settings.ts';
 
 /** Leaves the rest of 15 seconds for building a pack without the texts. */
-const FIRST_REPLY_MS = 6000;
+const FIRST_REPLY_MS = 4000;
 const FRESH_FOR_MS = 24 * 3_600_000;
 
 /** The default server's own file store, so that its job starts from the pages that a first build fetched. */
