@@ -18,7 +18,6 @@ execFileSync(process.execPath, ['--import', 'tsx', 'testing/smallPack.ts', folde
 
 const { modules } = createPhone(folder);
 const listen = () => ({ remove: () => undefined });
-const asset = modules['expo-asset'].Asset;
 
 jest.doMock('../../platform/bundledPack', () => ({
   bundledAsset: path.join(folder, 'pack.db'),
@@ -26,7 +25,7 @@ jest.doMock('../../platform/bundledPack', () => ({
 }));
 jest.doMock('expo-file-system', () => modules['expo-file-system']);
 jest.doMock('expo-sqlite', () => modules['expo-sqlite']);
-jest.doMock('expo-asset', () => ({ Asset: Object.assign(class {}, asset) }));
+jest.doMock('expo-asset', () => modules['expo-asset']);
 jest.doMock('expo-font', () => ({ ...jest.requireActual('expo-font'), loadAsync: async () => undefined }));
 jest.doMock('expo-crypto', () => ({
   ...modules['expo-crypto'],

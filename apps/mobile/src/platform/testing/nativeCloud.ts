@@ -38,4 +38,4 @@ export const nativeCloud = {
 const { get } = TurboModuleRegistry;
 jest
   .spyOn(TurboModuleRegistry, 'get')
-  .mockImplementation((name) => (name.startsWith('CloudStorage') ? nativeCloud : get(name)));
+  .mockImplementation((name) => (name.startsWith('CloudStorage') ? (nativeCloud as object) : get(name)));
