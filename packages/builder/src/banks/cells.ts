@@ -19,7 +19,7 @@ export function textOf(row: readonly Cell[], column: number | undefined, header:
   if (column === undefined) return '';
   const cell = row[column];
   const name = header.names[column] ?? '';
-  // 0.5 may have been typed as 50% or 12:00, and the reader does not give the cell's format.
+  // 0.5 may have been typed as 0,50 or 1/2, and the reader does not give the cell's format.
   const isFraction = typeof cell === 'number' && !Number.isInteger(cell) && column !== header.fields.id;
   if (cell instanceof Date || isFraction) throw new Unreadable(causes.converted(name));
   const text = tidy(cell);

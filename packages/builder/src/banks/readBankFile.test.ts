@@ -113,7 +113,11 @@ test.each([
   [() => withRow(`4,Якорі,${'я'.repeat(5001)},1,Так,Ні`), 'row 6: a cell is longer'],
   [() => csv([HEADER, ...withAnswers('Б', 'A', 'B')]), 'row 4: the answer «B» may be the second'],
   [() => withCell({ value: new Date(0), format: 'd.m' }), 'row 5: the spreadsheet made a date'],
-  [() => withCell({ value: 0.5, format: '0%' }), 'row 5: the spreadsheet made a date, a fraction'],
+  [
+    () => withCell({ value: 1, format: '0%' }),
+    'row 5: the spreadsheet made a date, a fraction or a percentage',
+  ],
+  [() => withCell(0.5), 'row 5: the spreadsheet made a date, a fraction'],
   [() => csv([HEADER.with(5, 'option4'), ...ROWS]), 'row 1: the option columns'],
   [() => 'question,correct,так,ні\nКоли?,1,Так,Ні', 'row 1: the answers are numbers or letters'],
   [() => workbook(CLEAN, CLEAN), 'several sheets hold questions'],
