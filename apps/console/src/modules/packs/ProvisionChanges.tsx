@@ -25,8 +25,8 @@ const KINDS = {
 } as const;
 
 const MARKS = {
-  removed: { component: 'del', sx: { color: 'error.main', bgcolor: 'action.selected' } },
-  added: { component: 'ins', sx: { color: 'success.main', bgcolor: 'action.selected' } },
+  removed: { component: 'del', sx: { color: 'error.main' } },
+  added: { component: 'ins', sx: { color: 'success.main' } },
 } as const;
 
 const side = (passage: Passage, marked: keyof typeof MARKS) => (

@@ -63,7 +63,7 @@ export function fineLines(
   const byId = new Map(provisions.map((change) => [change.id, change]));
   return grouped(
     acts,
-    fines.map((change) => [{ type: 'fine', key: change.ref, change }, byId.get(parseRef(change.ref).id)]),
+    fines.map((change, at) => [{ type: 'fine', key: String(at), change }, byId.get(parseRef(change.ref).id)]),
     own,
     titles,
   );

@@ -73,6 +73,14 @@ test('a draft shows what changed, reaches devices only when published, and can b
   expect(actions).toEqual(expect.arrayContaining(['pack.publish', 'pack.rollback']));
 });
 
+test('a part that only got a new number is not shown as a changed fine', async () => {
+  const inserted = 'Катання на хмарі вночі -</p><p>тягне за собою попередження.</p><p>$&';
+  const id = await addDraft([code.replace('Катання на хмарі без', inserted), law(40)]);
+  expect((await staff.call(getPack, { id })).comparison?.fines).toMatchObject([
+    { ref: 'kupap:122#1', before: null, after: 'попередження' },
+  ]);
+});
+
 test.each([
   ['an act', () => [code], 'the whole text'],
   ['many articles', () => [code, law(28)], '12 provisions'],
