@@ -1,26 +1,34 @@
-import { spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { need } from '../testing/needs.ts';
 import { root, toolEnvironment } from './run.ts';
 
-const STAGES = {
-  lint: 'npm run -s lint',
-  types: 'npm run -s types',
-  jest: 'jest',
-  'phone bundles': 'tsx scripts/phoneBundles.ts',
-  // Their setup builds the pack, which with no corpus would mean reading the portal.
-  'browser tests': [need('chromium'), need('corpus')].every(Boolean) ? 'playwright test' : null,
-};
+const failed: string[] = [];
 
-const failed = Object.entries(STAGES).flatMap(([name, command]) => {
-  console.log(`\n## ${name}${command ? '' : ': skipped, since they need Chromium and the corpus'}`);
-  if (!command) return [];
+async function stage(name: string, command: string): Promise<void> {
+  console.log(`\n## ${name}`);
   const started = Date.now();
-  const { status } = spawnSync(command, { cwd: root, shell: true, stdio: 'inherit', env: toolEnvironment });
+  const [status] = await once(
+    spawn(command, { cwd: root, shell: true, stdio: 'inherit', env: toolEnvironment }),
+    'exit',
+  );
   console.log(
     `## ${name}: ${status === 0 ? 'passed' : 'FAILED'} in ${Math.round((Date.now() - started) / 1000)} s`,
   );
-  return status === 0 ? [] : [name];
-});
+  if (status !== 0) failed.push(name);
+}
+
+// Asked first, so that CI fails at once if one is missing.
+const canBrowse = [need('chromium'), need('corpus')].every(Boolean);
+
+// Each of these two uses one core, and says little.
+await Promise.all([stage('lint', 'npm run -s lint'), stage('types', 'npm run -s types')]);
+// By default jest leaves a core idle.
+await stage('jest', `jest --maxWorkers=${Math.min(availableParallelism(), 4)}`);
+await stage('phone bundles', 'tsx scripts/phoneBundles.ts');
+if (canBrowse) await stage('browser tests', 'playwright test');
+else console.log('\n## browser tests: skipped, since they need Chromium and the corpus');
 
 if (failed.length > 0) {
   console.error(`\nFailed: ${failed.join(', ')}`);
