@@ -78,12 +78,12 @@ export function markNumbers(typed: readonly string[]): MarkedNumbers {
 }
 
 /** `173.2` may be 173² or part 2 of article 173, and `1732` is 173² copied without its raised digit. */
-function spellingsOf(number: string, part: string | null): Reading[] {
+function spellingsOf(number: string, part: string | null, ofArticle = false): Reading[] {
   const pieces = number.split(/[./-]/);
   const numbers = [number, pieces.join('-'), pieces.join('.')];
   if (/^\d{4,5}$/.test(number)) numbers.push(`${number.slice(0, 3)}-${number.slice(3)}`);
   const readings = [...new Set(numbers)].map((spelling) => ({ number: spelling, part }));
-  const isDottedPoint = number.includes('.') && Number(pieces[0]) <= ROAD_RULES_SECTIONS;
+  const isDottedPoint = !ofArticle && number.includes('.') && Number(pieces[0]) <= ROAD_RULES_SECTIONS;
   if (pieces.length < 2 || part || isDottedPoint || Number(pieces.at(-1)) >= MOST_PARTS) return readings;
   return [...readings, { number: pieces.slice(0, -1).join('-'), part: pieces.at(-1) ?? null }];
 }
@@ -103,7 +103,7 @@ export function readNumbers({ marked, bare }: MarkedNumbers): {
 
   const swapped = Number(first) <= MOST_PARTS && parseInt(marked.part ?? '', 10) > MOST_PARTS;
   const [number, part] = swapped ? [marked.part ?? '', first] : [first, marked.part ?? null];
-  const readings = spellingsOf(kind === 'article' ? number.replace('.', '/') : number, part);
+  const readings = spellingsOf(number, part, kind === 'article');
   const tail = others.filter((other) => Number(other) <= MOST_PARTS * 2).slice(0, 2);
   if (tail.length) readings.unshift(...spellingsOf([number, ...tail].join('/'), part));
   const numeral = NUMERALS[Number(marked.section) - 1]?.toUpperCase();

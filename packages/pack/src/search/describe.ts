@@ -75,9 +75,10 @@ type Read = Paragraph & { words: FoundWord[] };
 
 /** A paragraph that opens a list says nothing without the list's first item. */
 function withSequel({ text, words, block }: Read, others: readonly Read[]): [string, FoundWord[]] {
-  const next =
-    text.endsWith(':') &&
-    others.find((other) => other.block === block + 1 && other.kind === 'text' && !other.isVoid);
+  const later = others.filter(
+    (other) => other.block > block && other.block <= block + 2 && other.kind === 'text' && !other.isVoid,
+  );
+  const next = text.endsWith(':') && later.sort((a, b) => a.block - b.block)[0];
   return next ? [`${text} ${next.text}`, [...words, ...shifted(next.words, text.length + 1)]] : [text, words];
 }
 

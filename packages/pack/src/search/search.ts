@@ -24,6 +24,8 @@ export interface Answer {
   provisions: Match[];
   /** Acts, offences, memos and fabulas, best first. */
   extras: Match[];
+  /** The extra that goes before every provision, as when the query is an act's name or asks for a fabula. */
+  leading: Match | null;
   /** Reads the titles and snippets of those matches that are to be shown. */
   describe(matches: readonly Match[]): Promise<Hit[]>;
 }
@@ -74,6 +76,7 @@ class PackSearch implements Search {
     const ranked = rank(catalogue, { text, slots, citation, cited }, [...new Set(docs)]);
     const matches = phrases.length ? await keepQuoting(db, ranked, slots, phrases) : ranked;
 
+    const [top] = matches;
     const respelled = !asCitation && words.some(({ correction }) => correction);
     return {
       tooLong,
@@ -81,6 +84,7 @@ class PackSearch implements Search {
       corrected: respelled ? text : query === tidy ? null : query.trim(),
       provisions: matches.filter((match) => !isExtra(match)),
       extras: matches.filter(isExtra),
+      leading: top && isExtra(top) && top.kind !== 'offence' ? top : null,
       describe: (shown) => describe(db, slots, shown),
     };
   }
@@ -98,7 +102,7 @@ export function openSearch(db: Sql): Promise<Search> {
 
 /** The best distinct provisions. An offence, a fabula or a memo counts as the one that it rests on. */
 export async function bestProvisions(answer: Answer, count: number): Promise<ProvisionId[]> {
-  const provisions = answer.provisions.slice(0, count);
+  const provisions = [...(answer.leading ? [answer.leading] : []), ...answer.provisions.slice(0, count)];
   const hits = await answer.describe(
     provisions.length < count ? [...provisions, ...answer.extras.slice(0, count)] : provisions,
   );

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePack } from '../../data/pack';
 import { useStrings } from '../../i18n';
@@ -11,7 +11,13 @@ import { useGrowingList } from './useGrowingList';
 
 const NONE: string[] = [];
 
-export function ResultList({ results, onOpen }: { results: Results; onOpen: () => void }) {
+export const ResultList = memo(function ResultList({
+  results,
+  onOpen,
+}: {
+  results: Results;
+  onOpen: () => void;
+}) {
   const t = useStrings(strings);
   const { acts } = usePack();
   const [unfolded, setUnfolded] = useState({ results, actIds: NONE });
@@ -20,24 +26,25 @@ export function ResultList({ results, onOpen }: { results: Results; onOpen: () =
   const { corrected } = results.answer;
   const { count, scrollProps } = useGrowingList(results);
 
-  const renderLine = (item: Line) => {
+  // Keyed by place, so that a new answer refills the rows instead of remaking them.
+  const renderLine = (item: Line, at: number) => {
     switch (item.type) {
       case 'heading':
-        return <Section key={item.key} title={t[item.title]} />;
+        return <Section key={at} title={t[item.title]} />;
       case 'act':
         return (
           <Section
-            key={item.key}
+            key={at}
             title={acts.get(item.actId)?.shortName ?? item.actId}
             aside={t.found(item.count)}
           />
         );
       case 'hit':
-        return <ResultRow key={item.key} results={results} match={item.match} onOpen={onOpen} />;
+        return <ResultRow key={at} results={results} match={item.match} onOpen={onOpen} />;
       case 'more':
         return (
           <Button
-            key={item.key}
+            key={at}
             kind="plain"
             label={t.more(item.count)}
             style={styles.more}
@@ -57,7 +64,7 @@ export function ResultList({ results, onOpen }: { results: Results; onOpen: () =
       {lines.slice(0, count).map(renderLine)}
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingBottom: space.xxl },

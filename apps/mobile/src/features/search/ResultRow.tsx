@@ -5,13 +5,15 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage, useStrings } from '../../i18n';
 import { MarkedText, SignPicture, useCitation } from '../../law';
-import { GUTTER, space, Span, Text, Touchable, useColors, useLargeText } from '../../ui';
+import { GUTTER, Notice, space, Text, Touchable, useColors, useLargeText } from '../../ui';
 import { openHit } from './openHit';
 import type { Result, Results } from './results';
 import { strings } from './strings';
 import { useResult } from './useResults';
 
 const PICTURE_SIZE = 64;
+/** A longer one is cut short, since the snippet says the same. */
+const LONG_TITLE = 80;
 
 function useSource({ kind, id, part, restsOn, penalties, offence }: Result): string {
   const t = useStrings(strings);
@@ -34,10 +36,10 @@ function Words({ result }: { result: Result }) {
     <>
       <Text variant="label" color="accent">
         {source}
-        {inForce ? null : <Span color="bad">{` · ${t.notInForce}`}</Span>}
       </Text>
+      {!inForce && <Notice tone="warn" title={t.notInForce} />}
       {title.text ? (
-        <Text variant="heading" numberOfLines={snippet ? 2 : undefined}>
+        <Text variant="heading" numberOfLines={snippet && title.text.length > LONG_TITLE ? 2 : undefined}>
           <MarkedText {...title} />
         </Text>
       ) : null}

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { openSearch, type SearchCollection } from '@traffic-law/pack/search';
-import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { usePackQuery } from '../../data/pack';
 import { useStrings } from '../../i18n';
@@ -19,8 +19,6 @@ export function SearchScreen({ params: { q } }: ScreenProps<'Search'>) {
   const field = useRef<FieldHandle>(null);
   const [text, setText] = useState(q ?? '');
   const [collection, setCollection] = useState<SearchCollection | null>(null);
-  // The field is drawn first, and the results when there is time.
-  const query = useDeferredValue(text);
   const typed = useRef(text);
 
   // Opened while the keyboard comes up, so that the first letter does not wait for it.
@@ -49,8 +47,8 @@ export function SearchScreen({ params: { q } }: ScreenProps<'Search'>) {
         <SearchField ref={field} label={t.ask} value={text} onChangeText={setText} onSubmitEditing={settle} />
       </View>
       {filter}
-      {query.trim() ? (
-        <Outcome query={query} collection={collection} onOpen={settle} onWiden={widen} />
+      {text.trim() ? (
+        <Outcome query={text} collection={collection} onOpen={settle} onWiden={widen} />
       ) : (
         <Suggestions onChoose={setText} />
       )}

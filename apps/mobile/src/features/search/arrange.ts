@@ -1,10 +1,10 @@
 import type { Answer, Match } from '@traffic-law/pack/search';
 
 export type Line =
-  | { type: 'heading'; key: string; title: 'best' | 'practical' }
-  | { type: 'act'; key: string; actId: string; count: number }
-  | { type: 'hit'; key: string; match: Match }
-  | { type: 'more'; key: string; actId: string; count: number };
+  | { type: 'heading'; title: 'best' | 'practical' }
+  | { type: 'act'; actId: string; count: number }
+  | { type: 'hit'; match: Match }
+  | { type: 'more'; actId: string; count: number };
 
 const BEST = 3;
 const SHOWN_OF_ACT = 2;
@@ -12,10 +12,10 @@ const MOST_EXTRAS = { memo: 1, offence: 2, fabula: 1 };
 /** An extra is offered beside provisions only if it answers nearly as much of the query as the best of them. */
 const LEAST_COVERAGE = 0.75;
 
-const hit = (match: Match): Line => ({ type: 'hit', key: String(match.doc), match });
+const hit = (match: Match): Line => ({ type: 'hit', match });
 
 const section = (title: 'best' | 'practical', matches: Match[]): Line[] =>
-  matches.length ? [{ type: 'heading', key: title, title }, ...matches.map(hit)] : [];
+  matches.length ? [{ type: 'heading', title }, ...matches.map(hit)] : [];
 
 function byAct(matches: readonly Match[], opened: readonly string[]): Line[] {
   const actIds = [...new Set(matches.map(({ actId }) => actId))];
@@ -25,16 +25,16 @@ function byAct(matches: readonly Match[], opened: readonly string[]): Line[] {
     const shown = whole ? all : all.slice(0, SHOWN_OF_ACT);
     const count = all.length - shown.length;
     return [
-      { type: 'act', key: `act ${actId}`, actId, count: all.length },
+      { type: 'act', actId, count: all.length },
       ...shown.map(hit),
-      ...(count ? [{ type: 'more', key: `more ${actId}`, actId, count } as const] : []),
+      ...(count ? [{ type: 'more', actId, count } as const] : []),
     ];
   });
 }
 
 /** The best three, then what is practical, then the rest by act. `opened` are the acts shown in full. */
 export function arrange(
-  { provisions, extras }: Pick<Answer, 'provisions' | 'extras'>,
+  { provisions, extras, leading }: Pick<Answer, 'provisions' | 'extras' | 'leading'>,
   opened: readonly string[],
 ): Line[] {
   const [first] = provisions;
@@ -46,13 +46,11 @@ export function arrange(
   const practical = Object.entries(MOST_EXTRAS).flatMap(([kind, most]) =>
     close.filter((extra) => extra.kind === kind && extra.score > first.score / 2).slice(0, most),
   );
-  // A query that is just an act's name, or that asks for a fabula or a memo, gets it first.
-  const leading = extras.slice(0, 1).filter(({ kind, score }) => kind !== 'offence' && score > first.score);
   return [
-    ...section('best', [...leading, ...provisions.slice(0, BEST)]),
+    ...section('best', [...(leading ? [leading] : []), ...provisions.slice(0, BEST)]),
     ...section(
       'practical',
-      practical.filter((extra) => !leading.includes(extra)),
+      practical.filter((extra) => extra !== leading),
     ),
     ...byAct(provisions.slice(BEST), opened),
   ];
