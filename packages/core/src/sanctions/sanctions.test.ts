@@ -20,7 +20,9 @@ test.each([
   [11, 'діб'],
   [22, 'доби'],
 ])('%d agrees with «%s»', (count, unit) => {
-  expect(plain(describeLiability(liability([timed('arrest', count, 'days')]), 'uk'))).toBe(`арешт на ${count} ${unit}`);
+  expect(plain(describeLiability(liability([timed('arrest', count, 'days')]), 'uk'))).toBe(
+    `арешт на ${count} ${unit}`,
+  );
 });
 
 test('the sum leads the answer, and what comes with every alternative is said once', () => {
@@ -35,7 +37,11 @@ test('the sum leads the answer, and what comes with every alternative is said on
 test('a fine on top of prison has its amount, but never leads', () => {
   const bribe = liability([timed('prison', 5, 'years'), fine(500)]);
   expect(amountOf(bribe).nmMin).toBe(500);
-  expect(plain(answerOf(bribe, 'uk'))).toEqual({ headline: 'позбавлення волі на 5 років', isSum: false, rest: ['+ штраф 8 500 ₴'] });
+  expect(plain(answerOf(bribe, 'uk'))).toEqual({
+    headline: 'позбавлення волі на 5 років',
+    isSum: false,
+    rest: ['+ штраф 8 500 ₴'],
+  });
 });
 
 test('a list gives where a fine by steps begins', () => {

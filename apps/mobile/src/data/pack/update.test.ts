@@ -88,7 +88,8 @@ async function launch(bundled = v1) {
 
 const fileOf = ({ manifest }: Made) => join(root, 'packs', `${manifest.checksum}.db`);
 const packsOnDisk = () => fs.readdirSync(join(root, 'packs')).filter((name) => !name.endsWith('.json'));
-const flipped = (bytes: Buffer) => Buffer.from(bytes.toString('latin1').replace(/"v(\d)"/, '"w$1"'), 'latin1');
+const flipped = (bytes: Buffer) =>
+  Buffer.from(bytes.toString('latin1').replace(/"v(\d)"/, '"w$1"'), 'latin1');
 
 test('switches to a newer pack, keeps what changed, and removes the old file', async () => {
   const app = await launch();
@@ -99,15 +100,23 @@ test('switches to a newer pack, keeps what changed, and removes the old file', a
 
   const next = await launch();
   expect([await next.text(), await next.check(), downloads]).toEqual(['v2', 'current', 1]);
-  expect((await next.changes())?.provisions).toMatchObject([{ before: ['Човен', 'v1'], after: ['Човен', 'v2'] }]);
+  expect((await next.changes())?.provisions).toMatchObject([
+    { before: ['Човен', 'v1'], after: ['Човен', 'v2'] },
+  ]);
 });
 
 test.each<[string, () => unknown]>([
   ['half a file', () => (send = (response) => response.end(v2.bytes.subarray(0, v2.bytes.length / 2)))],
   ['a flipped byte', () => (send = (response) => response.end(flipped(v2.bytes)))],
   ['a missing file', () => (send = (response) => response.writeHead(404).end())],
-  ['a non-database with the right checksum', () => (latest = describeBytes(Buffer.alloc(9000, 'x'), 'v2', 2))],
-  ['a broken database with the right checksum', () => (latest = describeBytes(Buffer.from(v2.bytes).fill(7, v2.bytes.length - 4096), 'v2', 2))],
+  [
+    'a non-database with the right checksum',
+    () => (latest = describeBytes(Buffer.alloc(9000, 'x'), 'v2', 2)),
+  ],
+  [
+    'a broken database with the right checksum',
+    () => (latest = describeBytes(Buffer.from(v2.bytes).fill(7, v2.bytes.length - 4096), 'v2', 2)),
+  ],
 ])('%s leaves the old pack, now and at the next launch', async (_, spoil) => {
   spoil();
   const app = await launch();
@@ -198,11 +207,14 @@ test.each([
   expect(await store().get('notes', 'n')).toEqual(note);
 });
 
-test.each([() => Buffer.from('rubbish'), flipped])('a damaged copy of the bundled pack is made anew', async (damage) => {
-  latest = null;
-  await (await launch()).check();
-  fs.writeFileSync(fileOf(v1), damage(v1.bytes));
-  const app = await launch();
-  await app.check();
-  expect(await app.text()).toBe('v1');
-});
+test.each([() => Buffer.from('rubbish'), flipped])(
+  'a damaged copy of the bundled pack is made anew',
+  async (damage) => {
+    latest = null;
+    await (await launch()).check();
+    fs.writeFileSync(fileOf(v1), damage(v1.bytes));
+    const app = await launch();
+    await app.check();
+    expect(await app.text()).toBe('v1');
+  },
+);

@@ -76,7 +76,9 @@ async function update(agreed: boolean): Promise<UpdateState> {
   }
   const latest = await api.call(latestPack, {}).catch(() => null);
   if (!latest) return { step: 'unreachable' };
-  return (await withShown(async (shown) => bringIn(latest, await settled(shown), agreed))) ?? { step: 'idle' };
+  return (
+    (await withShown(async (shown) => bringIn(latest, await settled(shown), agreed))) ?? { step: 'idle' }
+  );
 }
 
 let running: Promise<void> | null = null;

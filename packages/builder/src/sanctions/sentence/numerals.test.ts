@@ -17,7 +17,12 @@ test.each([
   expect(readNumber(words)).toBe(value);
 });
 
-test.each(['двадцяти тридцяти', 'п’яти двадцяти', 'десяти п’яти', 'ста двохсот', 'тисяч', 'двох тисяч трьох тисяч', 'кількох'])(
-  '«%s» is not one number',
-  (words) => expect(readNumber(words)).toBeNull(),
-);
+test.each([
+  'двадцяти тридцяти',
+  'п’яти двадцяти',
+  'десяти п’яти',
+  'ста двохсот',
+  'тисяч',
+  'двох тисяч трьох тисяч',
+  'кількох',
+])('«%s» is not one number', (words) => expect(readNumber(words)).toBeNull());
