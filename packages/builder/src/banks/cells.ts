@@ -1,10 +1,7 @@
-import { causes, Unreadable } from './faults.ts';
+import { isGarbled, SHEET_LIMITS, Unreadable, type Cell } from '../sheets/index.ts';
+import { causes } from './faults.ts';
 import type { Header } from './header.ts';
-import { LIMITS } from './limits.ts';
-import type { Cell } from './types.ts';
 
-/** Question marks in place of letters, and signs that Ukrainian text has only when its encoding went wrong. */
-const GARBLED = /[\uFFFDЂЃѓЉЊЌЋЏђљњќћџЎўЈјЅѕ¤]|\?{4}|[ÐÑ][\u0080-\u00bf]/;
 const FORMULA_ERROR = /^#(N\/A|Н\/Д|[\p{L}/0]+[!?]|ERROR_.*)$/u;
 
 export const tidy = (cell: Cell | undefined): string =>
@@ -23,8 +20,8 @@ export function textOf(row: readonly Cell[], column: number | undefined, header:
   const isFraction = typeof cell === 'number' && !Number.isInteger(cell) && column !== header.fields.id;
   if (cell instanceof Date || isFraction) throw new Unreadable(causes.converted(name));
   const text = tidy(cell);
-  if (text.length > LIMITS.cellLength) throw new Unreadable(causes.tooLong);
-  if (GARBLED.test(text)) throw new Unreadable(causes.garbled);
+  if (text.length > SHEET_LIMITS.cellLength) throw new Unreadable(causes.tooLong);
+  if (isGarbled(text, 4)) throw new Unreadable(causes.garbled);
   if (FORMULA_ERROR.test(text)) throw new Unreadable(causes.formulaError(name));
   return text;
 }

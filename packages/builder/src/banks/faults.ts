@@ -1,48 +1,15 @@
-import type { Wording } from '@traffic-law/core/wording';
-import { LIMITS, MB } from './limits.ts';
-
-export interface Fault {
-  /** As a spreadsheet numbers it; null for a fault of the whole file. */
-  row: number | null;
-  cause: Wording;
-}
-
-/** Stops the reading of a row or of the file. */
-export class Unreadable extends Error {
-  readonly fault: Fault;
-
-  constructor(cause: Wording, row: number | null = null) {
-    super(cause.en);
-    this.fault = { row, cause };
-  }
-}
-
-export const describeFault = ({ row, cause }: Fault): string => (row ? `row ${row}: ${cause.en}` : cause.en);
-
-const say = (en: string, uk: string): Wording => ({ en, uk });
-const quote = (text: string) => `«${text.length > 40 ? `${text.slice(0, 40)}…` : text}»`;
+import { MB, quote, say, SHEET_LIMITS, sheetCauses } from '../sheets/index.ts';
+import { LIMITS } from './limits.ts';
 
 export const causes = {
+  ...sheetCauses,
   tooLarge: say(
     `the file is larger than ${LIMITS.bytes / MB} MB`,
     `Файл більший за ${LIMITS.bytes / MB} МБ.`,
   ),
-  unpacksTooLarge: say(
-    `the workbook unpacks to more than ${LIMITS.unpackedBytes / MB} MB`,
-    `Розпакована книга більша за ${LIMITS.unpackedBytes / MB} МБ.`,
-  ),
   tooMany: say(
-    `a bank holds at most ${LIMITS.questions} questions, in ${LIMITS.rows} rows`,
-    `Банк вміщує щонайбільше ${LIMITS.questions} питань у ${LIMITS.rows} рядках.`,
-  ),
-  farCell: (address: string) =>
-    say(
-      `the cell ${address} stretches the workbook past ${LIMITS.cells} cells: clear it`,
-      `Клітинка ${address} розтягує книгу понад ${LIMITS.cells} клітинок. Очистьте її.`,
-    ),
-  notXlsx: say(
-    'the file is damaged, locked by a password, or of another format such as XLS or ODS: save it as XLSX or CSV',
-    'Файл пошкоджений, захищений паролем або має інший формат, як-от XLS чи ODS. Збережіть його як XLSX або CSV.',
+    `a bank holds at most ${LIMITS.questions} questions, in ${SHEET_LIMITS.rows} rows`,
+    `Банк вміщує щонайбільше ${LIMITS.questions} питань у ${SHEET_LIMITS.rows} рядках.`,
   ),
   noHeader: say(
     'no row names the columns: "question", "correct" and "option 1", "option 2"… are needed',
@@ -53,8 +20,6 @@ export const causes = {
       `several sheets hold questions (${names.map(quote).join(', ')}): put them on one`,
       `Питання є на кількох аркушах (${names.map(quote).join(', ')}). Зберіть їх на одному.`,
     ),
-  columnTwice: (name: string) =>
-    say(`the column ${quote(name)} repeats another`, `Стовпець ${quote(name)} повторює інший.`),
   optionColumns: say(
     'the option columns must be numbered 1, 2, 3… or lettered in one alphabet, with none left out',
     'Стовпці варіантів мають іти без пропусків: 1, 2, 3… або літерами однієї абетки.',
@@ -64,30 +29,10 @@ export const causes = {
     'Відповіді задано номерами чи літерами, але немає стовпців «Варіант 1», «Варіант 2»…',
   ),
   noQuestions: say('there are no questions under the header', 'Під назвами стовпців немає питань.'),
-  openQuote: say('a quotation mark is opened and not closed', 'Лапки відкрито й не закрито.'),
-  garbled: say(
-    'letters were lost or garbled in saving: save the original as XLSX or "CSV UTF-8"',
-    'Під час збереження літери спотворено. Збережіть оригінал як XLSX або «CSV UTF-8».',
-  ),
-  converted: (column: string) =>
-    say(
-      `the spreadsheet made a date, a fraction or a percentage of the cell under ${quote(column)}: format it as text and retype it`,
-      `У стовпці ${quote(column)} таблиця зробила з тексту дату, дріб або відсоток. Задайте текстовий формат і введіть його знову.`,
-    ),
-  formulaError: (column: string) =>
-    say(
-      `the cell under ${quote(column)} holds a formula's error`,
-      `У стовпці ${quote(column)} помилка формули.`,
-    ),
   tooLong: say(
-    `a cell is longer than ${LIMITS.cellLength} characters`,
-    `Клітинка довша за ${LIMITS.cellLength} символів.`,
+    `a cell is longer than ${SHEET_LIMITS.cellLength} characters`,
+    `Клітинка довша за ${SHEET_LIMITS.cellLength} символів.`,
   ),
-  strayCell: (text: string) =>
-    say(
-      `${quote(text)} stands under no column name: a separator inside a text may have split it`,
-      `${quote(text)} стоїть у стовпці без назви. Можливо, текст розірвав розділювач.`,
-    ),
   noText: say('the question is empty', 'Немає тексту питання.'),
   noOptions: say('there are no options', 'Немає варіантів відповіді.'),
   emptyOption: (number: number) =>

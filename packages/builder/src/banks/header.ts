@@ -1,8 +1,7 @@
 import { fold } from '@traffic-law/core/text';
-import { causes, Unreadable } from './faults.ts';
+import { Unreadable, type Cell, type HeadedSheet } from '../sheets/index.ts';
+import { causes } from './faults.ts';
 import { alphabetsOf, readLabel, type Label } from './letters.ts';
-import { LIMITS } from './limits.ts';
-import type { Cell, Table } from './types.ts';
 
 const FIELD_NAMES = {
   id: /^(id|ід|no|n|number|код|(№|номер)( ?[зп] ?п| (за)?питання)?)$/,
@@ -37,18 +36,13 @@ const plain = (name: string) =>
 
 const fieldOf = (name: string) => FIELDS.find((field) => FIELD_NAMES[field].test(plain(name)));
 
-function isHeader(row: readonly Cell[]): boolean {
+export function isHeader(row: readonly Cell[]): boolean {
   const fields = row.map((cell) => fieldOf(nameOf(cell)));
   return fields.includes('text') && fields.includes('correct');
 }
 
-/** Titles and empty rows may stand above it. */
-export const headerIndex = (table: Table): number => table.slice(0, LIMITS.headerRows).findIndex(isHeader);
-
-export function readHeader(table: Table): Header {
-  const at = headerIndex(table);
-  const names = table[at]?.map(nameOf);
-  if (!names) throw new Unreadable(causes.noHeader);
+export function readHeader({ table, headerAt: at }: HeadedSheet): Header {
+  const names = table[at]?.map(nameOf) ?? [];
 
   const header: Header = { at, names, fields: {}, options: [], ignored: [] };
   names.forEach((name, column) => {

@@ -1,4 +1,5 @@
-export { causes, describeFault, type Fault } from './faults.ts';
+export { describeFault } from '../sheets/index.ts';
+export { causes } from './faults.ts';
 export { readBankFile } from './readBankFile.ts';
 export type { Reading } from './readTable.ts';
 export { importedBankSchema, type BankQuestion, type ImportedBank } from './types.ts';

@@ -1,14 +1,17 @@
-import { readCsv } from './csv.ts';
-import { causes, Unreadable } from './faults.ts';
+import { readSheets, Unreadable } from '../sheets/index.ts';
+import { causes } from './faults.ts';
+import { isHeader } from './header.ts';
 import { LIMITS } from './limits.ts';
 import { readTable, type Reading } from './readTable.ts';
-import { isWorkbook, readXlsx } from './xlsx.ts';
 
 /** Reads a CSV or XLSX file, whatever its name says, into all of its questions or none. */
 export async function readBankFile(bytes: Buffer): Promise<Reading> {
   try {
     if (bytes.length > LIMITS.bytes) throw new Unreadable(causes.tooLarge);
-    return readTable(isWorkbook(bytes) ? await readXlsx(bytes) : readCsv(bytes));
+    const sheets = await readSheets(bytes, { isHeader, unpackedBytes: LIMITS.unpackedBytes });
+    if (!sheets[0]) throw new Unreadable(causes.noHeader);
+    if (sheets.length > 1) throw new Unreadable(causes.severalSheets(sheets.map(({ name }) => name)));
+    return readTable(sheets[0]);
   } catch (error) {
     if (!(error instanceof Unreadable)) throw error;
     return { questions: [], faults: [error.fault], ignoredColumns: [] };

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto';
 import { REF_PATTERN } from '@traffic-law/core/ids';
+import { Unreadable, type Cell } from '../sheets/index.ts';
 import { textOf, tidy } from './cells.ts';
-import { causes, Unreadable } from './faults.ts';
+import { causes } from './faults.ts';
 import type { Field, Header } from './header.ts';
 import { hasLookAlike, readLabel } from './letters.ts';
-import type { BankQuestion, Cell } from './types.ts';
+import type { BankQuestion } from './types.ts';
 
 function readOptions(cells: string[]): string[] {
   const options = cells.slice(0, cells.map(Boolean).lastIndexOf(true) + 1);

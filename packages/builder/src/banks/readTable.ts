@@ -1,12 +1,13 @@
 import { isCard } from '@traffic-law/core/exam';
 import { fold } from '@traffic-law/core/text';
+import { SHEET_LIMITS, Unreadable, type Fault, type HeadedSheet, type Table } from '../sheets/index.ts';
 import { tidy } from './cells.ts';
-import { causes, Unreadable, type Fault } from './faults.ts';
+import { causes } from './faults.ts';
 import { readHeader, type Header } from './header.ts';
 import { alphabetsOf, readLabel } from './letters.ts';
 import { LIMITS } from './limits.ts';
 import { idFromWords, readQuestion } from './readQuestion.ts';
-import type { BankQuestion, Table } from './types.ts';
+import type { BankQuestion } from './types.ts';
 
 const SOLE_TOPIC = 'Загальні питання';
 
@@ -21,7 +22,7 @@ export interface Reading {
 type Numbered = { row: number; question: BankQuestion };
 
 function rowsUnder(header: Header, table: Table) {
-  if (table.length > LIMITS.rows) throw new Unreadable(causes.tooMany);
+  if (table.length > SHEET_LIMITS.rows) throw new Unreadable(causes.tooMany);
   const repeatsHeader = (cells: Table[number]) =>
     header.names.every((name, at) => tidy(cells[at]) === tidy(name));
   const rows = table
@@ -60,9 +61,9 @@ function withTopics(read: readonly Numbered[]): BankQuestion[] {
   });
 }
 
-export function readTable(table: Table): Reading {
-  const header = readHeader(table);
-  const rows = rowsUnder(header, table);
+export function readTable(sheet: HeadedSheet): Reading {
+  const header = readHeader(sheet);
+  const rows = rowsUnder(header, sheet.table);
   const answers = rows.map(({ cells }) => readLabel(tidy(cells[header.fields.correct ?? -1])));
   if (header.options.length === 0 && answers.every(Boolean)) {
     throw new Unreadable(causes.noOptionColumns, header.at + 1);

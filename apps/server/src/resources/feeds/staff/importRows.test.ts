@@ -1,4 +1,5 @@
 import { feedEndpoints } from '@traffic-law/api/feeds';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import writeXlsx from 'write-excel-file/node';
 import { startFeedServer } from '../testing/feedServer.ts';
 import { camera2023, cameraMap, guardOption, guardPage } from '../testing/sources.ts';
@@ -91,4 +92,16 @@ test.each([
   const before = await server[feed]();
   await expect(send(feed, file)).rejects.toThrow(cause);
   expect(await server[feed]()).toEqual(before);
+});
+
+test('a workbook with a stray cell far from its table is refused before it is read', async () => {
+  const parts = unzipSync(
+    await writeXlsx([
+      ['lat', 'lon'],
+      ['48', '33'],
+    ]).toBuffer(),
+  );
+  const name = 'xl/worksheets/sheet1.xml';
+  parts[name] = strToU8(strFromU8(parts[name]!).replace('r="B2"', 'r="XFD1048576"'));
+  await expect(send('cameras', zipSync(parts))).rejects.toThrow(/XFD1048576 розтягує книгу/);
 });

@@ -1,5 +1,5 @@
 import { MAX_CORRECTIONS, type FeedValues } from '@traffic-law/api/feeds';
-import { causes } from '@traffic-law/builder/banks';
+import { isGarbled, SHEET_LIMITS, sheetCauses } from '@traffic-law/builder/sheets';
 import { fold } from '@traffic-law/core/text';
 import type { Feed } from '../feed.ts';
 import { badRows, wanted } from './correctRow.ts';
@@ -13,7 +13,6 @@ export interface FileRow {
 }
 
 const UNKNOWN = /^([-–—?]|невідомо|unknown|null|n\/a|н\/д)$/i;
-const GARBLED = /\uFFFD|\?{3}|[ЂЃѓЉЊЌЋЏђљњќћџЎўЈјЅѕ]|[ÐÑ][\u0080-\u00bf]/;
 
 const tidy = (cell = '') =>
   cell
@@ -44,15 +43,15 @@ export async function readRows<Entry extends FeedValues>(
   const header = table.sheet[table.headerAt] ?? [];
   const fields = header.map(fieldOf);
   header.forEach((heading, at) => {
-    if (fields[at] && fields.indexOf(fields[at]) < at) throw badRows(causes.columnTwice(heading).uk);
+    if (fields[at] && fields.indexOf(fields[at]) < at) throw badRows(sheetCauses.columnTwice(heading).uk);
   });
 
   function valuesOf(cells: string[]): FeedValues {
     const values: FeedValues = {};
     cells.forEach((cell, at) => {
       const field = fields[at];
-      if (GARBLED.test(cell)) throw badRows(causes.garbled.uk);
-      if (cell && at > 0 && !tidy(header[at])) throw badRows(causes.strayCell(cell).uk);
+      if (isGarbled(cell, 3)) throw badRows(sheetCauses.garbled.uk);
+      if (cell && at > 0 && !tidy(header[at])) throw badRows(sheetCauses.strayCell(cell).uk);
       if (!field || !cell || UNKNOWN.test(cell)) return;
       const value = feed.columns[field].read(cell);
       if (value === undefined) throw badRows(`${wanted(feed, field)}, а не «${cell.slice(0, 40)}»`);
@@ -66,7 +65,8 @@ export async function readRows<Entry extends FeedValues>(
     .slice(table.headerAt + 1)
     .filter(({ cells }) => cells.some(Boolean) && cells.some((cell, at) => cell !== tidy(header[at])));
   if (rows.length === 0) throw badRows('Під назвами стовпців немає рядків');
-  if (rows.length > MAX_CORRECTIONS) throw badRows(`У файлі може бути не більше ${MAX_CORRECTIONS} рядків`);
+  if (rows.length > MAX_CORRECTIONS || table.sheet.length > SHEET_LIMITS.rows)
+    throw badRows(`У файлі може бути не більше ${MAX_CORRECTIONS} рядків`);
   return {
     fileRows: rows.map(({ cells, line }) => ({ line, values: () => valuesOf(cells) })),
     ignoredColumns: header

@@ -1,9 +1,8 @@
 import { analyse } from 'chardet';
 import { CsvError, parse } from 'csv-parse/sync';
-import { causes, Unreadable } from './faults.ts';
-import { headerIndex } from './header.ts';
-import { LIMITS } from './limits.ts';
-import type { Table } from './types.ts';
+import { sheetCauses, Unreadable } from './faults.ts';
+import { SHEET_LIMITS } from './limits.ts';
+import type { Sheet, Table } from './types.ts';
 
 /** What spreadsheets and Notepad write on a Ukrainian computer. */
 const ENCODINGS = ['UTF-8', 'UTF-16LE', 'UTF-16BE', 'windows-1251'];
@@ -26,26 +25,27 @@ const split = (text: string, delimiter: string, to: number, lenient: boolean): s
     skip_records_with_error: lenient,
   });
 
-export function readCsv(bytes: Uint8Array): Table {
+/** Stops one row past the limit. Gives no sheet if the file has no header. */
+export function readCsv(bytes: Uint8Array, hasHeader: (table: Table) => boolean): Sheet[] {
   const text = decode(bytes);
   // The delimiter is the one under which the column names appear, whatever a title above them holds.
   const start = text.slice(0, SAMPLE_BYTES);
-  const delimiter = DELIMITERS.find((each) => headerIndex(split(start, each, LIMITS.headerRows, true)) >= 0);
-  if (!delimiter) throw new Unreadable(causes.noHeader);
+  const delimiter = DELIMITERS.find((each) => hasHeader(split(start, each, SHEET_LIMITS.headerRows, true)));
+  if (!delimiter) return [];
 
   let rows: string[][];
   try {
-    rows = split(text, delimiter, LIMITS.rows + 1, false);
+    rows = split(text, delimiter, SHEET_LIMITS.rows + 1, false);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
-    throw new Unreadable(causes.openQuote, Number(error.records) + 1);
+    throw new Unreadable(sheetCauses.openQuote, Number(error.records) + 1);
   }
   // A quotation mark that is never closed swallows the rows up to the next one.
   const swallows = (cell: string) =>
     cell.startsWith('"') && new RegExp(`[\\r\\n].*[${delimiter}]"`).test(cell);
   const swallowing = rows.findIndex((row) =>
-    row.some((cell) => cell.length <= LIMITS.cellLength && swallows(cell)),
+    row.some((cell) => cell.length <= SHEET_LIMITS.cellLength && swallows(cell)),
   );
-  if (swallowing >= 0) throw new Unreadable(causes.openQuote, swallowing + 1);
-  return rows;
+  if (swallowing >= 0) throw new Unreadable(sheetCauses.openQuote, swallowing + 1);
+  return [{ name: '', table: rows }];
 }

@@ -1,6 +1,6 @@
 import { strFromU8, unzipSync } from 'fflate';
-import { causes, Unreadable } from './faults.ts';
-import { LIMITS } from './limits.ts';
+import { sheetCauses, Unreadable } from './faults.ts';
+import { SHEET_LIMITS } from './limits.ts';
 
 /** The opening tag of a cell that is not empty. */
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*(?<!\/)>/g;
@@ -8,12 +8,12 @@ const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*(?<!\/)>/g;
 const columnNumber = (letters: string) =>
   [...letters].reduce((number, letter) => number * 26 + parseInt(letter, 36) - 9, 0);
 
-function unpack(bytes: Buffer): { styles: string; sheets: string[] } {
+function unpack(bytes: Buffer, mostBytes: number): { styles: string; sheets: string[] } {
   let size = 0;
   const parts = unzipSync(bytes, {
     filter({ name, originalSize }) {
       size += originalSize;
-      if (size > LIMITS.unpackedBytes) throw new Unreadable(causes.unpacksTooLarge);
+      if (size > mostBytes) throw new Unreadable(sheetCauses.unpacksTooLarge(mostBytes));
       return /(worksheets\/[^/]+|styles)\.xml$/.test(name);
     },
   });
@@ -37,9 +37,9 @@ function percentStyles(styles: string): boolean[] {
  * Refuses what the reader of workbooks would get wrong. It fills the whole rectangle up to the farthest cell,
  * so one stray cell can exhaust the memory; it gives a formula's error as an empty cell, and 100% as 1.
  */
-export function checkWorkbook(bytes: Buffer): void {
-  let cellsLeft = LIMITS.cells;
-  const { styles, sheets } = unpack(bytes);
+export function checkWorkbook(bytes: Buffer, unpackedBytes: number): void {
+  let cellsLeft = SHEET_LIMITS.cells;
+  const { styles, sheets } = unpack(bytes, unpackedBytes);
   const isPercent = percentStyles(styles);
   for (const sheet of sheets) {
     let [rows, columns] = [0, 0];
@@ -47,11 +47,11 @@ export function checkWorkbook(bytes: Buffer): void {
       const [, column = '', row = ''] = /\sr=["']([A-Z]{1,3})(\d+)/.exec(tag) ?? [];
       const type = /\st=["'](\w+)/.exec(tag)?.[1] ?? 'n';
       const style = Number(/\ss=["'](\d+)/.exec(tag)?.[1] ?? 0);
-      if (type === 'e') throw new Unreadable(causes.formulaError(column), Number(row));
-      if (type === 'n' && isPercent[style]) throw new Unreadable(causes.converted(column), Number(row));
+      if (type === 'e') throw new Unreadable(sheetCauses.formulaError(column), Number(row));
+      if (type === 'n' && isPercent[style]) throw new Unreadable(sheetCauses.converted(column), Number(row));
       rows = Math.max(rows, Number(row));
       columns = Math.max(columns, columnNumber(column));
-      if (rows * columns > cellsLeft) throw new Unreadable(causes.farCell(column + row), Number(row));
+      if (rows * columns > cellsLeft) throw new Unreadable(sheetCauses.farCell(column + row), Number(row));
     }
     cellsLeft -= rows * columns;
   }

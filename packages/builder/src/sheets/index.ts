@@ -1,0 +1,5 @@
+export { describeFault, quote, say, sheetCauses, Unreadable, type Fault } from './faults.ts';
+export { isGarbled } from './garbled.ts';
+export { MB, SHEET_LIMITS } from './limits.ts';
+export { readSheets, type HeadedSheet } from './readSheets.ts';
+export type { Cell, Table } from './types.ts';
