@@ -20,11 +20,33 @@ export function cite(head: Numbered, act: Pick<Act, 'shortName'>, part?: string 
   return `${partLabel}${SHORT[head.kind]} ${displayNumber(head.number)} ${act.shortName}`;
 }
 
+/** What the parser's ids for texts with no number stand for. `$1` is the number in the id. */
+const NAMED: [id: RegExp, name: string][] = [
+  [/^preamble$/, 'Преамбула'],
+  [/^final(?:-\d+)?$/, 'Прикінцеві положення'],
+  [/^transitional(?:-\d+)?$/, 'Перехідні положення'],
+  [/^cover$/, 'Акт про затвердження'],
+  [/^introduction-\d+$/, 'Вступ'],
+  [/^annex$/, 'Додаток'],
+  [/^annex-([\d-]+)$/, 'Додаток $1'],
+  [/^annex-([\d-]+)\.([\d-]+)$/, 'Додаток $2 до додатка $1'],
+  [/^signs-(\d+)$/, 'Знаки групи $1'],
+  [/^markings-(\d+)$/, 'Розмітка групи $1'],
+];
+
+function citeNamed(id: string, act: Pick<Act, 'shortName'>, part: string | null): string {
+  const named = NAMED.find(([pattern]) => pattern.test(id));
+  if (!named) return act.shortName;
+  // The parts of final provisions are their points.
+  const point = part && /^(final|transitional)/.test(id) ? `, п. ${displayNumber(part)}` : '';
+  return `${displayNumber(id.replace(...named))}${point}, ${act.shortName}`;
+}
+
 /** A citation from the reference alone, for when the provision is not at hand. */
 export function citeRef(ref: Ref, act: Pick<Act, 'shortName' | 'collection'>): string {
   const { prefix, number, part } = parseRef(ref);
   if (prefix === 'sign' || prefix === 'marking') return `${SHORT[prefix]} ${number}`;
-  if (!/^[\dIVX]/.test(number)) return act.shortName;
+  if (!/^[\dIVX]/.test(number)) return citeNamed(number, act, part);
   const kind = act.collection === 'rules' || act.collection === 'orders' ? 'point' : 'article';
   return cite({ kind, number, title: '' }, act, part);
 }
