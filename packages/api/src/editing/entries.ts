@@ -1,3 +1,4 @@
+import { slugSchema } from '@traffic-law/core/schemas';
 import { z } from 'zod';
 import { defineEndpoint } from '../client/index.ts';
 import { defineList, STAFF_API } from '../staff/index.ts';
@@ -8,10 +9,7 @@ export type EntryKind = (typeof ENTRY_KINDS)[number];
 /** An edit is tried out in a build before it is stored. */
 export const SAVE_TIMEOUT_MS = 120_000;
 
-export const entryIdSchema = z
-  .string()
-  .max(100)
-  .regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'Use lower-case Latin letters, digits and hyphens');
+export const entryIdSchema = slugSchema.max(100);
 
 const entryRowSchema = z.object({
   id: z.string(),

@@ -1,4 +1,5 @@
-import { parseRef, REF_PATTERN } from '@traffic-law/core/ids';
+import { parseRef } from '@traffic-law/core/ids';
+import { refSchema } from '@traffic-law/core/schemas';
 import { fingerprint } from '@traffic-law/core/text';
 import { isLawText, wordsOf } from '@traffic-law/pack/law';
 import { z } from 'zod';
@@ -7,7 +8,7 @@ import type { Report } from '../context/report.ts';
 import type { Law } from './types.ts';
 
 const rulingSchema = z.strictObject({
-  ref: z.string().regex(REF_PATTERN),
+  ref: refSchema,
   decision: z.string().min(1),
   fingerprint: z.string(),
   strikesDown: z.boolean(),

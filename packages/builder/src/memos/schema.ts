@@ -1,11 +1,9 @@
-import { REF_PATTERN } from '@traffic-law/core/ids';
+import { partRefSchema, refSchema, slugSchema } from '@traffic-law/core/schemas';
 import { MEMO_AUDIENCES, MEMO_TOOLS } from '@traffic-law/pack/memos';
 import { z } from 'zod';
 
 const SUM = /\d\s*((тис|млн|мільйон)\S*\s*)?(грн|грив|₴)/i;
 
-const id = z.string().regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'must be in kebab-case');
-const ref = z.string().regex(REF_PATTERN, 'must be a reference, such as 580-19:35#3');
 const words = (most: number) =>
   z
     .string()
@@ -16,25 +14,25 @@ const words = (most: number) =>
 
 const statementSchema = z.strictObject({
   text: words(600),
-  refs: z.array(ref).min(1),
-  penalty: ref.includes('#', 'must name a part, such as kupap:122#2').optional(),
+  refs: z.array(refSchema).min(1),
+  penalty: partRefSchema.optional(),
   /** A whole paragraph of the first reference. The paragraph after it is quoted from the law at each build. */
   quoteAfter: words(300).optional(),
 });
 
 /** An entry of `content/memos`. */
 export const memoSchema = z.strictObject({
-  id,
+  id: slugSchema,
   title: words(100),
   summary: words(300),
   audience: z.enum(MEMO_AUDIENCES),
   keywords: z.array(words(100)).default([]),
-  main: ref,
+  main: refSchema,
   phones: z
     .array(z.strictObject({ number: z.string().regex(/^\d{3,12}$/, 'must be digits'), label: words(40) }))
     .default([]),
   tool: z.enum(MEMO_TOOLS).optional(),
-  related: z.array(id).default([]),
+  related: z.array(slugSchema).default([]),
   sections: z
     .array(z.strictObject({ title: words(100), statements: z.array(statementSchema).min(1) }))
     .min(1),

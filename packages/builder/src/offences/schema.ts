@@ -1,10 +1,8 @@
-import { REF_PATTERN } from '@traffic-law/core/ids';
 import { BODY_KINDS, SUBJECTS } from '@traffic-law/core/sanctions';
+import { refSchema, slugSchema } from '@traffic-law/core/schemas';
 import { z } from 'zod';
 
-const id = z.string().regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'Use lower-case Latin letters, digits and hyphens');
 const words = z.string().trim().min(1);
-const ref = z.string().regex(REF_PATTERN, 'Write a reference such as pdr:8.7.3');
 const part = z.string().regex(/^(kupap|kk):[\d-]+#[\d-]+$/, 'Write a part such as kupap:122#2');
 const minimums = z.number().positive().nullable();
 
@@ -26,10 +24,10 @@ const checkedSchema = z
   );
 
 const offenceInFile = z.strictObject({
-  id,
+  id: slugSchema,
   title: words,
   part,
-  rules: z.array(ref).optional(),
+  rules: z.array(refSchema).optional(),
   signs: z.array(z.string().regex(/^(sign|marking):[\d.]+$/, 'Write a sign such as sign:3.29')).optional(),
   repeat: part.optional(),
   keywords: z.array(z.coerce.string().trim().min(1)).optional(),
@@ -37,9 +35,13 @@ const offenceInFile = z.strictObject({
   checked: checkedSchema,
 });
 
-export const topicSchema = z.strictObject({ topic: id, title: words, offences: z.array(offenceInFile) });
+export const topicSchema = z.strictObject({
+  topic: slugSchema,
+  title: words,
+  offences: z.array(offenceInFile),
+});
 
 /** An entry as staff edit it: outside its file, it has to name its topic. */
-export const offenceSchema = offenceInFile.extend({ topic: id });
+export const offenceSchema = offenceInFile.extend({ topic: slugSchema });
 
 export type OffenceEntry = z.infer<typeof offenceSchema>;

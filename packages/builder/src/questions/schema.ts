@@ -1,5 +1,5 @@
 import { bankAboutSchema } from '@traffic-law/core/exam';
-import { REF_PATTERN } from '@traffic-law/core/ids';
+import { refSchema } from '@traffic-law/core/schemas';
 import { z } from 'zod';
 
 const text = z.string().trim().min(1);
@@ -26,7 +26,7 @@ export const ownTopicSchema = z.strictObject({
         .refine((options) => new Set(options).size === options.length, 'two options are the same'),
       correct: z.int().min(1).max(4),
       explanation: text,
-      ref: z.string().regex(REF_PATTERN),
+      ref: refSchema,
     }),
   ),
 });

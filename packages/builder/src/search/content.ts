@@ -1,14 +1,12 @@
-import { parseRef, REF_PATTERN, type ProvisionId } from '@traffic-law/core/ids';
+import { parseRef, type ProvisionId } from '@traffic-law/core/ids';
+import { refSchema } from '@traffic-law/core/schemas';
 import { z } from 'zod';
 import type { BuildContext } from '../context/index.ts';
 
 const FOLDER = 'search';
 const texts = z.array(z.coerce.string().trim().min(1)).min(1);
 
-const phrasesSchema = z.record(
-  z.string().regex(REF_PATTERN),
-  z.strictObject({ weight: z.int().min(1).max(5), phrases: texts }),
-);
+const phrasesSchema = z.record(refSchema, z.strictObject({ weight: z.int().min(1).max(5), phrases: texts }));
 const synonymsSchema = z.strictObject({ say: texts, law: texts });
 const irregularSchema = z.record(z.string(), texts);
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { REF_PATTERN } from '../ids/index.ts';
+import { refSchema } from '../schemas/index.ts';
 import { wording } from '../wording/index.ts';
 
-const common = { id: z.string().min(1), text: wording, refs: z.array(z.string().regex(REF_PATTERN)).min(1) };
+const common = { id: z.string().min(1), text: wording, refs: z.array(refSchema).min(1) };
 
 /** A question whose answer must be yes for a European report to be allowed. */
 const conditionSchema = z.strictObject({ ...common, kind: z.literal('condition') });
