@@ -3,6 +3,7 @@ import { useContext } from 'react';
 import { DataTable, List, SelectInput, TextInput } from 'react-admin';
 import { Empty } from '../../ui/Empty.tsx';
 import { MomentField } from '../../ui/Moment.tsx';
+import { choicesOf } from '../../ui/choicesOf.ts';
 import { Names } from '../Names.ts';
 
 const Column = DataTable.Col<AuditEntry>;
@@ -10,10 +11,9 @@ const wrapping = { minWidth: 160, overflowWrap: 'anywhere', whiteSpace: 'pre-wra
 
 export function AuditList() {
   const { actions } = useContext(Names);
-  const choices = Object.entries(actions).map(([id, name]) => ({ id, name }));
   const filters = [
     <TextInput key="login" source="login" label="Хто" alwaysOn />,
-    <SelectInput key="action" source="action" label="Дія" choices={choices} alwaysOn />,
+    <SelectInput key="action" source="action" label="Дія" choices={choicesOf(actions)} alwaysOn />,
     <TextInput key="target" source="target" label="Об’єкт" alwaysOn />,
   ];
 

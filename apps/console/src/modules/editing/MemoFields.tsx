@@ -1,6 +1,7 @@
 import { Box } from '@mui/material';
 import { ArrayInput, SelectInput, SimpleFormIterator, TextInput } from 'react-admin';
-import { choicesOf, columns, ListInput, LongInput, needed } from './inputs.tsx';
+import { choicesOf } from '../../ui/choicesOf.ts';
+import { columns, ListInput, LongInput, needed } from './inputs.tsx';
 
 const AUDIENCES = choicesOf({
   drivers: 'Водіям',

@@ -1,7 +1,8 @@
 import { Box } from '@mui/material';
 import { CheckboxGroupInput, DateInput, NumberInput, SelectInput, TextInput, useGetList } from 'react-admin';
 import { Section } from '../../ui/Section.tsx';
-import { choicesOf, columns, ListInput, needed } from './inputs.tsx';
+import { choicesOf } from '../../ui/choicesOf.ts';
+import { columns, ListInput, needed } from './inputs.tsx';
 
 const SUBJECTS = choicesOf({
   drivers: 'Водії',

@@ -3,9 +3,6 @@ import { required, TextInput, useInput, type TextInputProps } from 'react-admin'
 
 export const needed = required('Заповніть це поле');
 
-export const choicesOf = (names: Record<string, string>) =>
-  Object.entries(names).map(([id, name]) => ({ id, name }));
-
 export const columns = {
   display: 'grid',
   gridTemplateColumns: 'repeat(auto-fit, minmax(220px, 1fr))',

@@ -8,6 +8,7 @@ import {
   useRecordContext,
 } from 'react-admin';
 import { validateBy } from '../../api/validation.ts';
+import { choicesOf } from '../../ui/choicesOf.ts';
 import { useFeedView, type FieldView } from './feedViews.ts';
 import { Value } from './Value.tsx';
 
@@ -36,6 +37,6 @@ export function RowInput({ field }: { field: FieldView }) {
   if (kind === 'number') return <NumberInput {...props} validate={validate} />;
   if (kind === 'moment') return <DateTimeInput {...props} parse={toMoment} />;
   if (kind === 'text') return <TextInput {...props} validate={validate} parse={(text) => text || blank} />;
-  const choices = Object.entries(kind).map(([id, choice]) => ({ id, name: choice }));
+  const choices = choicesOf(kind);
   return <SelectInput {...props} choices={choices} validate={validate} />;
 }

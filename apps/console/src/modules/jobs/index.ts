@@ -5,6 +5,9 @@ import { JobList } from './JobList.tsx';
 export const jobs: ConsoleModule = {
   resources: [{ name: 'jobs', list: JobList, icon: ScheduleIcon, options: { label: 'Завдання' } }],
   actions: { 'job.run': 'Запуск завдання' },
-  jobs: { sweep: 'Прибирання застарілих записів' },
+  jobs: {
+    sweep: 'Прибирання застарілих записів',
+    'acknowledge-purchases': 'Підтвердження покупок Google Play',
+  },
   refusals: { 'job-running': 'Це завдання вже виконується.' },
 };

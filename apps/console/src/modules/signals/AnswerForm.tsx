@@ -6,7 +6,8 @@ import { useState } from 'react';
 import { staffApi } from '../../api/staffApi.ts';
 import { useStaffAction } from '../../api/useStaffAction.ts';
 import { validateBy } from '../../api/validation.ts';
-import { choicesOf, STATUSES } from './labels.tsx';
+import { choicesOf } from '../../ui/choicesOf.ts';
+import { STATUSES } from './labels.tsx';
 
 const validate = validateBy(replySchema, `Не більше ${REPLY_LENGTH} символів`);
 

@@ -4,7 +4,8 @@ import { DataTable, DateInput, List, SelectInput, TextInput, TopToolbar, FilterB
 import { Link } from 'react-router';
 import { Empty } from '../../ui/Empty.tsx';
 import { MomentField } from '../../ui/Moment.tsx';
-import { choicesOf, StatusChip, STATUSES, TYPES } from './labels.tsx';
+import { choicesOf } from '../../ui/choicesOf.ts';
+import { StatusChip, STATUSES, TYPES } from './labels.tsx';
 
 const Column = DataTable.Col<InboxSignal>;
 

@@ -12,9 +12,6 @@ export const STATUSES: Record<SignalStatus, string> = {
 
 const COLOURS = { new: 'primary', answered: 'warning', fixed: 'success', rejected: 'default' } as const;
 
-export const choicesOf = (labels: Record<string, string>) =>
-  Object.entries(labels).map(([id, name]) => ({ id, name }));
-
 export const StatusChip = ({ status }: { status: SignalStatus }) => (
   <Chip label={STATUSES[status]} color={COLOURS[status]} variant={status === 'new' ? 'filled' : 'outlined'} />
 );
