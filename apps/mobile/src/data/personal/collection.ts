@@ -1,5 +1,12 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { putOf, removalOf, type Identified, type Kind, type ListOptions } from '@traffic-law/core/records';
+import {
+  putOf,
+  removalOf,
+  type Identified,
+  type Kind,
+  type ListOptions,
+  type Records,
+} from '@traffic-law/core/records';
 import { recordStore } from '../../platform/recordStore';
 import { countSyncedEdit, replica } from './replica';
 import { reported, store } from './store';
@@ -12,14 +19,23 @@ export interface Collection<T> extends Kind<T> {
   remove(...ids: string[]): Promise<boolean>;
 }
 
+async function kept(write: Promise<void>): Promise<boolean> {
+  const stored = await reported(write);
+  // Not before the user has made something, since a browser may put the question to them.
+  if (stored) recordStore.keep();
+  return stored;
+}
+
+/** Reads and writes collections that are not synced, all or nothing. Resolves as a collection's write does. */
+export const inOneTransaction = (job: (records: Records) => Promise<void>): Promise<boolean> =>
+  kept(store.transact(job));
+
 /** Each collection is also listed in `app/personalData.ts`, for sync and export to know it before its first use. */
 export function defineCollection<T extends Identified>(kind: Kind<T>): Collection<T> {
   const { name, synced } = kind;
 
   async function finish(write: Promise<void>): Promise<boolean> {
-    const stored = await reported(write);
-    // Not before the user has made something, since a browser may put the question to them.
-    if (stored) recordStore.keep();
+    const stored = await kept(write);
     if (stored && synced) countSyncedEdit();
     return stored;
   }

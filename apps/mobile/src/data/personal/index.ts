@@ -1,4 +1,4 @@
-export { defineCollection, useRecord, useRecords, type Collection } from './collection';
+export { defineCollection, inOneTransaction, useRecord, useRecords, type Collection } from './collection';
 export { definePreference, loadPreferences, type Preference } from './preference';
 export {
   catalogue,

@@ -1,4 +1,5 @@
 import { formatDate, formatMoment } from '@traffic-law/core/dates';
+import { isConflictCopy } from '@traffic-law/core/sync';
 import { useStrings } from '../../i18n';
 import { useCitation } from '../../law';
 import { go } from '../../navigation/go';
@@ -12,12 +13,14 @@ const shorten = (text: string, length: number) =>
 const joined = (...parts: (string | null | false)[]) => parts.filter(Boolean).join(' · ');
 
 export function NoteRow({ note, inReader }: { note: Note; inReader?: boolean }) {
+  const t = useStrings(strings);
   const citation = useCitation();
   return (
     <Row
       icon={inReader ? 'create-outline' : undefined}
       title={shorten(note.text.trim(), inReader ? 400 : 160)}
       subtitle={joined(
+        isConflictCopy(note.id) && t.conflictCopy,
         !inReader && note.provisionId && citation(note.provisionId),
         formatMoment(note.updatedAt),
       )}

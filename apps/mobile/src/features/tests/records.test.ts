@@ -1,5 +1,6 @@
 import { startExam, type Exam, type Round } from '@traffic-law/core/exam';
 import { BANK, inventQuestion } from '../../../../../packages/core/src/exam/testing/invented';
+import { recordStore } from '../../platform/recordStore';
 import { attempts, MISTAKES, progress, saveAttempt } from './records';
 
 jest.mock('expo-sqlite', () => ({
@@ -31,4 +32,10 @@ test('a round counts each answer once, also one whose own save was lost', async 
   const round: Round = { id: 'round', mode: 'practice', source: null, startedAt: 1, finishedAt: 2, answers };
   await Promise.all([{ ...round, answers: answers.slice(0, 1) }, round, round].map(saveAttempt));
   expect(await timesAsked('r', 3)).toEqual([1, 1, 1]);
+});
+
+test('a saved attempt asks the device to keep the store', async () => {
+  const keep = jest.spyOn(recordStore, 'keep');
+  await saveAttempt(startExam('kept', BANK, [], 1000));
+  expect(keep).toHaveBeenCalled();
 });

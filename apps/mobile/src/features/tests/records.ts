@@ -9,8 +9,7 @@ import {
   type Question,
 } from '@traffic-law/core/exam';
 import { putOf, type Records } from '@traffic-law/core/records';
-import { defineCollection, useRecords } from '../../data/personal';
-import { reported, store } from '../../data/personal/store';
+import { defineCollection, inOneTransaction, useRecords } from '../../data/personal';
 
 /** The attempts' group of exams that are still running; finished ones are grouped by their mode. */
 const RUNNING = 'running';
@@ -55,5 +54,5 @@ export function saveAttempt(attempt: Attempt): Promise<boolean> {
     }
     await records.write(changes);
   };
-  return reported(store.transact(job));
+  return inOneTransaction(job);
 }
