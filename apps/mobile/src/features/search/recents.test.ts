@@ -1,7 +1,8 @@
 import { recentQueries, rememberQuery } from './recents';
 
-jest.mock('../../platform/recordStore', () => ({ recordStore: { onOutsideChange() {} } }));
-jest.mock('../../data/personal/store', () => ({ writeChanges: async () => true }));
+jest.mock('../../data/personal', () => ({
+  definePreference: (_, value) => ({ get: () => value, set: (next) => (value = next) }),
+}));
 
 test('keeps the latest twenty, each once however it was typed', () => {
   for (let count = 0; count < 25; count++) rememberQuery(`ст ${count}`);
