@@ -1,21 +1,10 @@
 import { test as base, expect } from '@playwright/test';
-import { need } from '../../testing/needs.ts';
 import { startServer, type Server } from './server.ts';
 
-const ready = Boolean(need('chromium') && need('corpus'));
-
 /** Each worker has its own real server, each test a fresh browser profile; an uncaught error in the page fails the test. */
-export const test = base.extend<{ guard: undefined }, { server: Server; needs: undefined }>({
-  needs: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
-    async ({}, use) => {
-      base.skip(!ready, 'Needs Chromium and the corpus');
-      await use(undefined);
-    },
-    { scope: 'worker', auto: true },
-  ],
+export const test = base.extend<{ guard: undefined }, { server: Server }>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- As above.
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, use) => {
       const server = await startServer();
       await use(server);

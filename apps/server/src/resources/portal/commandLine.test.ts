@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { readCatalogue } from '@traffic-law/builder/law';
 import { readPackInfo } from '@traffic-law/pack/manifest';
 import { getPicture } from '@traffic-law/pack/signs';
-import { build } from 'esbuild';
+import { bundleCommandLine } from '../../../../../scripts/commandLine.ts';
 import { describeWith } from '../../../../../testing/describeWith.ts';
 import { paths } from '../../paths.ts';
 import { freePorts } from '../../testing/loopback.ts';
@@ -14,48 +14,40 @@ import { fileForSign, readCommonsList } from './commons/list.ts';
 import { startCommonsMock } from './testing/commonsMock.ts';
 import { startPortalMock } from './testing/portalMock.ts';
 
-// The command line as one file in a checkout of its own, beside which there is no corpus.
+// The command line as it is installed, in a folder, beside which there is no corpus.
 let folder: string;
 let commons: Awaited<ReturnType<typeof startCommonsMock>>;
-const inCheckout = (path: string) => join(folder, 'checkout', path);
+const inPackage = (path: string) => join(folder, 'package', path);
 
 beforeAll(async () => {
   folder = await scratchFolder();
   const { file, sha1 } = fileForSign(readCommonsList(paths.content), '3.29');
   commons = await startCommonsMock({ [file]: { sha1 } });
-  await build({
-    entryPoints: [join(paths.content, '../apps/server/src/cli/main.ts')],
-    outfile: inCheckout('apps/server/dist/main.mjs'),
-    bundle: true,
-    platform: 'node',
-    format: 'esm',
-    external: ['better-sqlite3', 'dictionary-uk', 'mongodb', '@aws-sdk/*', '@googleapis/*', '@apple/*'],
-    banner: { js: "const require = (await import('node:module')).createRequire(import.meta.url);" },
-    logLevel: 'error',
-  });
+  await bundleCommandLine(inPackage('dist/main.mjs'));
   for (const name of ['content', 'node_modules'])
-    await symlink(join(paths.content, '..', name), inCheckout(name));
+    await symlink(join(paths.content, '..', name), inPackage(name));
 });
-afterEach(() => rm(inCheckout('.data'), { recursive: true, force: true }));
+afterEach(() => rm(inPackage('.data'), { recursive: true, force: true }));
 afterAll(() => Promise.all([removeFolder(folder), commons.close()]));
 
 function cli(PORTAL_URL: string, ...args: string[]) {
   const env = {
     PORTAL_URL,
     PORTAL_PAUSE_MS: '0',
+    DATA_DIR: inPackage('.data'),
     COMMONS_URL: commons.url,
     COMMONS_CONTACT: 'law@example.org',
   };
   return new Promise<{ failed: boolean; out: string; progress: string }>((resolve) =>
     execFile(
       process.execPath,
-      [inCheckout('apps/server/dist/main.mjs'), ...args],
-      { env },
+      [inPackage('dist/main.mjs'), ...args],
+      { env, cwd: inPackage('.') },
       (error, out, progress) => resolve({ failed: error !== null, out, progress }),
     ),
   );
 }
-const built = () => readFile(inCheckout('.data/build/pack.db'));
+const built = () => readFile(inPackage('.data/build/pack.db'));
 const builtPack = async () => readPack(await built(), readPackInfo);
 const closedPort = async () => `http://127.0.0.1:${(await freePorts(1))[0]}`;
 
@@ -72,7 +64,7 @@ test('with neither a corpus nor the portal, builds the content alone and says wh
 });
 
 test('a named corpus that is missing is an error', async () => {
-  const { failed, progress } = await cli(await closedPort(), 'build', '--corpus', inCheckout('nowhere'));
+  const { failed, progress } = await cli(await closedPort(), 'build', '--corpus', inPackage('nowhere'));
   expect([failed, progress]).toEqual([true, expect.stringContaining('There is no corpus folder')]);
 });
 
