@@ -1,18 +1,37 @@
-import { useEffect } from 'react';
+import type { Block } from '@traffic-law/pack/law';
+import { useEffect, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BlockView, PictureFrame } from '../law';
+import { List, Row, SearchField } from '../ui';
 import { screens } from './features';
 
-const FIRST_PAUSE_MS = 300;
-const PAUSE_MS = 30;
+const FIRST_PAUSE_MS = 250;
+const PAUSE_MS = 16;
 
-/** Once the first screen is up, evaluates the others' code one at a time, so that no tap has to wait for it. */
+const SAMPLE: Block = { kind: 'sanction', text: 'Зразок 1²', links: [{ start: 0, end: 1, to: '' }] };
+const PIXEL = 'data:image/gif;base64,R0lGODlhAQABAAAAACwAAAAAAQABAAACAkQBADs=';
+
+/** Each gives something to draw out of sight, or only evaluates a screen's code. */
+const STEPS: (() => ReactNode)[] = [
+  () => <List data={[0]} renderItem={() => <Row title="" />} />,
+  () => <BlockView block={SAMPLE} />,
+  () => <SearchField label="" value="" editable={false} onChangeText={() => undefined} />,
+  () => <PictureFrame uri={PIXEL} size={1} />,
+  ...Object.values(screens).map((screen) => () => void screen.component()),
+];
+
+/** Once the first screen is up, pays a little at a time for the first use of everything else, so that no tap has to. */
 export function WarmUp() {
+  const [step, setStep] = useState(-1);
   useEffect(() => {
-    const waiting = Object.values(screens);
-    let timer = setTimeout(function next() {
-      waiting.shift()?.component();
-      if (waiting.length > 0) timer = setTimeout(next, PAUSE_MS);
-    }, FIRST_PAUSE_MS);
+    if (step >= STEPS.length) return;
+    const timer = setTimeout(() => setStep(step + 1), step < 0 ? FIRST_PAUSE_MS : PAUSE_MS);
     return () => clearTimeout(timer);
-  }, []);
-  return null;
+  }, [step]);
+  const drawn = STEPS[step]?.();
+  return drawn ? <View aria-hidden style={styles.outOfSight}>{drawn}</View> : null;
 }
+
+const styles = StyleSheet.create({
+  outOfSight: { position: 'absolute', width: 200, height: 100, opacity: 0, pointerEvents: 'none' },
+});

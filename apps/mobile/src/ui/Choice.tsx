@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from './Icon';
+import { useAfterFirstFrame } from './Later';
 import { Inline, Stack } from './layout';
 import { Row, type RowProps } from './Row';
 import { Text } from './Text';
@@ -52,15 +53,18 @@ export function Choice<T>(props: ChoiceProps<T>) {
   );
 }
 
+const FIRST_IN_SIGHT = 4;
+
 /** One of many, above a list: a single line of tabs that scrolls sideways. */
 export function FilterBar<T>({ label, options, value, onChange }: ChoiceProps<T>) {
   const colors = useColors();
   const largeText = useLargeText();
+  const settled = useAfterFirstFrame();
   return (
     <View style={{ borderBottomWidth: 1, borderColor: colors.rule }}>
       <ScrollView horizontal keyboardShouldPersistTaps="handled" showsHorizontalScrollIndicator={largeText}>
         <View role="radiogroup" aria-label={label} style={styles.bar}>
-          {options.map((option) => {
+          {options.slice(0, settled ? undefined : FIRST_IN_SIGHT).map((option) => {
             const chosen = option.value === value;
             return (
               <Touchable

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { Ref } from 'react';
+import { useEffect, useState, type Ref } from 'react';
 import { space } from './theme';
 
 export type ListHandle<T> = FlashListRef<T>;
@@ -8,13 +8,25 @@ const PADDING = { paddingBottom: space.xxl };
 // A filtered list starts from its top, not from the row that was in sight.
 const NO_ANCHORING = { disabled: true };
 
-/** A long list, inside `<Screen scroll={false}>`. Only the rows in sight are mounted. */
+/** Rows are kept ready this far beyond the screen, so that a fling on a slow phone meets no gap. */
+const DRAW_DISTANCE = 800;
+const DRAW_STEP = 200;
+const STEP_MS = 120;
+
+/** A long list, inside `<Screen scroll={false}>`. It draws the rows in sight first, and those around them in steps. */
 export function List<T>(props: FlashListProps<T> & { ref?: Ref<ListHandle<T>> }) {
+  const [drawDistance, setDrawDistance] = useState(0);
+  useEffect(() => {
+    if (drawDistance >= DRAW_DISTANCE) return;
+    const timer = setTimeout(() => setDrawDistance(drawDistance + DRAW_STEP), STEP_MS);
+    return () => clearTimeout(timer);
+  }, [drawDistance]);
   return (
     <FlashList
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={NO_ANCHORING}
+      drawDistance={drawDistance}
       {...props}
     />
   );

@@ -4,6 +4,7 @@ export { confirm } from './confirm';
 export { Field, SearchField, type FieldHandle, type FieldProps } from './Field';
 export { Icon, type IconName } from './Icon';
 export { Inline, Rule, Stack, styles as layout } from './layout';
+export { Later, useAfterFirstFrame } from './Later';
 export { List, type ListHandle } from './List';
 export { Notice } from './Notice';
 export { Row, type RowProps } from './Row';

@@ -9,12 +9,17 @@ const SECTION = 'id, parent_id AS parentId, label, title';
 
 type HeadRow = Omit<ProvisionHead, 'inForce'> & { inForce: number };
 
+/** As one JSON text: a code's contents are 10,000 cells, and fetching them one by one takes longer than the query. */
 async function queryHeads(db: Sql, where: string, args: (string | number)[]): Promise<ProvisionHead[]> {
-  const rows = await db.query<HeadRow>(
-    `SELECT ${HEAD} FROM provisions WHERE ${where} ORDER BY position`,
+  const row = await queryOne<{ heads: string }>(
+    db,
+    `SELECT json_group_array(json_object(
+       'id', id, 'actId', act_id, 'sectionId', section_id, 'kind', kind, 'number', number, 'title', title,
+       'lead', lead, 'inForce', json(iif(in_force, 'true', 'false'))) ORDER BY position) AS heads
+     FROM provisions WHERE ${where}`,
     args,
   );
-  return rows.map((row) => ({ ...row, inForce: row.inForce === 1 }));
+  return JSON.parse(row?.heads ?? '[]') as ProvisionHead[];
 }
 
 export const listActs = (db: Sql): Promise<Act[]> => db.query(`SELECT ${ACT} FROM acts ORDER BY position`);

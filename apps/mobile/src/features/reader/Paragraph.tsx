@@ -1,5 +1,5 @@
 import { toRef } from '@traffic-law/core/ids';
-import { isLawText, type Provision } from '@traffic-law/pack/law';
+import { isLawText, unprintedPartAt, type Provision } from '@traffic-law/pack/law';
 import { memo, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BlockView, PartLabel, type Mark } from '../../law';
@@ -10,7 +10,6 @@ interface ParagraphProps {
   ref?: Ref<View>;
   provision: Provision;
   index: number;
-  partLabel: string | null;
   marks?: readonly Mark[];
   /** Set while the user is choosing a paragraph to bookmark. */
   onPick?: (index: number) => void;
@@ -20,13 +19,13 @@ export const Paragraph = memo(function Paragraph({
   ref,
   provision,
   index,
-  partLabel,
   marks,
   onPick,
 }: ParagraphProps) {
   const colors = useColors();
   const block = provision.blocks[index];
   if (!block) return null;
+  const partLabel = unprintedPartAt(provision.blocks, index);
   const ofPart = block.part ? provision.blocks.filter(({ part }) => part === block.part) : [];
   // The answer stands above the detail: a disposition can be longer than the screen.
   const opensPunishedPart =

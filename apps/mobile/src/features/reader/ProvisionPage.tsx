@@ -1,10 +1,10 @@
-import { getSurroundings, unprintedPartAt, type Act, type Provision } from '@traffic-law/pack/law';
+import { getSurroundings, type Act, type Provision } from '@traffic-law/pack/law';
 import { useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePackQuery } from '../../data/pack';
 import { withPremium } from '../../data/premium';
 import type { Routes } from '../../navigation/routes';
-import { layout, space, Stack } from '../../ui';
+import { Later, layout, space, Stack } from '../../ui';
 import { rememberRead } from '../library';
 import { BookmarkSheet, OwnMarginalia, startNote, usePlacedBookmarks } from '../notes';
 import { Afterword } from './Afterword';
@@ -23,6 +23,8 @@ interface ProvisionPageProps {
   onTurn: (id: string) => void;
 }
 
+const READ_AFTER_MS = 400;
+
 /** The first block needs no scrolling, which would only hide the heading. */
 function openingSpot({ blocks }: Provision, { part, block }: Routes['Reader']): Spot | null {
   const index = block ? Number(block) : blocks.findIndex((each) => part && each.part === part);
@@ -40,7 +42,11 @@ export function ProvisionPage({ provision, act, opening, onTurn }: ProvisionPage
   const { scroller, page, target, scrollAgain } = useScrollToBlock(spot);
   const count = useGrowingCount(blocks, spot?.index ?? 0);
 
-  useEffect(() => rememberRead(id), [id]);
+  useEffect(() => {
+    // Not at once: it redraws the Library, and pages that are only flipped past were not read.
+    const timer = setTimeout(() => rememberRead(id), READ_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [id]);
 
   const bookmarked = placed.find(({ bookmark }) => bookmark.id === opening.bookmark)?.place;
   const match = find.matches[find.current];
@@ -61,7 +67,6 @@ export function ProvisionPage({ provision, act, opening, onTurn }: ProvisionPage
       ...placed.flatMap(({ place }) => (place ? { ...place, index: place.paragraph } : [])),
     ]);
   }, [find.matches, match, mode, placed, searched]);
-  const partLabels = useMemo(() => blocks.map((_, index) => unprintedPartAt(blocks, index)), [blocks]);
 
   function backToReading() {
     find.setTyped('');
@@ -94,14 +99,13 @@ export function ProvisionPage({ provision, act, opening, onTurn }: ProvisionPage
                       ref={index === spot?.index ? target : undefined}
                       provision={provision}
                       index={index}
-                      partLabel={partLabels[index] ?? null}
                       marks={marks.get(index)}
                       onPick={mode === 'picking' ? setPicked : undefined}
                     />
                   ),
               )}
           </Stack>
-          {count >= blocks.length && <Afterword provision={provision} act={act} />}
+          {count >= blocks.length && <Later><Afterword provision={provision} act={act} /></Later>}
         </View>
       </ScrollView>
       {mode === 'finding' && <FindBar find={find} onClose={backToReading} />}

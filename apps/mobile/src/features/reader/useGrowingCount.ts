@@ -1,8 +1,8 @@
 import type { Block } from '@traffic-law/pack/law';
 import { useEffect, useState } from 'react';
 
-/** Characters set at first, about a phone's screen and a half, and then at each step. */
-const FIRST = 1400;
+/** Characters set at first, about a phone's screenful, and then at each step. */
+const FIRST = 700;
 const STEP = 2200;
 const PAUSE_MS = 50;
 

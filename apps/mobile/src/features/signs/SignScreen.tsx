@@ -5,7 +5,7 @@ import { useStrings } from '../../i18n';
 import { BlockView, ProvisionText, RefRows, SignPicture, useCitation } from '../../law';
 import { go } from '../../navigation/go';
 import type { ScreenProps } from '../../navigation/routes';
-import { Loaded, Row, Screen, Section, Stack, Text } from '../../ui';
+import { Later, Loaded, Row, Screen, Section, Stack, Text } from '../../ui';
 import { RelatedOffences } from '../fines';
 import { MissingText } from '../library';
 import { strings } from './strings';
@@ -27,7 +27,7 @@ function Details({ sign, asOf }: { sign: SignDetails; asOf: string }) {
         </Stack>
         <ProvisionText target={id} />
       </Stack>
-      <RelatedOffences target={id} title={t.fine} />
+      <Later><RelatedOffences target={id} title={t.fine} />
       {remarks.length > 0 && (
         <Section title={t.remarks}>
           <Stack padded>
@@ -49,7 +49,7 @@ function Details({ sign, asOf }: { sign: SignDetails; asOf: string }) {
           subtitle={t.asOf(formatDate(asOf))}
           onPress={() => go('Reader', { id })}
         />
-      </Section>
+      </Section></Later>
     </>
   );
 }

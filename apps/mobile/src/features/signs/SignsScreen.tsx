@@ -29,8 +29,6 @@ import { strings } from './strings';
 
 const CELL_WIDTH = 118;
 const PICTURE = 80;
-/** Rows kept ready beyond the screen, so that a fling meets no blank cell. */
-const DRAW_DISTANCE = 700;
 const GROUPS = [...SIGN_GROUPS.sign, ...SIGN_GROUPS.marking];
 
 interface GridRowProps {
@@ -97,7 +95,6 @@ function Grid({ signs }: { signs: Sign[] }) {
         key={`${group} ${query}`}
         data={lines}
         extraData={pictures}
-        drawDistance={DRAW_DISTANCE}
         getItemType={(line) => ('group' in line ? 'heading' : 'row')}
         keyExtractor={(line) => ('group' in line ? line.group : (line.signs[0]?.id ?? ''))}
         renderItem={({ item: line }) =>

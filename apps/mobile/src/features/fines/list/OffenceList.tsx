@@ -13,8 +13,6 @@ import type { Catalogue } from '../useCatalogue';
 type Item = Offence | OffenceTopic;
 
 const SPEED_TOPIC = 'speed';
-/** Rows are kept ready this far beyond the screen, so that a fling on a slow phone meets no gap. */
-const DRAW_DISTANCE = 900;
 
 const isOffence = (item: Item): item is Offence => 'ref' in item;
 const typeOf = (item: Item) => (isOffence(item) ? 'offence' : 'topic');
@@ -71,7 +69,6 @@ export function OffenceList({ topics, offences, query, topicId }: OffenceListPro
       renderItem={renderItem}
       keyExtractor={keyOf}
       getItemType={typeOf}
-      drawDistance={DRAW_DISTANCE}
       ListHeaderComponent={
         <>
           {recorded && (

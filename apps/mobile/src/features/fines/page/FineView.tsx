@@ -4,7 +4,7 @@ import { usePack } from '../../../data/pack';
 import { useStrings } from '../../../i18n';
 import { openRef, ProvisionText } from '../../../law';
 import { go } from '../../../navigation/go';
-import { Button, Notice, Row, Section, Stack, Text } from '../../../ui';
+import { Button, Later, Notice, Row, Section, Stack, Text } from '../../../ui';
 import { Deadlines } from '../deadlines/Deadlines';
 import { RelatedOffences } from '../RelatedOffences';
 import { strings } from '../strings';
@@ -43,7 +43,7 @@ export function FineView({ fine }: { fine: Fine }) {
         )}
       </Stack>
       {penalties && (
-        <>
+        <Later>
           <Chain fine={fine} />
           {!offence && <RelatedOffences target={part} title={t.inPart} />}
           <Deadlines penalties={penalties} topic={offence?.topicId} />
@@ -59,16 +59,16 @@ export function FineView({ fine }: { fine: Fine }) {
             </>
           )}
           {offence && <RelatedOffences target={part} title={t.samePart} except={offence.id} />}
-        </>
+        </Later>
       )}
-      <Stack padded>
+      <Later><Stack padded>
         <Button
           kind="plain"
           icon="flag-outline"
           label={t.reportError}
           onPress={() => go('SignalForm', { reference: part })}
         />
-      </Stack>
+      </Stack></Later>
     </>
   );
 }
