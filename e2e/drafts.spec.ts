@@ -1,12 +1,11 @@
 import type { Page } from '@playwright/test';
-import { expect, goOffline, grantPremium, openApp, screen, test } from './support/index.ts';
+import { button, expect, goOffline, grantPremium, openApp, screen, test } from './support/index.ts';
 
 const field = (page: Page, name: string) => screen(page).getByRole('textbox', { name, exact: true });
-const button = (page: Page, name: string | RegExp) => screen(page).getByRole('button', { name });
 
 async function copy(page: Page): Promise<string> {
   await page.evaluate(() => navigator.clipboard.writeText(''));
-  await button(page, /Copy$/).click();
+  await button(screen(page), /Copy$/).click();
   const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
   await expect.poll(clipboard).not.toBe('');
   return clipboard();
@@ -16,14 +15,14 @@ test('offline, a fabula is free to read and copy, and drafting from it is premiu
   await openApp(page, '/fabulas');
   await goOffline(page);
   await screen(page).getByRole('searchbox').fill('червоний');
-  await button(page, /Проїзд на червоний/).click();
+  await button(screen(page), /Проїзд на червоний/).click();
   await expect(screen(page).getByText('Unofficial sample')).toBeVisible();
-  await expect(button(page, /510/)).toBeVisible();
-  await expect(button(page, /8\.7\.3/)).toBeVisible();
+  await expect(button(screen(page), /510/)).toBeVisible();
+  await expect(button(screen(page), /8\.7\.3/)).toBeVisible();
   await screen(page).getByRole('radio', { name: 'Woman' }).click();
   expect(await copy(page)).toMatch(/проїхала .* ч\. 2 ст\. 122 КУпАП\.$/);
 
-  await button(page, 'Draft from this').click();
+  await button(screen(page), 'Draft from this').click();
   await expect(page).toHaveURL(/tools\/draft/);
   await expect(field(page, 'Plate')).toBeHidden();
   await grantPremium(page);
@@ -36,8 +35,8 @@ test('a draft is saved as typed, found, duplicated and deleted, and nothing is s
   const sent: string[] = [];
   page.on('request', (request) => sent.push(decodeURIComponent(request.url()) + request.postData()));
 
-  await button(page, 'New draft').click();
-  await button(page, 'Choose a fabula').click();
+  await button(screen(page), 'New draft').click();
+  await button(screen(page), 'Choose a fabula').click();
   await page.getByRole('dialog').getByRole('searchbox').fill('п’яний за кермом');
   await page
     .getByRole('dialog')
@@ -50,33 +49,33 @@ test('a draft is saved as typed, found, duplicated and deleted, and nothing is s
   await expect(field(page, 'Plate')).toHaveValue('BC 0001 XI');
   await expect(screen(page).getByText('Lviv region')).toBeVisible();
   await expect(screen(page).getByRole('alert')).toContainText('17 Latin letters');
-  await button(page, /\d+ empty/).click();
+  await button(screen(page), /\d+ empty/).click();
   await expect(page.getByRole('dialog')).toContainText('Photo or video device · Removal from driving');
   await page.keyboard.press('Escape');
   expect(await copy(page)).toMatch(/^ЧЕРНЕТКА[^]*водій Перша Особа керував[^]*Санкція: 17\s000\s₴/);
 
   await page.reload();
   await expect(field(page, 'Full name')).toHaveValue('Перша Особа');
-  await button(page, 'Duplicate').click();
+  await button(screen(page), 'Duplicate').click();
   await expect(page.getByText('This is the copy')).toBeVisible();
   await field(page, 'Full name').fill('Друга Особа');
   await copy(page);
 
   await page.goto('/tools/drafts');
   await screen(page).getByRole('searchbox').fill('вс0001хі');
-  await expect(button(page, /Особа/)).toHaveCount(2);
-  await button(page, /Друга/).click();
-  await button(page, 'Delete').click();
-  await expect(button(page, /Особа/)).toHaveText([/Перша/]);
+  await expect(button(screen(page), /Особа/)).toHaveCount(2);
+  await button(screen(page), /Друга/).click();
+  await button(screen(page), 'Delete').click();
+  await expect(button(screen(page), /Особа/)).toHaveText([/Перша/]);
   await page.getByRole('button', { name: 'Undo' }).click();
-  await expect(button(page, /Особа/)).toHaveCount(2);
+  await expect(button(screen(page), /Особа/)).toHaveCount(2);
   expect(sent.filter((request) => /Особа|0001 XI/.test(request))).toEqual([]);
 });
 
 test('a draft offers an offence’s fabulas, and notices figures that fit another part', async ({ page }) => {
   await openApp(page, '/tools/draft?offenceId=speeding-over-20');
   await grantPremium(page);
-  await button(page, /у населеному пункті/).click();
+  await button(screen(page), /у населеному пункті/).click();
   await field(page, 'Виміряна швидкість, км/год').fill('105');
   await expect(screen(page).getByText(/another provision: ч\. 4 ст\. 122/)).toBeVisible();
 
@@ -92,9 +91,9 @@ test('offline, a fine becomes a copied draft in two taps', async ({ page }) => {
   await grantPremium(page);
   await goOffline(page);
   await screen(page).getByRole('searchbox').fill('ремінь');
-  await button(page, /Не пристебнутий ремінь/).click();
+  await button(screen(page), /Не пристебнутий ремінь/).click();
 
-  await button(page, /Draft$/).click();
+  await button(screen(page), /Draft$/).click();
   await field(page, 'Place').fill('вул. Тестова, 1');
   const text = await copy(page);
   expect(text).toContain('за адресою: вул. Тестова, 1 водій');
@@ -113,7 +112,7 @@ test('a failed save is shown, and trying again loses nothing', async ({ page }) 
   });
   await field(page, 'Place').fill('Київ');
   await expect(screen(page).getByRole('alert')).toContainText('not saved');
-  await button(page, 'Try again').click();
+  await button(screen(page), 'Try again').click();
   await expect(page).toHaveURL(/\?id=/);
   await page.reload();
   await expect(field(page, 'Place')).toHaveValue('Київ');

@@ -1,4 +1,3 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { guardOption, guardPage, mockSources } from '../apps/server/src/resources/feeds/testing/sources.ts';
 import {
@@ -10,6 +9,7 @@ import {
   STAFF,
   startServer,
   test,
+  violations,
 } from './support/index.ts';
 
 async function openTool(page: Page, url: string) {
@@ -34,11 +34,6 @@ const rowsInSight = (page: Page) =>
       .map((row) => row.innerText.split('\n')),
   );
 const placesInSight = async (page: Page) => (await rowsInSight(page)).map(([, place]) => place);
-
-const violations = async (page: Page) =>
-  (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations.map(
-    ({ id, nodes }) => [id, nodes[0]?.html],
-  );
 
 test('acceptance 12: with location denied, the cameras are sorted by road', async ({
   page,

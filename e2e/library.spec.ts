@@ -1,6 +1,4 @@
-import { expect, goOffline, openApp, openTab, screen, test } from './support/index.ts';
-
-const press = (page, name) => page.getByRole('button', { name }).first().click();
+import { expect, goOffline, openApp, openTab, press, screen, test } from './support/index.ts';
 
 test('acceptance 1: offline, a criminal code article shows its sanctions highlighted', async ({ page }) => {
   await openApp(page);

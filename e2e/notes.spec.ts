@@ -1,6 +1,4 @@
-import { expect, grantPremium, openApp, screen, test } from './support/index.ts';
-
-const press = (page, name) => page.getByRole('button', { name }).first().click();
+import { expect, grantPremium, openApp, press, screen, test } from './support/index.ts';
 
 test('a free user’s note is saved as typed, shown with its article, found, deleted and restored', async ({
   page,

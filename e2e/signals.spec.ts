@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Browser, Page } from '@playwright/test';
 import { answerSignal, mySignals, sendSignal } from '@traffic-law/api/signals';
 import { buildSignal } from '../apps/server/src/resources/signals/testing/buildSignal.ts';
 import { signedInApi } from '../apps/server/src/testing/testServer.ts';
-import { expect, goOffline, openApp, openTab, screen, STAFF, test } from './support/index.ts';
+import { expect, goOffline, openApp, openTab, screen, STAFF, test, violations } from './support/index.ts';
 
 async function signIn(page: Page, login: string, password: string) {
   await page.getByLabel('Логін').fill(login);
@@ -28,11 +27,6 @@ async function send(page: Page, text: string) {
   await screen(page).getByRole('textbox', { name: 'Message' }).fill(text);
   await screen(page).getByRole('button', { name: 'Send' }).click();
 }
-
-const violations = async (page: Page) =>
-  (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations.map(
-    ({ id, nodes }) => [id, nodes[0]?.html],
-  );
 
 const onServer = (page: Page) =>
   page.evaluate(async () =>

@@ -1,5 +1,14 @@
 import { readFileSync } from 'node:fs';
-import { expect, goOffline, grantPremium, openApp, openTab, screen, test as base } from './support/index.ts';
+import {
+  expect,
+  goOffline,
+  grantPremium,
+  openApp,
+  openTab,
+  pressOnScreen,
+  screen,
+  test as base,
+} from './support/index.ts';
 
 /** `other` is a second browser profile: another device. */
 const test = base.extend({
@@ -10,39 +19,38 @@ const test = base.extend({
   },
 });
 
-const press = (page, name) => screen(page).getByRole('button', { name }).click();
 const confirm = (page, name) => page.getByRole('dialog').getByRole('button', { name }).click();
 const status = (page) => screen(page).getByRole('status');
 
 async function visit(page, row) {
   await openTab(page, 'Profile');
   await expect(screen(page).getByRole('heading', { level: 1 })).toHaveText('Profile');
-  await press(page, row);
+  await pressOnScreen(page, row);
 }
 
 async function writeNote(page, text, instead?) {
   await visit(page, /Notes/);
-  await press(page, instead ?? 'New note');
+  await pressOnScreen(page, instead ?? 'New note');
   await screen(page).getByLabel('Note text').fill(text);
-  await press(page, 'Back');
+  await pressOnScreen(page, 'Back');
   await expect(screen(page).getByText(text)).toBeVisible();
 }
 
 async function startSync(page) {
   await visit(page, /Sync/);
-  await press(page, 'Turn on sync');
+  await pressOnScreen(page, 'Turn on sync');
   await expect(status(page)).toContainText('Synced');
   return screen(page).getByTestId('sync-code').innerText();
 }
 
 async function enterCode(page, code) {
   await screen(page).getByLabel('Code').fill(code);
-  await press(page, 'Connect');
+  await pressOnScreen(page, 'Connect');
 }
 
 async function join(page, code) {
   await visit(page, /Sync/);
-  await press(page, 'I already have a code');
+  await pressOnScreen(page, 'I already have a code');
   await enterCode(page, code);
   await expect(status(page)).toContainText('Synced');
 }
@@ -50,7 +58,7 @@ async function join(page, code) {
 async function syncNow(page) {
   await visit(page, /Sync/);
   const answered = page.waitForResponse('**/sync/pull');
-  await press(page, 'Sync now');
+  await pressOnScreen(page, 'Sync now');
   await answered;
   await expect(status(page)).toContainText('Synced');
 }
@@ -106,19 +114,20 @@ test('edits made apart keep both texts; leaving and deleting a space keep the no
   for (const device of [other, page]) {
     await syncNow(device);
     await expectNotes(device, ['From the office', 'From the roadside']);
+    await expect(screen(device).getByText('Copy: the note was edited on two devices')).toHaveCount(1);
   }
 
   await visit(page, /Sync/);
-  await press(page, 'Delete the server’s copy');
+  await pressOnScreen(page, 'Delete the server’s copy');
   await confirm(page, 'Delete the server’s copy');
   await expect(status(page)).toHaveText('Local only');
   await visit(other, /Sync/);
-  await press(other, 'Sync now');
+  await pressOnScreen(other, 'Sync now');
   await expect(screen(other).getByText('The server’s copy was deleted')).toBeVisible();
-  await press(other, 'Disconnect this device');
+  await pressOnScreen(other, 'Disconnect this device');
   await confirm(other, 'Disconnect this device');
 
-  await press(other, 'I already have a code');
+  await pressOnScreen(other, 'I already have a code');
   await enterCode(
     other,
     code.replace(/^./, (first) => (first === '7' ? '8' : '7')),
@@ -140,7 +149,7 @@ test('an export brings notes and settings to another device, and a bad file chan
   const code = await startSync(page);
   await visit(page, /Export and import/);
   const download = page.waitForEvent('download');
-  await press(page, 'Save to a file');
+  await pressOnScreen(page, 'Save to a file');
   const file = readFileSync(await (await download).path(), 'utf8');
   expect(JSON.parse(file).data.settings).toEqual({ theme: 'dark' });
   expect(file).not.toContain(code.slice(0, 14));
@@ -153,13 +162,13 @@ test('an export brings notes and settings to another device, and a bad file chan
     [file, 'Imported 2 records'],
   ]) {
     const chooser = other.waitForEvent('filechooser');
-    await press(other, 'Choose a file');
+    await pressOnScreen(other, 'Choose a file');
     await (
       await chooser
     ).setFiles({ name: 'export.json', mimeType: 'application/json', buffer: Buffer.from(text) });
     await expect(screen(other).getByText(answer)).toBeVisible();
   }
-  await press(other, 'Back');
+  await pressOnScreen(other, 'Back');
   await expect(screen(other).getByRole('radio', { name: 'Dark' })).toBeChecked();
   await expectNotes(other, ['Kept in a file', 'Already here']);
 });
@@ -177,7 +186,7 @@ test('a second tab follows the first, persistent storage is asked for, and a fai
   await expect(screen(tab).getByText('Seen in both')).toBeVisible();
   expect(await page.evaluate(() => window.askedToPersist)).toBe(true);
 
-  await press(page, /Seen in both/);
+  await pressOnScreen(page, /Seen in both/);
   await page.evaluate(() => {
     IDBObjectStore.prototype.put = () => {
       throw new DOMException('No space', 'QuotaExceededError');

@@ -1,9 +1,17 @@
 import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
-import { expect, goOffline, grantPremium, openApp, openTab, screen, test } from './support/index.ts';
+import {
+  button,
+  expect,
+  field,
+  goOffline,
+  grantPremium,
+  openApp,
+  openTab,
+  screen,
+  test,
+} from './support/index.ts';
 
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const field = (page: Page, name: string) => page.getByRole('textbox', { name });
 const choose = (page: Page, name: string) => page.getByRole('radio', { name, exact: true }).click();
 
 async function openTool(page: Page, name: string) {

@@ -1,11 +1,11 @@
 import { mkdirSync, mkdtempSync, readdirSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import type { Browser, Page, Route } from '@playwright/test';
 import { run } from '../scripts/run.ts';
 import { need } from '../testing/needs.ts';
 import {
+  button,
   expect,
   openApp,
   openTab,
@@ -14,6 +14,7 @@ import {
   startServer,
   storeRecord,
   test as base,
+  violations,
 } from './support/index.ts';
 
 /** A server that has published the three acts of 2022, and whose corpus holds today's editions of them. */
@@ -37,11 +38,6 @@ const test = base.extend({
 test.use({ serviceWorkers: 'block' });
 
 const SLOW = { timeout: 90_000 };
-const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const violations = async (page: Page) =>
-  (await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations.map(
-    ({ id, nodes }) => [id, nodes[0]?.html],
-  );
 const storedPacks = (page: Page) =>
   page.evaluate(async () =>
     (await (await caches.open('packs')).keys()).map(({ url }) => url).filter((url) => !url.endsWith('.json')),

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { paths } from '../apps/server/src/paths.ts';
 import { writeServiceWorker } from '../scripts/webApp.ts';
-import { expect, openApp, openTab, screen, startServer, test as base } from './support/index.ts';
+import { expect, openApp, openTab, press, screen, startServer, test as base } from './support/index.ts';
 import { answer } from './support/questions.ts';
 
 /** A server of its own copy of the web app, and a way to deploy a later version there. */
@@ -30,7 +30,6 @@ const test = base.extend({
 });
 
 const running = (page) => page.evaluate(() => window.version ?? 1).catch(() => 'reloading');
-const press = (page, name) => page.getByRole('button', { name }).first().click();
 
 /** A headless page is always visible. */
 const setHidden = (page, hidden) =>

@@ -26,4 +26,6 @@ export const test = base.extend<{ guard: undefined }, { server: Server }>({
 
 export { expect };
 export * from './app.ts';
+export * from './controls.ts';
 export * from './server.ts';
+export * from './violations.ts';
