@@ -1,3 +1,4 @@
+import { hexOf } from '@traffic-law/core/digest';
 import type { SqlValue } from '@traffic-law/pack/sql';
 import { Asset } from 'expo-asset';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
@@ -5,7 +6,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 import { bundledAsset, bundledManifest } from './bundledPack';
-import { hexOf, type PackFiles } from './packFiles.types';
+import type { PackFiles } from './packFiles.types';
 
 const folder = new Directory(Paths.document, 'packs');
 // iCloud backs up all of Documents, and Expo cannot exempt a file. The copy of the bundled pack can always be made

@@ -27,6 +27,3 @@ export interface PackFiles {
   /** Runs `work` while no other, in this tab or another, changes the files. */
   exclusively<Result>(work: () => Promise<Result>): Promise<Result>;
 }
-
-export const hexOf = (digest: ArrayBuffer): string =>
-  Array.from(new Uint8Array(digest), (byte) => byte.toString(16).padStart(2, '0')).join('');

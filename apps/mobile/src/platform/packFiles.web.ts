@@ -1,5 +1,6 @@
+import { hexOf } from '@traffic-law/core/digest';
 import type { SqlValue } from '@traffic-law/pack/sql';
-import { hexOf, type OpenPack, type PackFiles } from './packFiles.types';
+import type { OpenPack, PackFiles } from './packFiles.types';
 import { PACK_CACHE, type WorkerReply, type WorkerRequest } from './sqliteWorker/protocol';
 
 const keyOf = (name: string) => `/stored-packs/${name}`;

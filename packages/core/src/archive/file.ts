@@ -1,6 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { z } from 'zod';
+import { sha256Hex } from '../digest/index.ts';
 import { entrySchema, parseJson } from '../sync/index.ts';
 
 const APP = 'traffic-law';
@@ -24,7 +23,7 @@ const headSchema = z.looseObject({ app: z.literal(APP), format: z.int().positive
 export type ArchiveFault = 'foreign' | 'damaged' | 'newer';
 
 // Over the parsed data, so that an editor's new line endings or indents do no harm.
-const checksumOf = (data: unknown) => bytesToHex(sha256(utf8ToBytes(JSON.stringify(data ?? null))));
+const checksumOf = (data: unknown) => sha256Hex(JSON.stringify(data ?? null));
 
 export function writeArchive(data: Archive, now: number): string {
   const exportedAt = new Date(now).toISOString();
