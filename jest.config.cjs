@@ -23,11 +23,15 @@ const nodeProject = {
 
 const [expoIgnores, ...otherIgnores] = expoPreset.transformIgnorePatterns;
 
+/** Logic that is the same on both phones, which the `ios` project runs alone. */
+const sameOnBoth = '<rootDir>/src/(law|features/(?!sync/)).*\\.test\\.ts$';
+
 const phoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   rootDir: '<rootDir>/apps/mobile',
   testMatch: ['<rootDir>/src/**/*.test.ts?(x)'],
+  testPathIgnorePatterns: platform === 'ios' ? [] : [sameOnBoth],
   setupFiles: ['<rootDir>/jest.setup.js'],
   transformIgnorePatterns: [
     expoIgnores.replace('(?!(', '(?!(@shopify/flash-list|@noble|@scure|'),

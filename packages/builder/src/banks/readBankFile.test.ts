@@ -127,7 +127,7 @@ test.each([
   [async () => (await workbook(CLEAN)).subarray(0, 500), 'the file is damaged'],
   [() => Buffer.from('d0cf11e0a1b11ae1', 'hex'), 'save it as XLSX or CSV'],
   [() => Buffer.alloc(LIMITS.bytes + 1), 'larger than 30 MB'],
-  [() => csv([HEADER]) + '1,a,b,1,c,d\n'.repeat(LIMITS.questions + 1), 'at most 50000 questions'],
+  [() => csv([HEADER]) + '1,a,b,1,c,d,e\n'.repeat(LIMITS.questions + 1), 'at most 50000 questions'],
 ])('fault %# imports nothing, and says its row and cause', async (save, message) => {
   const { questions, faults } = await read(await save());
   expect([questions, faults.map(describeFault)]).toEqual([[], [expect.stringContaining(message)]]);

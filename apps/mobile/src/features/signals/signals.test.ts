@@ -9,29 +9,9 @@ import { pollingInterval, sentSignals } from './sent';
 
 jest.mock('../../data/api', () => ({ api: { call: jest.fn() } }));
 jest.mock('../../platform/push', () => ({ push: { show: jest.fn(), token: jest.fn() } }));
-jest.mock('expo-crypto', () => ({ randomUUID: () => `device-${Math.random()}` }));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (name) => keychain.get(name) ?? null,
-    setItemAsync: jest.fn(async (name, value) => void keychain.set(name, value)),
-  };
-});
-jest.mock('../../platform/recordStore', () => {
-  const records = new Map();
-  return {
-    recordStore: {
-      get: async (_, id) => records.get(id) ?? null,
-      list: async (name) =>
-        [...records.values()]
-          .filter(({ collection }) => collection === name)
-          .sort((a, b) => b.order - a.order),
-      write: async (changes) =>
-        changes.forEach(({ put, remove }) => (put ? records.set(put.id, put) : records.delete(remove.id))),
-      onOutsideChange() {},
-    },
-  };
-});
+jest.mock('expo-sqlite', () => require('../../../../../testing/personal/phoneModules').expoSqlite);
+jest.mock('expo-crypto', () => require('../../../../../testing/personal/phoneModules').expoCrypto);
+jest.mock('expo-secure-store', () => require('../../../../../testing/personal/phoneModules').expoSecureStore);
 
 const at = (minute) => new Date(Date.UTC(2027, 0, 1, 0, minute)).toISOString();
 const queue = (...ids) =>

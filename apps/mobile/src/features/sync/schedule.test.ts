@@ -7,20 +7,9 @@ import { usesICloud } from './remote';
 import { keepInSync } from './schedule';
 import { useSync } from './status';
 
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => require('../../../../../testing/personal/nodeSqlite').nodeSqlite(),
-}));
-jest.mock('expo-crypto', () => ({
-  randomUUID: require('node:crypto').randomUUID,
-  getRandomValues: require('node:crypto').randomFillSync,
-}));
-jest.mock('expo-secure-store', () => {
-  const keychain = new Map();
-  return {
-    getItemAsync: async (name) => keychain.get(name) ?? null,
-    setItemAsync: async (name, value) => void keychain.set(name, value),
-  };
-});
+jest.mock('expo-sqlite', () => require('../../../../../testing/personal/phoneModules').expoSqlite);
+jest.mock('expo-crypto', () => require('../../../../../testing/personal/phoneModules').expoCrypto);
+jest.mock('expo-secure-store', () => require('../../../../../testing/personal/phoneModules').expoSecureStore);
 jest.mock('react-native-cloud-storage', () => {
   const account = require('../../../../../testing/personal/fakeICloud').createFakeICloud();
   const folder = account.connect();

@@ -3,9 +3,7 @@ import { BANK, inventQuestion } from '../../../../../packages/core/src/exam/test
 import { recordStore } from '../../platform/recordStore';
 import { attempts, MISTAKES, progress, saveAttempt } from './records';
 
-jest.mock('expo-sqlite', () => ({
-  openDatabaseAsync: async () => require('../../../../../testing/personal/nodeSqlite').nodeSqlite(),
-}));
+jest.mock('expo-sqlite', () => require('../../../../../testing/personal/phoneModules').expoSqlite);
 
 const answersOf = (name: string, ...chosen: (number | null)[]) =>
   chosen.map((option, at) => ({ question: inventQuestion(`${name}${at}`), chosen: option }));
