@@ -53,5 +53,3 @@ export function createDevice({
   };
   return device;
 }
-
-export type Device = ReturnType<typeof createDevice>;

@@ -1,7 +1,7 @@
 import { ApiError, errorOfResponse } from './apiError.ts';
 import { hasBody, type Endpoint, type ReplyOf, type RequestOf } from './endpoint.ts';
 
-export const TIMEOUT_MS = 8000;
+const TIMEOUT_MS = 8000;
 
 export interface CallOptions {
   headers?: Record<string, string>;

@@ -28,7 +28,6 @@ export const answerSchema = z.object({
   status: z.enum(SIGNAL_STATUSES),
   reply: z.string().nullable(),
 });
-export type Answer = z.infer<typeof answerSchema>;
 
 /** A signal without its device id, which is a secret: whoever has it can read that device's signals. */
 export const signalSchema = z.object({

@@ -4,9 +4,9 @@ import { defineEndpoint } from '../client/index.ts';
 /** Every staff route lies under this path. */
 export const STAFF_API = '/admin/api';
 
-export const MAX_PER_PAGE = 1000;
+const MAX_PER_PAGE = 1000;
 
-export const paging = {
+const paging = {
   page: z.coerce.number<number>().int().min(1).max(100_000).default(1),
   perPage: z.coerce.number<number>().int().min(1).max(MAX_PER_PAGE).default(25),
   order: z.enum(['asc', 'desc']).default('desc'),

@@ -1,4 +1,4 @@
 export { parseAct, type ActForm, type ParsedAct, type ParsedProvision } from './parseAct.ts';
 export { AND, findArticleMentions, numeralsIn, type ArticleMention, type Numeral } from './text/mentions.ts';
-export { compareNumbers, latinRoman, NUMBER, ROMAN } from './text/numbers.ts';
+export { latinRoman, NUMBER, ROMAN } from './text/numbers.ts';
 export { ORDINAL } from './text/ordinals.ts';

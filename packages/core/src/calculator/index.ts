@@ -1,9 +1,9 @@
 import { minimumsToKopiykas, type Kopiykas, type MoneyLanguage } from '../money/index.ts';
 import { hasAtMostDecimals, parseDecimal } from '../numbers/index.ts';
 
-export const MAX_FACTOR = 100_000;
+const MAX_FACTOR = 100_000;
 export const MULTIPLE_DECIMALS = 6;
-export const MINIMUM_DECIMALS = 2;
+const MINIMUM_DECIMALS = 2;
 
 export type FactorProblem = 'empty' | 'notNumber' | 'notPositive' | 'tooLarge' | 'tooPrecise';
 export type Factor = { value: number; problem?: undefined } | { value?: undefined; problem: FactorProblem };
@@ -17,7 +17,7 @@ function readFactor(typed: string, language: MoneyLanguage, decimals: number): F
   return hasAtMostDecimals(value, decimals) ? { value } : { problem: 'tooPrecise' };
 }
 
-export const readMultiple = (typed: string, language: MoneyLanguage): Factor =>
+const readMultiple = (typed: string, language: MoneyLanguage): Factor =>
   readFactor(typed, language, MULTIPLE_DECIMALS);
 
 /** The non-taxable minimum, in hryvnia and whole kopiykas. */

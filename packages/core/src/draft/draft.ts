@@ -60,7 +60,6 @@ export const draftSchema = z.object({
 export type Draft = z.infer<typeof draftSchema>;
 export type Charge = z.infer<typeof chargeSchema>;
 export type DocumentKind = Draft['document'];
-export type Signature = NonNullable<Draft['signature']>;
 
 /** What stays the same from one case to the next. */
 const OFFICERS_OWN: readonly TextField[] = ['officerPost', 'officerName', 'payment'];

@@ -7,10 +7,9 @@ export {
   type Charge,
   type DocumentKind,
   type Draft,
-  type Signature,
   type TextField,
 } from './draft.ts';
-export { fillingOf, searchTextOf } from './filling.ts';
+export { searchTextOf } from './filling.ts';
 export { FIELD_LABELS } from './labels.ts';
 export { planOf, type CaseLaw, type Field, type Plan } from './plan.ts';
 export { draftSegments } from './text.ts';

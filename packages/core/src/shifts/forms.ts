@@ -7,7 +7,7 @@ import { MAX_SHIFT_HOURS, type CycleKind, type DayKind, type ShiftOverride } fro
 import { isShift } from './schedule.ts';
 
 export const MAX_CYCLE_DAYS = 62;
-export const MAX_RANGE_DAYS = 366;
+const MAX_RANGE_DAYS = 366;
 
 export type FormProblem = 'cycle' | 'date' | 'hours' | 'time' | 'rangeReversed' | 'rangeTooLong';
 type Problems<Form> = Partial<Record<keyof Form, FormProblem>>;

@@ -2,14 +2,13 @@ export { toCalendarFile } from './calendarFile.ts';
 export { elapsedMinutes, endOf, formatClock, type WallTime } from './clock.ts';
 export {
   MAX_CYCLE_DAYS,
-  MAX_RANGE_DAYS,
   readDayForm,
   readPatternForm,
   type DayForm,
   type FormProblem,
   type PatternForm,
 } from './forms.ts';
-export { addMonths, datesFrom, datesOfMonth, monthOf, weekdayOf, weeksOf, type Month } from './months.ts';
+export { addMonths, datesOfMonth, monthOf, weekdayOf, weeksOf, type Month } from './months.ts';
 export { outlook, type Outlook } from './outlook.ts';
 export { adoptPattern, PRESETS, USUAL_STARTS, type NewPattern, type Preset } from './patterns.ts';
 export {

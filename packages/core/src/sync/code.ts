@@ -4,7 +4,7 @@ import { base32crockford } from '@scure/base';
 import type { RandomBytes } from './replica.ts';
 
 const SECRET_BYTES = 16;
-export const CODE_LENGTH = 32;
+const CODE_LENGTH = 32;
 
 const CYRILLIC = 'АВСЕНКМРТХУОІЗ';
 const LATIN = 'ABCEHKMPTXY013';

@@ -1,9 +1,9 @@
 export { cloudTransport, type CloudFiles } from './cloudTransport.ts';
-export { CODE_LENGTH, newCode, readCode, type CodeFault } from './code.ts';
+export { newCode, readCode, type CodeFault } from './code.ts';
 export { synchronise } from './engine.ts';
 export { entrySchema, type Entry } from './entry.ts';
 export { isConflictCopy } from './faces.ts';
-export { allEntries, ENTRIES, showHeldEntries, type KindOf, type Merged } from './ledger.ts';
+export { allEntries, showHeldEntries, type KindOf, type Merged } from './ledger.ts';
 export { parseJson } from './parcel.ts';
 export { createReplica, type RandomBytes, type Replica } from './replica.ts';
 export { keysOf, type Sealed, type SpaceKeys } from './sealing.ts';

@@ -3,7 +3,7 @@ import { blankEntry, includes, keyOf, lastStamp, merge, type Entry } from './ent
 import { changesBetween, facesOf } from './faces.ts';
 
 // Sync's own rows lie in the same store as the records, so that both change in one transaction.
-export const ENTRIES = 'sync.entries';
+const ENTRIES = 'sync.entries';
 /** The keys of entries that this version of the app cannot show. */
 const HELD = 'sync.held';
 const UNSENT = 'unsent';

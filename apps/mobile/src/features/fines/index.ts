@@ -1,3 +1,2 @@
-export { OffenceRow } from './OffenceRow';
 export { PenaltyLine } from './PenaltyLine';
 export { RelatedOffences } from './RelatedOffences';

@@ -1,2 +1,1 @@
-export { shiftOverrides, shiftPatterns } from './records';
 export { ShiftOutlook } from './ShiftOutlook';

@@ -4,7 +4,7 @@ const STEMS = [
 ];
 
 /** «перша», «першою», «третьої», «другий». */
-export const ORDINAL = `(?<![\\p{L}’])(${STEMS.join('|')})(?:ь?ою|ь?ої|а|я|ий|ій|им)(?![\\p{L}’])`;
+const ORDINAL = `(?<![\\p{L}’])(${STEMS.join('|')})(?:ь?ою|ь?ої|а|я|ий|ій|им)(?![\\p{L}’])`;
 
 const ORDINALS = new RegExp(`(-)?${ORDINAL}`, 'gu');
 

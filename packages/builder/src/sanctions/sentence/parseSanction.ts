@@ -7,7 +7,7 @@ export type ParsedSanction =
   { liabilities: Liability[]; problem?: never } | { liabilities: []; problem: string };
 
 /** A few parts run their disposition and sanction together, so the opening words may stand anywhere. */
-export const SANCTION_OPENING = /(?:^|[-,] )(?:тягн(?:е|уть) за собою|кара(?:є|ю)ться) /;
+const SANCTION_OPENING = /(?:^|[-,] )(?:тягн(?:е|уть) за собою|кара(?:є|ю)ться) /;
 
 const tidy = (text: string) =>
   text

@@ -32,7 +32,7 @@ export const eQueueReply = (...queues: object[]): string =>
     })),
   });
 
-export function placemark(name: string, point: string | null, fields: Record<string, string>): string {
+function placemark(name: string, point: string | null, fields: Record<string, string>): string {
   const data = Object.entries(fields).map(
     ([field, value]) => `<Data name="${field}"><value>${value}</value></Data>`,
   );
