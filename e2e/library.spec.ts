@@ -35,6 +35,18 @@ test('offline, a link opens in a new tab at its part, and a struck-down article 
   await expect(screen(tab).getByRole('button', { name: 'Official page' })).toBeVisible();
 });
 
+test('an article points to its wartime part, and a deferred sum to today’s', async ({ page }) => {
+  await openApp(page, '/law/kk:407');
+  await press(page, 'On martial law: part 5');
+  await expect(screen(page).getByText(/^5\. Самовільне/)).toBeInViewport();
+
+  await page.goto('/law/3720-20:14');
+  await screen(page)
+    .getByRole('link', { name: /суми в гривнях/ })
+    .click();
+  await expect(screen(page).getByText(/^5\. До введення в дію/)).toBeInViewport();
+});
+
 test('go to a number, preview a reference, turn the page, share, and come back to it', async ({ page }) => {
   await openApp(page, '/act/kupap');
   await press(page, /^Pin/);

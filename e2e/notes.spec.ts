@@ -1,4 +1,5 @@
-import { expect, grantPremium, openApp, press, screen, test } from './support/index.ts';
+import { createAnchor } from '@traffic-law/core/anchors';
+import { expect, grantPremium, openApp, press, screen, storeRecord, test } from './support/index.ts';
 
 test('a free user’s note is saved as typed, shown with its article, found, deleted and restored', async ({
   page,
@@ -56,4 +57,23 @@ test('three words in mid-paragraph are bookmarked, and open from Profile at the 
   await page.goto('/profile/bookmarks');
   await press(page, /Поріг.*«як на п.ятдесят»/);
   await expect(screen(page).getByText(/^як на п.ятдесят$/)).toBeInViewport();
+});
+
+test('a free user reads a bookmark from another edition, whose words are gone', async ({ page }) => {
+  await openApp(page, '/profile/bookmarks');
+  const older = ['Політ на мітлі вище двадцяти метрів над дахами'];
+  const start = older[0].indexOf('двадцяти');
+  await storeRecord(page, 'bookmarks', 'old', {
+    id: 'old',
+    provisionId: 'kupap:122',
+    label: 'Давня',
+    anchor: createAnchor(older, { paragraph: 0, start, end: start + 'двадцяти'.length }),
+    edition: '2022-01-01',
+    createdAt: 1,
+    updatedAt: 1,
+  });
+  await press(page, /Давня.*«двадцяти»/);
+  await expect(screen(page).getByTestId('sanction').first()).toContainText('двадцяти');
+  await expect(screen(page).getByText(/The text has changed.*01\.01\.2022/)).toBeVisible();
+  await expect(screen(page).getByText('двадцяти', { exact: true })).toHaveCount(0);
 });

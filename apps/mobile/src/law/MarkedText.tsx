@@ -2,7 +2,7 @@ import { isSignRef } from '@traffic-law/core/ids';
 import type { Link } from '@traffic-law/pack/law';
 import { Fragment } from 'react';
 import { Span } from '../ui';
-import { previewRef } from './previewState';
+import { followLink } from './previewState';
 import { segmentsOf, type Range } from './segments';
 import { InlineSign } from './SignPicture';
 
@@ -33,7 +33,7 @@ export function MarkedText({ text, links = [], marks = [] }: MarkedTextProps) {
           background={current ? 'accent' : marked ? 'mark' : undefined}
           {...(link && {
             role: 'link',
-            onPress: () => previewRef(link.to),
+            onPress: () => followLink(link),
             style: { textDecorationLine: 'underline' },
           })}
         >

@@ -1,4 +1,5 @@
 import { isSignRef, parseRef, type Ref } from '@traffic-law/core/ids';
+import type { Link } from '@traffic-law/pack/law';
 import { create } from 'zustand';
 import { go } from '../navigation/go';
 
@@ -15,4 +16,11 @@ export function openRef(target: Ref): void {
   closePreview();
   if (isSignRef(id)) go('Sign', { id });
   else go('Reader', part ? { id, part } : { id });
+}
+
+/** A preview shows a text's opening, so a link to a paragraph deep in it opens the reader there. */
+export function followLink({ to, block }: Link): void {
+  if (block === undefined) return previewRef(to);
+  closePreview();
+  go('Reader', { id: to, block: String(block) });
 }

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from '@jest/globals';
 import { parseRef, plainNumber, REF_PATTERN } from '@traffic-law/core/ids';
-import { isInForce, wordsOf } from '@traffic-law/pack/law';
+import { headingOf, isInForce, wartimePartsOf, wordsOf } from '@traffic-law/pack/law';
 import { parse } from 'yaml';
 import { describeWith } from '../../../../testing/describeWith.ts';
 import { findArticleMentions, latinRoman } from '../parser/index.ts';
@@ -11,7 +11,9 @@ import { listPages } from './corpus.ts';
 
 const contentDir = join(__dirname, '../../../../content');
 // Notices that we add ourselves.
-const rulings = parse(readFileSync(join(contentDir, 'rulings.yaml'), 'utf8')).map(({ notice }) => notice);
+const ownNotices = ['rulings.yaml', 'deferrals.yaml']
+  .flatMap((file) => parse(readFileSync(join(contentDir, file), 'utf8')))
+  .map(({ notice }) => notice.replace(/[[\]]/g, ''));
 const parsed = new Map();
 const lawOf = (folder) => parsed.get(folder) ?? parsed.set(folder, lawIn(folder, contentDir)).get(folder);
 
@@ -39,7 +41,7 @@ function packWords({ sections, provisions }) {
   for (const { kind, number, title, blocks } of provisions) {
     (kind === 'article' ? sure : maybe).push(title);
     maybe.push(kind === 'article' ? `Стаття ${number}` : number);
-    for (const { text } of blocks.filter((block) => !rulings.includes(block.text))) {
+    for (const { text } of blocks.filter((block) => !ownNotices.includes(block.text))) {
       // A removed article whose number was given out again had a heading of its own.
       if (text.startsWith(`Статтю ${number} виключено`) && title) maybe.push(number);
       const isSign = kind === 'sign' || kind === 'marking';
@@ -158,6 +160,26 @@ describeWith(['corpus'], 'the current texts', ({ corpus }) => {
     expect(gaps.filter((gap) => /татут|Конституц/.test(gap))).toEqual([
       'Конституція України has no articles 121–123',
     ]);
+  });
+
+  test('an index that the source splits, as in «279 -3», is shown and linked as 279³', () => {
+    expect(headingOf(law.get('kupap:279-3'))).toMatch(/^Стаття 279³\. /);
+    const linked = law.acts
+      .get('kupap')
+      .provisions.flatMap(({ blocks }) => blocks)
+      .flatMap(({ text, links = [] }) =>
+        links.filter(({ to }) => to === 'kupap:279-3').map(({ start, end }) => text.slice(start, end)),
+      );
+    expect(linked).toContainEqual(expect.stringContaining('279³'));
+  });
+
+  test.each([
+    ['kk:185', '4'],
+    ['kk:407', '5'],
+    ['kupap:210', '3'],
+    ['kupap:210-1', '3'],
+  ])('the wartime part of %s is %s', (id, part) => {
+    expect(wartimePartsOf(law.get(id))).toMatchObject([{ part }]);
   });
 
   test('notes that carry law stay in sight', () => {

@@ -4,6 +4,7 @@ import { addLinks } from '../links/index.ts';
 import { parseAct, type ParsedAct } from '../parser/index.ts';
 import { readCatalogue, type CatalogueEntry } from './catalogue.ts';
 import { listPages, loadPage } from './corpus.ts';
+import { applyDeferrals } from './deferrals.ts';
 import { reportLaw } from './reportLaw.ts';
 import { applyRulings } from './rulings.ts';
 import type { Law, LawAct } from './types.ts';
@@ -98,6 +99,7 @@ export async function readLaw(sources: LawSources): Promise<Law> {
   const law = assemble(catalogue, await readTexts(catalogue, sources));
   addLinks(law, catalogue);
   applyRulings(law, sources.contentDir, sources.report);
+  applyDeferrals(law, sources.contentDir, sources.report);
   reportLaw(law, sources.report);
   return law;
 }

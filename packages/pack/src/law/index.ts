@@ -4,3 +4,4 @@ export * from './schema.ts';
 export * from './types.ts';
 export * from './paragraphs.ts';
 export * from './plainText.ts';
+export * from './wartime.ts';

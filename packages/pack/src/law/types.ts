@@ -50,6 +50,8 @@ export interface Link {
   start: number;
   end: number;
   to: Ref;
+  /** The index of the block meant, in a long text that has no parts. */
+  block?: number;
 }
 
 /**

@@ -15,6 +15,7 @@ import { ProvisionHeader } from './ProvisionHeader';
 import { useFind } from './useFind';
 import { useGrowingCount } from './useGrowingCount';
 import { useScrollToBlock, type Spot } from './useScrollToBlock';
+import { WartimeRows } from './WartimeRows';
 
 interface ProvisionPageProps {
   provision: Provision;
@@ -86,6 +87,7 @@ export function ProvisionPage({ provision, act, opening, onTurn }: ProvisionPage
         <View ref={page} collapsable={false} style={[layout.measure, styles.page]}>
           <View onLayout={scrollAgain}>
             <ProvisionHeader provision={provision} act={act} path={around?.path} />
+            <WartimeRows provision={provision} onShow={(index) => setSpot({ index })} />
             <OwnMarginalia provisionId={id} placed={placed} onShow={(index) => setSpot({ index })} />
           </View>
           <Stack padded>
