@@ -13,7 +13,7 @@ export const backupStrings = defineStrings({
     exportFailed: 'Не вдалося створити файл. Перевірте, чи є вільне місце на пристрої.',
     import: 'Імпорт',
     importTip:
-      'Дані з файлу буде об’єднано з вашими. Новіші зміни на цьому пристрої залишаться, а видалене не повернеться.',
+      'Дані з файлу буде об’єднано з вашими. Новіші зміни на цьому пристрої залишаться, а видалені нотатки й закладки не повернуться.',
     choose: 'Вибрати файл',
     imported: (count: number) => `Імпортовано: ${countUk(count, 'запис', 'записи', 'записів')}`,
     nothingNew: 'У файлі немає нічого нового',
@@ -38,7 +38,7 @@ export const backupStrings = defineStrings({
     exportFailed: 'Could not make the file. Check that the device has free space.',
     import: 'Import',
     importTip:
-      'The file’s data is merged with yours. Later changes on this device stay as they are, and what you deleted does not come back.',
+      'The file’s data is merged with yours. Later changes on this device stay as they are, and deleted notes and bookmarks do not come back.',
     choose: 'Choose a file',
     imported: (count) => `Imported ${countEn(count, 'record')}`,
     nothingNew: 'The file holds nothing new',
