@@ -29,7 +29,11 @@ export function WarmUp() {
     return () => clearTimeout(timer);
   }, [step]);
   const drawn = STEPS[step]?.();
-  return drawn ? <View aria-hidden style={styles.outOfSight}>{drawn}</View> : null;
+  return drawn ? (
+    <View aria-hidden style={styles.outOfSight}>
+      {drawn}
+    </View>
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -15,13 +15,7 @@ interface ParagraphProps {
   onPick?: (index: number) => void;
 }
 
-export const Paragraph = memo(function Paragraph({
-  ref,
-  provision,
-  index,
-  marks,
-  onPick,
-}: ParagraphProps) {
+export const Paragraph = memo(function Paragraph({ ref, provision, index, marks, onPick }: ParagraphProps) {
   const colors = useColors();
   const block = provision.blocks[index];
   if (!block) return null;

@@ -107,7 +107,11 @@ export function ProvisionPage({ provision, act, opening, onTurn }: ProvisionPage
                   ),
               )}
           </Stack>
-          {count >= blocks.length && <Later><Afterword provision={provision} act={act} /></Later>}
+          {count >= blocks.length && (
+            <Later>
+              <Afterword provision={provision} act={act} />
+            </Later>
+          )}
         </View>
       </ScrollView>
       {mode === 'finding' && <FindBar find={find} onClose={backToReading} />}

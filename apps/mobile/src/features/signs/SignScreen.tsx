@@ -27,29 +27,31 @@ function Details({ sign, asOf }: { sign: SignDetails; asOf: string }) {
         </Stack>
         <ProvisionText target={id} />
       </Stack>
-      <Later><RelatedOffences target={id} title={t.fine} />
-      {remarks.length > 0 && (
-        <Section title={t.remarks}>
-          <Stack padded>
-            {remarks.map((block, index) => (
-              <BlockView key={index} block={block} />
-            ))}
-          </Stack>
+      <Later>
+        <RelatedOffences target={id} title={t.fine} />
+        {remarks.length > 0 && (
+          <Section title={t.remarks}>
+            <Stack padded>
+              {remarks.map((block, index) => (
+                <BlockView key={index} block={block} />
+              ))}
+            </Stack>
+          </Section>
+        )}
+        {points.length > 0 && (
+          <Section title={t.points}>
+            <RefRows refs={points} />
+          </Section>
+        )}
+        <Section title={t.source}>
+          <Row
+            icon="book-outline"
+            title={t.inRules}
+            subtitle={t.asOf(formatDate(asOf))}
+            onPress={() => go('Reader', { id })}
+          />
         </Section>
-      )}
-      {points.length > 0 && (
-        <Section title={t.points}>
-          <RefRows refs={points} />
-        </Section>
-      )}
-      <Section title={t.source}>
-        <Row
-          icon="book-outline"
-          title={t.inRules}
-          subtitle={t.asOf(formatDate(asOf))}
-          onPress={() => go('Reader', { id })}
-        />
-      </Section></Later>
+      </Later>
     </>
   );
 }

@@ -61,14 +61,16 @@ export function FineView({ fine }: { fine: Fine }) {
           {offence && <RelatedOffences target={part} title={t.samePart} except={offence.id} />}
         </Later>
       )}
-      <Later><Stack padded>
-        <Button
-          kind="plain"
-          icon="flag-outline"
-          label={t.reportError}
-          onPress={() => go('SignalForm', { reference: part })}
-        />
-      </Stack></Later>
+      <Later>
+        <Stack padded>
+          <Button
+            kind="plain"
+            icon="flag-outline"
+            label={t.reportError}
+            onPress={() => go('SignalForm', { reference: part })}
+          />
+        </Stack>
+      </Later>
     </>
   );
 }
