@@ -10,7 +10,7 @@ export const queryClient = new QueryClient({
 /** Spread into a server query's options to keep its last reply across launches. */
 export const keptOffline = { gcTime: Infinity, meta: { keptOffline: true } } as const;
 
-const persister = createAsyncStoragePersister({ storage: AsyncStorage });
+const persister = createAsyncStoragePersister({ storage: AsyncStorage, throttleTime: 0 });
 
 const isKept = (query: Query) => query.meta?.keptOffline === true;
 
@@ -32,7 +32,8 @@ export async function restoreServerCache(): Promise<void> {
     console.warn('The stored replies could not be read, and will be fetched again', error);
   }
   // The library's own provider would walk the whole cache on every read of the pack.
-  queryClient.getQueryCache().subscribe(({ type, query }) => {
-    if (type === 'updated' && isKept(query)) storeServerCache();
+  queryClient.getQueryCache().subscribe((event) => {
+    if (event.type === 'updated' && event.action.type === 'success' && isKept(event.query))
+      storeServerCache();
   });
 }

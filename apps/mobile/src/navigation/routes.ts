@@ -1,5 +1,6 @@
 import type { ProvisionId, Ref } from '@traffic-law/core/ids';
 import type { ComponentType } from 'react';
+import type { PackList } from '../data/pack';
 
 export const TABS = ['Library', 'Search', 'Tools', 'Tests', 'Profile'] as const;
 export type Tab = (typeof TABS)[number];
@@ -65,6 +66,8 @@ export interface ScreenDefinition<Name extends RouteName> {
 /** What a feature gives to the app. */
 export interface Feature {
   screens: { [Name in RouteName]?: ScreenDefinition<Name> };
+  /** Read while the app is idle, so that their screens open at once. */
+  lists?: () => PackList<unknown>[];
   /** Mounted once, for work that goes on behind every screen. */
   Background?: ComponentType;
 }

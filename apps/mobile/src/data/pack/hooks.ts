@@ -1,5 +1,6 @@
 import { hashKey, usePrefetchQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Sql } from '@traffic-law/pack/sql';
+import { queryClient } from '../queryClient';
 import { usePackState, type Pack } from './state';
 
 /** Screens are mounted only once a pack is open. */
@@ -9,15 +10,16 @@ export function usePack(): Pack {
   return state.pack;
 }
 
+const optionsOf = <T>({ db, manifest }: Pack, key: readonly unknown[], read: (db: Sql) => Promise<T>) => ({
+  queryKey: ['pack', manifest.checksum, ...key],
+  queryFn: () => read(db),
+  staleTime: Infinity,
+  structuralSharing: false,
+});
+
 /** Reads from the pack, once for each key and pack: `usePackQuery(['act', id], (db) => getAct(db, id))`. */
 export function usePackQuery<T>(key: readonly unknown[], read: (db: Sql) => Promise<T>): UseQueryResult<T> {
-  const { db, manifest } = usePack();
-  const options = {
-    queryKey: ['pack', manifest.checksum, ...key],
-    queryFn: () => read(db),
-    staleTime: Infinity,
-    structuralSharing: false,
-  };
+  const options = optionsOf(usePack(), key, read);
   // Asked during the render, so that SQLite works while the screen is being built.
   usePrefetchQuery(options);
   return useQuery<T>({
@@ -26,4 +28,18 @@ export function usePackQuery<T>(key: readonly unknown[], read: (db: Sql) => Prom
     placeholderData: (shown, query) =>
       (query && hashKey(query.queryKey.slice(2)) === hashKey(key) ? shown : undefined) as never,
   });
+}
+
+export interface PackList<T> {
+  use(): UseQueryResult<T>;
+  read(pack: Pack): Promise<T>;
+}
+
+/** A whole list that several screens show. Once read, as a feature's `lists` are after launch, it is kept. */
+export function definePackList<T>(name: string, read: (db: Sql) => Promise<T>): PackList<T> {
+  const useList = () => usePackQuery([name], read);
+  return {
+    use: useList,
+    read: (pack) => queryClient.fetchQuery({ ...optionsOf(pack, [name], read), gcTime: Infinity }),
+  };
 }

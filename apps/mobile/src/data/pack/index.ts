@@ -1,5 +1,5 @@
 export { readChanges, type ChangesNote } from './changes';
-export { usePack, usePackQuery } from './hooks';
+export { definePackList, usePack, usePackQuery, type PackList } from './hooks';
 export { onInstalledElsewhere } from './installed';
 export { startPack } from './start';
 export { usePackState, type Pack } from './state';

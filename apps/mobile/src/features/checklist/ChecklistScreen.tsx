@@ -4,7 +4,7 @@ import { readChecklist, type Checklist } from '@traffic-law/pack/checklist';
 import { useState } from 'react';
 import { usePackQuery } from '../../data/pack';
 import { useStrings } from '../../i18n';
-import { Button, confirm, IconButton, Loaded, Notice, Screen, Section, Stack } from '../../ui';
+import { Button, confirm, IconButton, Later, Loaded, Notice, Screen, Section, Stack } from '../../ui';
 import { Conditions } from './Conditions';
 import { freshProgress, savedProgress, type Progress } from './progress';
 import { StepRow } from './StepRow';
@@ -18,11 +18,13 @@ function Body({ conditions, steps, progress }: Checklist & { progress: Progress 
   return (
     <>
       <Conditions conditions={conditions} answers={progress.answers} route={route} />
-      <Section title={t.steps} aside={t.of(done.length, shown.length)}>
-        {shown.map((step) => (
-          <StepRow key={step.id} step={step} progress={progress} />
-        ))}
-      </Section>
+      <Later>
+        <Section title={t.steps} aside={t.of(done.length, shown.length)}>
+          {shown.map((step) => (
+            <StepRow key={step.id} step={step} progress={progress} />
+          ))}
+        </Section>
+      </Later>
     </>
   );
 }

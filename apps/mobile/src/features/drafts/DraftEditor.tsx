@@ -9,6 +9,7 @@ import {
   copyText,
   IconButton,
   Inline,
+  Later,
   Notice,
   Rule,
   Screen,
@@ -94,12 +95,14 @@ export function DraftEditor({ stored }: { stored: StoredDraft }) {
         </Stack>
       )}
       <ChargeSection form={form} draft={draft} law={law} plan={plan} />
-      <FormSections form={form} draft={draft} plan={plan} />
-      <Section title={t.text} aside={stored.status === 'saved' ? t.saved : undefined}>
-        {preview}
-        {/* In large text a fixed footer and the keyboard would leave no room for a field. */}
-        {largeText && buttons}
-      </Section>
+      <Later>
+        <FormSections form={form} draft={draft} plan={plan} />
+        <Section title={t.text} aside={stored.status === 'saved' ? t.saved : undefined}>
+          {preview}
+          {/* In large text a fixed footer and the keyboard would leave no room for a field. */}
+          {largeText && buttons}
+        </Section>
+      </Later>
       {previewing && (
         <Sheet title={t.text} onClose={() => setPreviewing(false)}>
           {preview}

@@ -1,23 +1,22 @@
 import { useQuery } from '@tanstack/react-query';
 import { newDraft, type Draft } from '@traffic-law/core/draft';
-import { listWordings } from '@traffic-law/pack/fabulas';
-import type { Sql } from '@traffic-law/pack/sql';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
-import { usePack } from '../../data/pack';
+import { usePack, type Pack } from '../../data/pack';
 import { useStrings } from '../../i18n';
 import { replace } from '../../navigation/go';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { Button, Empty, Loaded, Screen } from '../../ui';
+import { wordingList } from '../fabulas';
 import { initialCharge } from './charges';
 import { DraftEditor } from './DraftEditor';
 import { drafts } from './store';
 import { strings } from './strings';
 import { useStoredDraft } from './useStoredDraft';
 
-async function open(db: Sql, params: Routes['Draft'], newId: string): Promise<Draft | null> {
+async function open(pack: Pack, params: Routes['Draft'], newId: string): Promise<Draft | null> {
   if (params.id) return drafts.get(params.id);
-  const [wordings, [previous]] = await Promise.all([listWordings(db), drafts.list({ limit: 1 })]);
+  const [wordings, [previous]] = await Promise.all([wordingList.read(pack), drafts.list({ limit: 1 })]);
   return newDraft(newId, Date.now(), initialCharge(wordings, params), previous);
 }
 
@@ -28,12 +27,12 @@ function Opened({ draft }: { draft: Draft }) {
 
 export function DraftScreen({ params }: ScreenProps<'Draft'>) {
   const t = useStrings(strings);
-  const { db } = usePack();
+  const pack = usePack();
   // Read once for each visit: from then on the form holds the draft.
   const [visit] = useState(randomUUID);
   const query = useQuery({
     queryKey: ['openedDraft', visit],
-    queryFn: () => open(db, params, visit),
+    queryFn: () => open(pack, params, visit),
     staleTime: Infinity,
     gcTime: 0,
   });

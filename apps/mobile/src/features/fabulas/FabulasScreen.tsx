@@ -1,14 +1,14 @@
 import { filterWordings, type Fabula, type Wording } from '@traffic-law/pack/fabulas';
-import { listOffenceTopics, type OffenceTopic } from '@traffic-law/pack/fines';
+import type { OffenceTopic } from '@traffic-law/pack/fines';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { usePackQuery } from '../../data/pack';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
 import { go } from '../../navigation/go';
 import { Empty, List, Loaded, Screen, SearchField, Section, Stack, Text, type ListHandle } from '../../ui';
 import { AdBanner } from '../premium';
 import { strings } from './strings';
-import { useWordings, WordingRow } from './WordingRow';
+import { topicList, useWordings } from './lists';
+import { WordingRow } from './WordingRow';
 
 type Sample = Wording & { fabula: Fabula };
 type Item = OffenceTopic | Sample;
@@ -35,7 +35,7 @@ export function FabulasScreen() {
   const [typed, setTyped] = useState('');
   const list = useRef<ListHandle<Item>>(null);
   const wordings = useWordings();
-  const topics = usePackQuery(['offenceTopics'], listOffenceTopics);
+  const topics = topicList.use();
   const items = useMemo(
     () => byTopic(topics.data ?? [], wordings.data ?? [], typed),
     [topics.data, wordings.data, typed],

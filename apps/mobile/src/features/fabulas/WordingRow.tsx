@@ -1,9 +1,6 @@
-import { listWordings, type Wording } from '@traffic-law/pack/fabulas';
-import { usePackQuery } from '../../data/pack';
+import type { Wording } from '@traffic-law/pack/fabulas';
 import { useCitation } from '../../law';
 import { Row, type RowProps } from '../../ui';
-
-export const useWordings = () => usePackQuery(['wordings'], listWordings);
 
 export function WordingRow({ wording, ...row }: { wording: Wording } & Omit<RowProps, 'title'>) {
   const citation = useCitation();

@@ -1,5 +1,6 @@
 export { FabulaRows } from './FabulaRows';
 export { FilledText } from './FilledText';
 export { LawChanged } from './LawChanged';
-export { useWordings, WordingRow } from './WordingRow';
+export { useWordings, wordingList } from './lists';
+export { WordingRow } from './WordingRow';
 export { SexChoice } from './SexChoice';

@@ -2,6 +2,7 @@ import type { Feature } from '../../navigation/routes';
 import { FinesScreen } from './list/FinesScreen';
 import { FineScreen } from './page/FineScreen';
 import { SpeedingScreen } from './speeding/SpeedingScreen';
+import { catalogueList } from './useCatalogue';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -10,6 +11,7 @@ declare module '../../navigation/routes' {
 }
 
 export const feature: Feature = {
+  lists: () => [catalogueList],
   screens: {
     Fines: { path: 'fines', tab: 'Library', component: () => FinesScreen },
     Fine: { path: 'fines/offence', tab: 'Library', component: () => FineScreen },

@@ -1,7 +1,7 @@
-import { listPictures, listSigns, SIGN_GROUPS, type Sign, type SignGroup } from '@traffic-law/pack/signs';
+import { SIGN_GROUPS, type Sign, type SignGroup } from '@traffic-law/pack/signs';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { usePack, usePackQuery } from '../../data/pack';
+import { usePack } from '../../data/pack';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
 import { openRef, PictureFrame } from '../../law';
@@ -25,6 +25,7 @@ import {
 import { MissingText } from '../library';
 import { AdBanner } from '../premium';
 import { filterSigns, gridOf } from './grid';
+import { pictureList, signList } from './lists';
 import { strings } from './strings';
 
 const CELL_WIDTH = 118;
@@ -63,7 +64,7 @@ const GridRow = memo(function GridRow({ signs, columns, pictures }: GridRowProps
 function Grid({ signs }: { signs: Sign[] }) {
   const t = useStrings(strings);
   const { all, nothingFound } = useStrings(common);
-  const pictures = usePackQuery(['pictures'], listPictures).data;
+  const pictures = pictureList.use().data;
   const [typed, setTyped] = useState('');
   const [group, setGroup] = useState<SignGroup | 'all'>('all');
   const query = useDeferredValue(typed);
@@ -117,7 +118,7 @@ function Grid({ signs }: { signs: Sign[] }) {
 export function SignsScreen() {
   const t = useStrings(strings);
   const rules = usePack().acts.get('pdr');
-  const query = usePackQuery(['signs'], listSigns);
+  const query = signList.use();
   return (
     <Screen title={t.title} scroll={query.data?.length === 0} footer={<AdBanner />}>
       <Loaded query={query}>
