@@ -1,14 +1,12 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { stepsFor } from '@traffic-law/core/checklist';
 import { readChecklist } from '@traffic-law/pack/checklist';
 import { buildPack } from '../build/index.ts';
 import { openPack } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 import { checklistStep } from './index.ts';
 
-const folder = mkdtempSync(join(tmpdir(), 'checklist-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+const folder = folderOf({});
 
 async function build({ step = checklistStep, overrides = {} } = {}) {
   const options = { corpusDir: null, contentDir: 'content', outFile: join(folder, 'pack.db'), overrides };

@@ -1,19 +1,17 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, afterEach, expect, test } from '@jest/globals';
+import { afterEach, expect, test } from '@jest/globals';
 import * as reader from '@traffic-law/pack/fabulas';
 import { buildPack } from '../build/index.ts';
 import type { BuildContext, Citation } from '../context/index.ts';
 import { offencesStep } from '../offences/index.ts';
 import { sanctionsStep } from '../sanctions/index.ts';
 import { openPack, type OpenPack } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 import { fabulasStep } from './index.ts';
 
-const folder = mkdtempSync(join(tmpdir(), 'fabulas-'));
+const folder = folderOf({});
 const opened: OpenPack[] = [];
 afterEach(() => opened.splice(0).forEach((pack) => pack.close()));
-afterAll(() => rmSync(folder, { recursive: true }));
 
 const EDIT = { id: 'red-light', title: 'Інша', offence: 'red-light', part: 'kupap:122#2', text: 'О {time}.' };
 const ids = (fabulas: { id: string }[]) => fabulas.map(({ id }) => id);

@@ -1,14 +1,12 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterAll, expect, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { getMemo, listMemoHeads } from '@traffic-law/pack/memos';
 import { buildPack } from '../build/index.ts';
 import { openPack } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 import { memosStep } from './index.ts';
 
-const folder = mkdtempSync(join(tmpdir(), 'memos-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+const folder = folderOf({});
 
 async function build(edits = {}) {
   const { file, report } = await buildPack({

@@ -1,5 +1,4 @@
-import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { cpSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import {
   getOffence,
@@ -12,6 +11,7 @@ import { stringify } from 'yaml';
 import { buildPack } from '../build/index.ts';
 import { sanctionsStep } from '../sanctions/index.ts';
 import { openPack } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 import { offencesStep, recordDispositions } from './index.ts';
 
 const part = (disposition, amount) => [
@@ -62,7 +62,7 @@ async function build(paragraphs, options = {}) {
 }
 
 beforeEach(async () => {
-  folder = mkdtempSync(join(tmpdir(), 'offences-'));
+  folder = folderOf({});
   packs = [];
   for (const name of ['acts', 'offences']) mkdirSync(join(folder, name));
   cpSync('content/acts.yaml', join(folder, 'acts.yaml'));
@@ -75,7 +75,6 @@ beforeEach(async () => {
 
 afterEach(() => {
   for (const pack of packs) pack.close();
-  rmSync(folder, { recursive: true });
 });
 
 test('an entry takes its figures from the text, and is found from its part, article and rule', async () => {

@@ -1,5 +1,4 @@
-import { copyFileSync, mkdirSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DEADLINE_RULES } from '@traffic-law/core/deadlines';
 import { amountOf, penaltiesOf } from '@traffic-law/core/sanctions';
@@ -10,11 +9,12 @@ import { describeWith } from '../../../../testing/describeWith.ts';
 import { buildPack } from '../build/index.ts';
 import { offencesStep } from '../offences/index.ts';
 import { openPack } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 import { sanctionsStep } from './index.ts';
 import { NUMBER, readNumber } from './sentence/numerals.ts';
 
 describeWith(['corpus', 'keys'], 'both codes', ({ corpus, keys }) => {
-  const folder = mkdtempSync(join(tmpdir(), 'sanctions-'));
+  const folder = folderOf({});
   const packs = {};
 
   beforeAll(async () => {
@@ -32,7 +32,6 @@ describeWith(['corpus', 'keys'], 'both codes', ({ corpus, keys }) => {
 
   afterAll(() => {
     for (const pack of Object.values(packs)) pack.close();
-    rmSync(folder, { recursive: true });
   });
 
   const words = async (ref, edition = 'acts') => {

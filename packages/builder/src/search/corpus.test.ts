@@ -1,5 +1,3 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { cite, getContents, listActs } from '@traffic-law/pack/law';
 import { bestProvisions, openSearch } from '@traffic-law/pack/search';
@@ -8,9 +6,9 @@ import { describeWith } from '../../../../testing/describeWith.ts';
 import { readQuerySets, scoreByKind } from '../../../../testing/searchQueries.ts';
 import { buildPack } from '../build/index.ts';
 import { openPack } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 
-const folder = mkdtempSync(join(tmpdir(), 'search-corpus-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+const folder = folderOf({});
 
 async function open(corpusDir, name) {
   const pack = openPack(

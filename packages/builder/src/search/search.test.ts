@@ -1,15 +1,14 @@
-import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { openSearch } from '@traffic-law/pack/search';
 import Database from 'better-sqlite3';
 import { Citations, createContext, Report } from '../context/index.ts';
 import { writeLaw } from '../law/index.ts';
 import { asSql } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 import { searchStep } from './index.ts';
 
-const contentDir = mkdtempSync(join(tmpdir(), 'search-'));
-afterAll(() => rmSync(contentDir, { recursive: true }));
+const contentDir = folderOf({});
 
 const text = (words, more = {}) => ({ kind: 'text', text: words, ...more });
 const ARTICLES = [

@@ -1,14 +1,14 @@
-import { mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { getSign, listPictures, listSigns } from '@traffic-law/pack/signs';
 import { describeWith } from '../../../../testing/describeWith.ts';
 import { buildPack } from '../build/index.ts';
 import { openPack } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 import { signsStep } from './index.ts';
 
 describeWith(['corpus', 'keys'], 'signs and markings', ({ corpus, keys }) => {
-  const folder = mkdtempSync(join(tmpdir(), 'signs-'));
+  const folder = folderOf({});
   let pack;
 
   beforeAll(async () => {
@@ -24,7 +24,6 @@ describeWith(['corpus', 'keys'], 'signs and markings', ({ corpus, keys }) => {
   });
   afterAll(() => {
     pack.close();
-    rmSync(folder, { recursive: true });
   });
 
   test('every code of the key is named, in its group, with its picture', async () => {

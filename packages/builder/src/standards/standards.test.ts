@@ -1,14 +1,13 @@
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { readStandards } from '@traffic-law/pack/standards';
 import { describeWith } from '../../../../testing/describeWith.ts';
 import { buildPack } from '../build/index.ts';
 import { openPack } from '../sqlite/index.ts';
+import { folderOf } from '../testing/index.ts';
 import { standardsStep } from './index.ts';
 
-const folder = mkdtempSync(join(tmpdir(), 'standards-'));
-afterAll(() => rmSync(folder, { recursive: true }));
+const folder = folderOf({});
 
 async function build(overrides = {}) {
   const options = { corpusDir: null, contentDir: 'content', outFile: join(folder, 'pack.db'), overrides };
