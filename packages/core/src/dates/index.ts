@@ -1,8 +1,9 @@
+import { twoDigits } from '../numbers/index.ts';
+
 /** A calendar date, `2027-03-29`, with no time and no zone. */
 export type IsoDate = string;
 
 const DAY_MS = 86_400_000;
-const pad = (value: number) => String(value).padStart(2, '0');
 
 // Whole UTC days are all equally long, so clock changes cannot shift the arithmetic.
 const dayNumber = (date: IsoDate) => Date.parse(`${date}T00:00:00Z`) / DAY_MS;
@@ -15,12 +16,12 @@ export const daysBetween = (from: IsoDate, to: IsoDate): number => dayNumber(to)
 /** The date on the device's own calendar at that moment. */
 export function localDate(moment: number): IsoDate {
   const date = new Date(moment);
-  return `${date.getFullYear()}-${pad(date.getMonth() + 1)}-${pad(date.getDate())}`;
+  return `${date.getFullYear()}-${twoDigits(date.getMonth() + 1)}-${twoDigits(date.getDate())}`;
 }
 
 export function localTime(moment: number): string {
   const date = new Date(moment);
-  return `${pad(date.getHours())}:${pad(date.getMinutes())}`;
+  return `${twoDigits(date.getHours())}:${twoDigits(date.getMinutes())}`;
 }
 
 /** As Ukrainian documents write it: 29.03.2027. */
@@ -37,6 +38,6 @@ export function parseDate(typed: string): IsoDate | null {
     /^(\d\d?)[\s.,/-]+(\d\d?)[\s.,/-]+(\d{4}|\d\d)$/.exec(text) ?? /^(\d\d)(\d\d)(\d{4})$/.exec(text);
   const [day, month, year] = iso ?? dayFirst?.slice(1) ?? [];
   if (!day || !month || !year) return null;
-  const date = `${year.padStart(4, '20')}-${pad(Number(month))}-${pad(Number(day))}`;
+  const date = `${year.padStart(4, '20')}-${twoDigits(Number(month))}-${twoDigits(Number(day))}`;
   return !Number.isNaN(dayNumber(date)) && addDays(date, 0) === date ? date : null;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { formatSeconds } from '../numbers/index.ts';
 import { wording } from '../wording/index.ts';
 import type { BankAbout } from './bank.ts';
 import { questionSchema, type Question } from './question.ts';
@@ -69,7 +70,4 @@ export function atTime(exam: Exam, now: number): Exam {
 }
 
 /** `19:05`, rounded up so that `0:00` means that the time is over. */
-export function formatClock(ms: number): string {
-  const seconds = Math.ceil(ms / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-}
+export const formatClock = (ms: number): string => formatSeconds(Math.ceil(ms / 1000));

@@ -18,3 +18,9 @@ export function formatDecimal(value: number, language: MoneyLanguage, maxDecimal
   const text = value.toFixed(maxDecimals).replace(/\.0*$|(\.\d*[1-9])0+$/, '$1');
   return language === 'uk' ? text.replace('.', ',') : text;
 }
+
+export const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
+/** `3:05`. */
+export const formatSeconds = (seconds: number): string =>
+  `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;

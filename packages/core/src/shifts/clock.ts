@@ -1,4 +1,5 @@
 import { addDays, type IsoDate } from '../dates/index.ts';
+import { twoDigits } from '../numbers/index.ts';
 import type { ScheduledDay } from './schedule.ts';
 
 export const DAY_MINUTES = 24 * 60;
@@ -9,9 +10,8 @@ export interface WallTime {
   minute: number;
 }
 
-const pad = (value: number) => String(value).padStart(2, '0');
-
-export const formatClock = (minute: number): string => `${pad(Math.floor(minute / 60))}:${pad(minute % 60)}`;
+export const formatClock = (minute: number): string =>
+  `${twoDigits(Math.floor(minute / 60))}:${twoDigits(minute % 60)}`;
 
 /** Reads `8`, `800`, `8.00` or `08:00` as minutes after midnight. */
 export function parseClock(typed: string): number | null {

@@ -1,4 +1,5 @@
 import { addDays, daysBetween, type IsoDate } from '../dates/index.ts';
+import { twoDigits } from '../numbers/index.ts';
 
 /** `2027-03`. */
 export type Month = string;
@@ -9,7 +10,7 @@ export const monthOf = (date: IsoDate): Month => date.slice(0, 7);
 
 export function addMonths(month: Month, count: number): Month {
   const index = Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1 + count;
-  return `${Math.floor(index / 12)}-${String((index % 12) + 1).padStart(2, '0')}`;
+  return `${Math.floor(index / 12)}-${twoDigits((index % 12) + 1)}`;
 }
 
 /** Both ends included. */

@@ -1,5 +1,5 @@
 import type { MoneyLanguage } from '../money/index.ts';
-import { formatDecimal, hasAtMostDecimals, parseDecimal } from '../numbers/index.ts';
+import { formatDecimal, formatSeconds, hasAtMostDecimals, parseDecimal } from '../numbers/index.ts';
 import type { Unit } from './schema.ts';
 
 /** `3:40`, `3.40`, `3 40`, `340` or whole minutes. `3.5` could be 3:05, 3:30 or 3:50, so it is refused. */
@@ -19,7 +19,7 @@ export function parseResult(typed: string, unit: Unit): number | null {
 }
 
 export function formatResult(value: number, unit: Unit, language: MoneyLanguage): string {
-  if (unit === 'min.s') return `${Math.floor(value / 60)}:${String(value % 60).padStart(2, '0')}`;
+  if (unit === 'min.s') return formatSeconds(value);
   const text = formatDecimal(value, language);
   return unit === 's' && /^\d+$/.test(text) ? `${text}${language === 'uk' ? ',' : '.'}0` : text;
 }

@@ -1,10 +1,11 @@
 import type { Comparison } from '@traffic-law/api/packs';
+import { formatDay } from '../../ui/formatDay.ts';
 import { Paged } from './Paged.tsx';
 import { PlainTable } from './PlainTable.tsx';
 
 const sanction = (words: string | null) =>
   words === null ? 'Санкції немає' : words || 'Санкцію не розпізнано';
-const date = (day: string | null) => day?.split('-').reverse().join('.') ?? 'Тексту немає';
+const date = (day: string | null) => (day ? formatDay(day) : 'Тексту немає');
 
 export const FineChanges = ({ fines }: Comparison) => (
   <Paged rows={fines} empty="Жоден штраф не змінився.">
