@@ -60,7 +60,13 @@ function partOf({ part, evidence: { labels, windows }, block }: Match, row: Row)
   if (part || block !== undefined) return part;
   const parts = row.parts.split(' ');
   const least = Math.max((labels[0]?.score ?? 0) * 0.9, Math.max(0, ...windows) ** 2 * 0.4, 0.25);
-  return labels.map(({ label, score }) => score >= least && parts[label]).find(Boolean) || null;
+  const [best, ...others] = labels.filter(({ label, score }) => score >= least && parts[label]);
+  if (!best) return null;
+  // «Без прав» is said alike of a licence left at home and of one never held, whose fines differ eightfold.
+  const isShared = others.some(
+    ({ label, score }) => score === best.score && parts[label] !== parts[best.label],
+  );
+  return (!isShared && parts[best.label]) || null;
 }
 
 /** The blocks to choose a snippet from: those of the part, and those of the best window in case there is no such part. */
