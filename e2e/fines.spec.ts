@@ -72,3 +72,10 @@ test('a part with no entry in the catalogue has a page, and a dead one has no su
   await expect(screen(page)).toContainText('No penalty found');
   await expect(screen(page)).not.toContainText('₴');
 });
+
+test('a peacetime fine leads to its article’s wartime part', async ({ page }) => {
+  await openApp(page, `/fines/offence?part=${encodeURIComponent('kk:185#1')}`);
+  await screen(page).getByRole('button', { name: 'Martial law: part 4' }).click();
+  await expect(screen(page).getByTestId('answer')).toContainText(/prison for 5–8\syears/);
+  await expect(screen(page).getByText(/Martial law: part/)).toHaveCount(0);
+});

@@ -37,7 +37,7 @@ test('offline, a link opens in a new tab at its part, and a struck-down article 
 
 test('an article points to its wartime part, and a deferred sum to today’s', async ({ page }) => {
   await openApp(page, '/law/kk:407');
-  await press(page, 'On martial law: part 5');
+  await press(page, 'Martial law: part 5');
   await expect(screen(page).getByText(/^5\. Самовільне/)).toBeInViewport();
 
   await page.goto('/law/3720-20:14');

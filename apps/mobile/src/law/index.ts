@@ -7,3 +7,4 @@ export { ProvisionText, useProvision } from './ProvisionText';
 export { RefLinks, RefRows } from './RefLinks';
 export { useCitation } from './useCitation';
 export { PictureFrame, SignPicture } from './SignPicture';
+export { WartimeRows } from './WartimeRows';

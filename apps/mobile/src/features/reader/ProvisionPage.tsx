@@ -3,6 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { usePackQuery } from '../../data/pack';
 import { withPremium } from '../../data/premium';
+import { WartimeRows } from '../../law';
 import type { Routes } from '../../navigation/routes';
 import { Later, layout, space, Stack } from '../../ui';
 import { rememberRead } from '../library';
@@ -15,7 +16,6 @@ import { ProvisionHeader } from './ProvisionHeader';
 import { useFind } from './useFind';
 import { useGrowingCount } from './useGrowingCount';
 import { useScrollToBlock, type Spot } from './useScrollToBlock';
-import { WartimeRows } from './WartimeRows';
 
 interface ProvisionPageProps {
   provision: Provision;
@@ -87,7 +87,7 @@ export function ProvisionPage({ provision, act, opening, onTurn }: ProvisionPage
         <View ref={page} collapsable={false} style={[layout.measure, styles.page]}>
           <View onLayout={scrollAgain}>
             <ProvisionHeader provision={provision} act={act} path={around?.path} />
-            <WartimeRows provision={provision} onShow={(index) => setSpot({ index })} />
+            <WartimeRows target={id} onOpen={({ block }) => setSpot({ index: block })} />
             <OwnMarginalia provisionId={id} placed={placed} onShow={(index) => setSpot({ index })} />
           </View>
           <Stack padded>

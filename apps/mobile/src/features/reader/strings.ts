@@ -5,10 +5,6 @@ export const strings = defineStrings({
     asOf: (date: string) => `Чинний текст станом на ${date}`,
     textOf: (date: string) => `Текст станом на ${date}`,
     notInForce: 'Ця норма не діє',
-    wartime: {
-      martialLaw: (part: string) => `Про воєнний стан — частина ${part}`,
-      specialPeriod: (part: string) => `Про особливий період — частина ${part}`,
-    },
     contents: 'Зміст',
     previous: (name: string) => `Попередня: ${name}`,
     next: (name: string) => `Наступна: ${name}`,
@@ -31,10 +27,6 @@ export const strings = defineStrings({
     asOf: (date) => `In force as of ${date}`,
     textOf: (date) => `Text as of ${date}`,
     notInForce: 'This provision is not in force',
-    wartime: {
-      martialLaw: (part) => `On martial law: part ${part}`,
-      specialPeriod: (part) => `On a special period: part ${part}`,
-    },
     contents: 'Contents',
     previous: (name) => `Previous: ${name}`,
     next: (name) => `Next: ${name}`,

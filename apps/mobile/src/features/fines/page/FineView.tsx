@@ -1,8 +1,8 @@
 import { formatDate } from '@traffic-law/core/dates';
-import { actIdOf, parseRef } from '@traffic-law/core/ids';
+import { actIdOf, parseRef, toRef } from '@traffic-law/core/ids';
 import { usePack } from '../../../data/pack';
 import { useStrings } from '../../../i18n';
-import { openRef, ProvisionText } from '../../../law';
+import { openRef, ProvisionText, WartimeRows } from '../../../law';
 import { go } from '../../../navigation/go';
 import { Button, Later, Notice, Row, Section, Stack, Text } from '../../../ui';
 import { Deadlines } from '../deadlines/Deadlines';
@@ -44,6 +44,10 @@ export function FineView({ fine }: { fine: Fine }) {
       </Stack>
       {penalties && (
         <Later>
+          <WartimeRows
+            target={part}
+            onOpen={(wartime) => go('Fine', { part: toRef(parseRef(part).id, wartime.part) })}
+          />
           <Chain fine={fine} />
           {!offence && <RelatedOffences target={part} title={t.inPart} />}
           <Deadlines penalties={penalties} topic={offence?.topicId} />
