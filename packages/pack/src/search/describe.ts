@@ -53,20 +53,17 @@ interface Paragraph extends Pick<Block, 'kind' | 'text'> {
 }
 
 /**
- * The part that the query means: the one cited, or that of a label which answers well and nearly best. Words found in
- * a paragraph do not tell, since an article's first part says what its graver ones only refer to.
+ * The parts that the query means: the one cited, or that of a label which answers well and nearly best. Words found in
+ * a paragraph do not tell, since an article's first part says what its graver ones only refer to. Labels can tie:
+ * «без прав» is said alike of a licence left at home and of one never held, whose fines differ eightfold.
  */
-function partOf({ part, evidence: { labels, windows }, block }: Match, row: Row): string | null {
-  if (part || block !== undefined) return part;
+function partsOf({ part, evidence: { labels, windows }, block }: Match, row: Row): string[] {
+  if (part || block !== undefined) return part ? [part] : [];
   const parts = row.parts.split(' ');
   const least = Math.max((labels[0]?.score ?? 0) * 0.9, Math.max(0, ...windows) ** 2 * 0.4, 0.25);
-  const [best, ...others] = labels.filter(({ label, score }) => score >= least && parts[label]);
-  if (!best) return null;
-  // «Без прав» is said alike of a licence left at home and of one never held, whose fines differ eightfold.
-  const isShared = others.some(
-    ({ label, score }) => score === best.score && parts[label] !== parts[best.label],
-  );
-  return (!isShared && parts[best.label]) || null;
+  const good = labels.filter(({ label, score }) => score >= least && parts[label]);
+  const best = good.filter(({ score }) => score === good[0]?.score);
+  return [...new Set(best.flatMap(({ label }) => parts[label] ?? []))];
 }
 
 /** The blocks to choose a snippet from: those of the part, and those of the best window in case there is no such part. */
@@ -74,7 +71,7 @@ function wanted(match: Match, row: Row): (string | number | null)[] {
   const { windows } = match.evidence;
   const from = match.block ?? Math.max(0, windows.indexOf(Math.max(...windows))) * row.windowSize;
   const size = match.block === undefined ? row.windowSize + 2 : 1;
-  return [row.doc, row.id, partOf(match, row), from, from + size - 1];
+  return [row.doc, row.id, partsOf(match, row)[0] ?? null, from, from + size - 1];
 }
 
 type Read = Paragraph & { words: FoundWord[] };
@@ -90,7 +87,7 @@ function withSequel({ text, words, block }: Read, others: readonly Read[]): [str
 
 function toHit(match: Match, row: Row, paragraphs: Paragraph[], findWords: WordFinder): Hit {
   const { doc, kind, collection, actId, punishes } = match;
-  const part = partOf(match, row);
+  const [part, rival] = partsOf(match, row);
   const ofPart = paragraphs.filter((paragraph) => part && paragraph.part === part);
   const options = (ofPart.length ? ofPart : paragraphs).map((paragraph) => {
     const words = findWords(paragraph.text);
@@ -99,13 +96,14 @@ function toHit(match: Match, row: Row, paragraphs: Paragraph[], findWords: WordF
   });
   const [best] = options.sort((a, b) => b.weight - a.weight || a.block - b.block);
   const inTitle = findWords(row.title);
-  const pointed = best !== undefined && (ofPart.length > 0 || best.weight > weightOfWords(inTitle));
-  const deadPart = ofPart.length > 0 && ofPart.every(({ kind, isVoid }) => isVoid || kind === 'notice');
+  const pointed = !rival && best !== undefined && (ofPart.length > 0 || best.weight > weightOfWords(inTitle));
+  const deadPart =
+    !rival && ofPart.length > 0 && ofPart.every(({ kind, isVoid }) => isVoid || kind === 'notice');
   return {
     ...{ doc, kind, collection, actId, punishes, id: row.id, restsOn: row.restsOn },
     title: marked(row.title, inTitle),
     inForce: row.inForce !== 0 && !best?.isVoid && !deadPart,
-    part: ofPart.length || (pointed && !punishes) ? (best?.part ?? null) : null,
+    part: pointed && (ofPart.length || !punishes) ? (best?.part ?? null) : null,
     block: pointed ? best.block : null,
     snippet: best ? snippetOf(...withSequel(best, options)) : null,
     words: [...new Set([...(best?.words ?? []), ...inTitle].map(({ word }) => word))],
