@@ -69,6 +69,8 @@ test('go to a number, preview a reference, turn the page, share, and come back t
     /Стаття 122\. [^]*\[ч\. 2\][^]*станом на 22\.02\.2026/,
   );
 
+  // A page counts as read only once it has stayed open for a moment.
+  await page.waitForTimeout(1500);
   await page.goto('/');
   await expect(screen(page).getByText('Continue reading')).toBeVisible();
   await expect(page.getByRole('button', { name: /^ст\. 122 КУпАП/ })).toBeVisible();
