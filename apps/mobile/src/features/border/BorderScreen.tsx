@@ -7,10 +7,12 @@ import { definePreference } from '../../data/personal';
 import { FeedScreen, FeedStatus, useFeed, type Feed } from '../../feeds';
 import { useLanguage, useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
-import { FilterBar, Section, Stack } from '../../ui';
+import { FilterBar, Section, Stack, useAfterFirstFrame } from '../../ui';
 import { CrossingRow } from './CrossingRow';
 import { Sources } from './Sources';
 import { strings } from './strings';
+
+const FIRST_IN_SIGHT = 3;
 
 const favouriteCrossings = definePreference<string[]>('favouriteCrossings', []);
 
@@ -25,6 +27,8 @@ function Crossings({ points, feed }: { points: BorderPoint[]; feed: Feed<BorderP
   const language = useLanguage();
   const favourites = favouriteCrossings.use();
   const [chosen, setChosen] = useState<Neighbour | 'all'>('all');
+
+  const settled = useAfterFirstFrame();
 
   const countries = NEIGHBOURS.filter((code) => points.some(({ neighbour }) => neighbour === code));
   const country = countries.find((code) => code === chosen) ?? 'all';
@@ -51,24 +55,26 @@ function Crossings({ points, feed }: { points: BorderPoint[]; feed: Feed<BorderP
             staleAdvice={t.staleAdvice}
           />
         </Stack>
-        {groupCrossings(shown, favourites).map(({ key, points: group }) => (
-          <Section
-            key={key}
-            title={key === 'favourites' ? t.favourites : NEIGHBOUR_NAMES[key][language]}
-            aside={t.outbound}
-          >
-            {group.map((point) => (
-              <CrossingRow
-                key={point.id}
-                point={point}
-                now={feed.now}
-                favourite={key === 'favourites'}
-                onToggle={() => toggleFavourite(point.id)}
-              />
-            ))}
-          </Section>
-        ))}
-        <Sources withEQueue={points.some(({ eQueue }) => eQueue)} />
+        {groupCrossings(shown, favourites)
+          .slice(0, settled ? undefined : 1)
+          .map(({ key, points: group }) => (
+            <Section
+              key={key}
+              title={key === 'favourites' ? t.favourites : NEIGHBOUR_NAMES[key][language]}
+              aside={t.outbound}
+            >
+              {group.slice(0, settled ? undefined : FIRST_IN_SIGHT).map((point) => (
+                <CrossingRow
+                  key={point.id}
+                  point={point}
+                  now={feed.now}
+                  favourite={key === 'favourites'}
+                  onToggle={() => toggleFavourite(point.id)}
+                />
+              ))}
+            </Section>
+          ))}
+        {settled && <Sources withEQueue={points.some(({ eQueue }) => eQueue)} />}
       </ScrollView>
     </>
   );
