@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from '@jest/globals';
+import { formatDate } from '@traffic-law/core/dates';
 import { parseRef, plainNumber, REF_PATTERN } from '@traffic-law/core/ids';
 import { headingOf, isInForce, wartimePartsOf, wordsOf } from '@traffic-law/pack/law';
 import { parse } from 'yaml';
@@ -57,6 +58,14 @@ describeWith(['corpus'], 'every act', ({ corpus }) => {
     ['current', corpus],
     ['older', join(corpus, 'older')],
   ];
+
+  test('each act has the date that the corpus lists for it', async () => {
+    const dated = [...(await lawOf(corpus)).acts.values()].filter(({ asOf }) => asOf);
+    const listed = readFileSync(join(corpus, 'acts.tsv'), 'utf8').trim().split('\n').slice(1);
+    expect(dated.map(({ nreg, asOf }) => `${nreg} ${formatDate(asOf)}`).sort()).toEqual(
+      listed.map((row) => row.split('\t').slice(1, 3).join(' ')).sort(),
+    );
+  });
 
   test.each(editions)('no word is lost or doubled: %s', async (_, folder) => {
     const { acts } = await lawOf(folder);

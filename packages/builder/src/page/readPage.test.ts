@@ -14,6 +14,11 @@ test('reads the act, its date and its paragraphs', () => {
   });
 });
 
+test('the date is the text’s, not that of the order’s registration', () => {
+  const order = page.replace('<h3>', '<h3>Реєстрація: від 11.11.2015 № 1/2</h3><h3>');
+  expect(readPage(order).asOf).toBe('2026-03-01');
+});
+
 test('a byte order mark, Windows line ends and unclosed paragraphs change nothing', () => {
   expect(readPage(`\ufeff${page.replaceAll('\n', '\r\n').replaceAll('</p>', '')}`)).toEqual(readPage(page));
 });

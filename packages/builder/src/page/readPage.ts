@@ -18,7 +18,8 @@ export function readPage(html: string): Page {
   if (html.includes('\ufffd\ufffd\ufffd')) throw new Error('the page is not in UTF-8');
   if (!paragraphs.length) throw new Error('the act has no text');
 
-  const asOf = parseDate(/\d\d\.\d\d\.\d{4}/.exec(head.get('h3') ?? '')?.[0] ?? '');
+  // A ministry's order has an earlier heading, with the date of its registration.
+  const asOf = parseDate(/Текст\s+документа\s+від\s+([\d.]{10})/.exec(head.get('h3') ?? '')?.[1] ?? '');
   if (!asOf) throw new Error('the page gives no date of its text');
   return { nreg, title, asOf, status: meta.get('Stan') ?? '', paragraphs };
 }
