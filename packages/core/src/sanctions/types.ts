@@ -29,6 +29,7 @@ export type PenaltyKind =
   | 'vehicleConfiscation'
   | 'propertyConfiscation'
   | 'seizure'
+  | 'paidSeizure'
   | 'seizureOrConfiscation'
   | 'confiscation'
   | 'other';

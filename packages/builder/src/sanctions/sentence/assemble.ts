@@ -64,10 +64,10 @@ class Assembly {
     this.joint = 'start';
   }
 
-  /** Once an offender has been named and punished, «і», a comma or nothing at all leads to the next one. */
+  /** Once an offender has been named and punished, «і», a comma, a semicolon or nothing at all leads to the next one. */
   private endsClause(): boolean {
     const isFinished = this.current.subjectWords !== undefined && this.current.alternatives.length > 0;
-    return isFinished && !this.awaitsAmount && [null, 'and', 'comma'].includes(this.joint);
+    return isFinished && !this.awaitsAmount && [null, 'and', 'comma', 'step'].includes(this.joint);
   }
 
   private name(words: string): void {
@@ -116,6 +116,8 @@ class Assembly {
       // Damages «та» a fine: the fine is the penalty proper.
       previous.extras.push(previous.main);
       previous.main = penalty;
+    } else if (this.joint === 'comma') {
+      throw new NotUnderstood(`a comma alone may add a penalty (${penalty.kind}) or offer it instead`);
     } else {
       this.addsToAll ||= this.joint === 'withAll';
       for (const { extras } of this.addsToAll ? alternatives : [previous]) extras.push(penalty);

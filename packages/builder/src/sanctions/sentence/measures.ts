@@ -10,21 +10,23 @@ export function numberOf(words: string): number {
   return value;
 }
 
-const MINIMUMS = 'неоподатковуван(?:их|ого|ий) мінімум(?:ів|у|и)? доход(?:ів|у) громадян';
+const MINIMUMS = 'неоподатковуван(?:их|ого|ий) мінімум(?:ів|у|и)?(?: доход(?:ів|у) громадян)?';
 
 export const AMOUNT = `(?:[ву] розмірі:? )?(?:від ${NUMBER}(?: ${MINIMUMS})? )?(?:до )?${NUMBER} ${MINIMUMS}`;
 
-const AMOUNT_BOUNDS = new RegExp(`(?:від (${NUMBER})(?: ${MINIMUMS})? )?(до )?(${NUMBER}) ${MINIMUMS}$`, 'u');
+const AMOUNT_BOUNDS = new RegExp(`(?:від (${NUMBER})( ${MINIMUMS})? )?(до )?(${NUMBER}) ${MINIMUMS}$`, 'u');
 const AMOUNT_ALONE = new RegExp(`^(?:[ву] розмірі:? )?${AMOUNT_BOUNDS.source}`, 'u');
 
 export function readAmount(words: string): Amount {
-  const [, from, upTo, last = ''] = AMOUNT_ALONE.exec(words) ?? [];
+  const [, from, ownUnit, upTo, last = ''] = AMOUNT_ALONE.exec(words) ?? [];
   if (!from) return upTo ? { nmMin: null, nmMax: numberOf(last) } : { nmMin: numberOf(last), nmMax: null };
   const [start, nmMax] = [numberOf(from), numberOf(last)];
   // «від двох до п’яти тисяч» says «тисяч» once for both ends: no fine spans a thousandfold.
-  const sharesThousands = start < nmMax / 1000;
+  // But a start that has its own «мінімумів», or is a masculine «одного», counts no thousands.
+  const sharesThousands = start < nmMax / 1000 && !ownUnit && !from.endsWith('одного');
   const nmMin = sharesThousands ? start * 1000 : start;
-  if (!upTo || nmMin >= nmMax || (sharesThousands && !last.endsWith('тисяч')))
+  const endsInThousands = /тисячі?$/.test(last) || from === 'однієї';
+  if (!upTo || nmMin >= nmMax || (sharesThousands && !endsInThousands))
     throw new NotUnderstood(`«${words}» is not a clear range`);
   return { nmMin, nmMax };
 }
@@ -56,6 +58,9 @@ function duration(count: string, unitWord: string) {
 export function readTerm(words: string): Term {
   const [, from, fromUnit, upTo, last = '', unit = ''] = TERM_BOUNDS.exec(words) ?? [];
   const end = duration(last, unit);
-  if (from) return { min: duration(from, fromUnit ?? unit), max: end };
-  return upTo ? { min: null, max: end } : { min: end, max: null };
+  if (!from) return upTo ? { min: null, max: end } : { min: end, max: null };
+  const start = duration(from, fromUnit ?? unit);
+  if (start.unit === end.unit && start.count >= end.count)
+    throw new NotUnderstood(`«${words}» is not a clear term`);
+  return { min: start, max: end };
 }

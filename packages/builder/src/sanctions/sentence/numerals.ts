@@ -49,7 +49,7 @@ const VALUES = new Map(
 export const NUMBER_WORD = `(?:${[...VALUES.keys()].join('|')})(?![\\p{L}’])`;
 
 /** A pattern for one number, in words or in digits. */
-export const NUMBER = `(?:\\d+(?: \\d{3})*(?:,\\d+)?|${NUMBER_WORD}(?: ${NUMBER_WORD}| з половиною)*)`;
+export const NUMBER = `(?:\\d+(?: \\d{3})*(?:,\\d{1,2})?|${NUMBER_WORD}(?: ${NUMBER_WORD}| з половиною)*)`;
 
 /** The place that the next word must stay below: nothing but a half follows «п’ять» or «десять». */
 const roomAfter = (value: number) => (value >= 100 ? 100 : value >= 20 ? 10 : 1);

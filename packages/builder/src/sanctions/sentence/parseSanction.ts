@@ -7,11 +7,12 @@ export type ParsedSanction =
   { liabilities: Liability[]; problem?: never } | { liabilities: []; problem: string };
 
 /** A few parts run their disposition and sanction together, so the opening words may stand anywhere. */
-const SANCTION_OPENING = /(?:^|[-,] )(?:тягн(?:е|уть) за собою|кара(?:є|ю)ться) /;
+const SANCTION_OPENING = /(?:^|[-,] )(?:тягн(?:е|уть)(?: за собою)?|кара(?:є|ю)ться):? /i;
 
 const tidy = (text: string) =>
   text
-    .replace(/['ʼ`]/g, '’')
+    .replace(/['ʼ`‘]/g, '’')
+    .replaceAll('\u00ad', '')
     .replace(/[–—]/g, '-')
     .replace(/\s+/g, ' ')
     .replace(/ (?=[,.;])/g, '')

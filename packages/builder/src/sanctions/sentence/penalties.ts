@@ -39,11 +39,16 @@ export const OPEN_ENDED: [PenaltyKind, string][] = [
   ['propertyConfiscation', 'конфіскаці(?:єю|ю) майна'],
   ['confiscation', 'конфіскаці(?:єю|ю)'],
   ['seizureOrConfiscation', 'оплатним вилученням (?:або|чи) конфіскацією'],
-  ['seizure', '(?:оплатним )?вилученням'],
+  ['paidSeizure', 'оплатним вилученням'],
+  ['seizure', 'вилученням'],
   [
     'other',
     '(?:відшкодування|(?:тимчасов\\S+ )?обмеженням?|забороною|заборону|позбавленням?|анулюванням?|видворенням?)',
   ],
 ];
 
-export const PENALTY_START = `(?:${[...TIMED, ...PLAIN, ...OPEN_ENDED].map(([, pattern]) => pattern).join('|')})`;
+const anyOf = (penalties: [PenaltyKind, string][]) =>
+  `(?:${penalties.map(([, pattern]) => pattern).join('|')})`;
+
+export const TIMED_START = anyOf(TIMED);
+export const PENALTY_START = anyOf([...TIMED, ...PLAIN, ...OPEN_ENDED]);

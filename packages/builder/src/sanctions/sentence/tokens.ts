@@ -1,7 +1,8 @@
 import type { Penalty, PenaltyKind } from '@traffic-law/core/sanctions';
+import { conditionWords, objectWords, priceWords, subjectWords } from './freeText.ts';
 import { AMOUNT, NotUnderstood, numberOf, readAmount, readTerm, SAME_TERM, TERM } from './measures.ts';
-import { NUMBER, NUMBER_WORD } from './numerals.ts';
-import { OPEN_ENDED, PENALTY_START, PLAIN, TIMED } from './penalties.ts';
+import { NUMBER } from './numerals.ts';
+import { OPEN_ENDED, PENALTY_START, PLAIN, TIMED, TIMED_START } from './penalties.ts';
 
 export type Token =
   | { type: 'penalty'; penalty: Penalty; sameTerm?: boolean }
@@ -15,25 +16,9 @@ const OPTIONAL = ',? ?(?:або|чи) без так(?:ого|ої|их)';
 const WITH = '(?:з|із|зі)';
 const MULTIPLE = '[ву] (\\S+?)кратному розмірі (?:від )?(вартості [^;]+)';
 
-/** Free text is passed over only while it says nothing of money. */
-const MONEY = /штраф|мінімум|грив|грн|кратн|розмір|відсот|процент|%|кож(?:ен|н)|розрахунку/u;
-/** Nor may an offender's description hide the start of an amount, misspelt or not. */
-const AMOUNT_START = new RegExp(`\\d|(?:^| )(?:${NUMBER_WORD}|від (?!імені|форм))`, 'u');
-
-function withoutMoney(words: string): string {
-  if (MONEY.test(words)) throw new NotUnderstood(`«${words}» may bear on the sum`);
-  return words;
-}
-
-function subject(words: string, following: string): Token {
-  const isBareNumber = /^ (?![ву] розмірі|від |до |накладення|штраф|попередження|-)/.test(following);
-  if (AMOUNT_START.test(words) || isBareNumber) throw new NotUnderstood(`«${words}» may hide a number`);
-  return { type: 'subject', words: withoutMoney(words) };
-}
-
-const SUBJECT_END = `(?=,? ?-? ?(?:${AMOUNT}|${MULTIPLE}|${FINE_WORD} |попередження))`;
-const NEXT_CLAUSE = `(?:${FINE_WORD}|попередження|на (?:посадових|інших|водіїв|громадян|осіб|фізичних|працівників|керівників)) `;
-const OPEN_END = `(?=$|${OPTIONAL}|(?:,? (?:і|та|а)|,) ${NEXT_CLAUSE}|,? або (?:${PENALTY_START}|${FINE_WORD})|,? (?:та )?${WITH} (?:${PENALTY_START}|${FINE_WORD}))`;
+const SUBJECT_END = `(?=[,:]? ?-? ?(?:${AMOUNT}|${MULTIPLE}|${FINE_WORD} |попередження))`;
+const NEXT_CLAUSE = `(?:${FINE_WORD}|попередження|на (?:посадових|інших|водіїв|громадян|осіб|фізичних|працівників|керівників|юридичних|військовослужбовців|іноземців|власників|батьків)) `;
+const OPEN_END = `(?=$|;|${OPTIONAL}|(?:,? (?:і|та|а)|,) ${NEXT_CLAUSE}|,? (?:чи|і|та) ${TIMED_START}|,? або (?:${PENALTY_START}|${FINE_WORD})|,? (?:та )?${WITH} (?:${PENALTY_START}|${FINE_WORD}))`;
 const DEDUCTION = `(?: з відрахуванням (?:до )?${NUMBER} (?:відсотків|процентів) заробітку)?`;
 
 const penalty = (kind: PenaltyKind, words: string, more?: Partial<Penalty>): Token => ({
@@ -41,7 +26,8 @@ const penalty = (kind: PenaltyKind, words: string, more?: Partial<Penalty>): Tok
   penalty: { kind, ...(kind === 'other' && { words }), ...more },
 });
 
-function multiple([words, times = '', base = '']: RegExpExecArray): Token {
+function multiple([words, times = '', price = '']: RegExpExecArray): Token {
+  const base = priceWords(price);
   const of =
     base === 'вартості проїзду'
       ? 'fare'
@@ -60,11 +46,14 @@ const RULES: Rule[] = [
   [FINE_WORD, () => ({ type: 'fineWord' })],
   [OPTIONAL, () => ({ type: 'optional' })],
   [', а в разі, якщо [^;]+? недостатнім, -', () => ({ type: 'or' })],
-  ['- ([ув] разі [^;]+)', ([, words = '']) => ({ type: 'condition', words })],
+  ['- ([ув] разі [^;]+)', ([, words = '']) => ({ type: 'condition', words: conditionWords(words) })],
   ['(?<=попередження )громадян', ([words]) => ({ type: 'subject', words })],
   [
     `на (.+?)${SUBJECT_END}`,
-    ({ 0: all, 1: words = '', index, input }) => subject(words, input.slice(index + all.length)),
+    ({ 0: all, 1: words = '', index, input }) => ({
+      type: 'subject',
+      words: subjectWords(words, input.slice(index + all.length)),
+    }),
   ],
   ...TIMED.map(([kind, name]): Rule => [
     `${name} (${TERM})${DEDUCTION}`,
@@ -75,9 +64,9 @@ const RULES: Rule[] = [
   ]),
   ...PLAIN.map(([kind, name]): Rule => [name, ([words]) => penalty(kind, words)]),
   ...OPEN_ENDED.map(([kind, name]): Rule => [
-    `${name}.*?${OPEN_END}`,
-    ([words]) =>
-      penalty(kind, withoutMoney(words), /, якщо | у випадку/.test(words) ? { optional: true } : {}),
+    `${name}(.*?)${OPEN_END}`,
+    ([words, object = '']) =>
+      penalty(kind, words, /, якщо | у випадку/.test(objectWords(object)) ? { optional: true } : {}),
   ]),
   ['або|чи', () => ({ type: 'or' })],
   [WITH, () => ({ type: 'with' })],
@@ -88,6 +77,7 @@ const MARKS: Record<string, Token> = {
   ',': { type: 'comma' },
   ';': { type: 'step' },
   '-': { type: 'filler' },
+  ':': { type: 'filler' },
   ' ': { type: 'filler' },
 };
 const COMPILED = RULES.map(
