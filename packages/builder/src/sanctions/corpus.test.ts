@@ -85,6 +85,14 @@ describeWith(['corpus', 'keys'], 'both codes', ({ corpus, keys }) => {
     }
   });
 
+  test('the confiscation of 204³ part 1 is no longer mandatory', async () => {
+    const parts = await getProvisionPenalties(packs.acts, 'kupap:204-3');
+    expect(parts.map(({ liabilities }) => liabilities[0].alternatives[0].extras)).toEqual([
+      [{ kind: 'confiscation', optional: true }],
+      [{ kind: 'confiscation' }],
+    ]);
+  });
+
   test('every catalogued offence has figures from the text', async () => {
     const offences = await listOffences(packs.acts);
     expect(offences.length).toBeGreaterThanOrEqual(200);

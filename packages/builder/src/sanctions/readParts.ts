@@ -1,6 +1,8 @@
 import type { Liability } from '@traffic-law/core/sanctions';
 import { isInForce, type Block, type Provision } from '@traffic-law/pack/law';
-import { parseSanction } from './sentence/parseSanction.ts';
+import { afterRuling, rulingsOn, strikesWhole } from './rulings.ts';
+import { isSanction, sanctionTexts, type SanctionText } from './sanctionTexts.ts';
+import { parseSanction, type ParsedSanction } from './sentence/parseSanction.ts';
 
 export interface PunishedPart {
   part: string;
@@ -9,22 +11,32 @@ export interface PunishedPart {
   problems: string[];
 }
 
-/** Article 135 has one disposition and a sanction for each kind of transport, named in the line above it. */
-const conditionIn = (block: Block | undefined) => block?.text.replace(/[\s,–-]+$/, '');
+const refused = (problem: string): ParsedSanction => ({ liabilities: [], problem });
 
-function readPart(part: string, blocks: Block[]): PunishedPart {
-  const sanctions = blocks.filter(({ kind }) => kind === 'sanction');
-  const liabilities: Liability[] = [];
-  const problems: string[] = [];
-  for (const sanction of sanctions) {
-    const parsed = parseSanction(sanction.text);
-    if (parsed.problem) problems.push(parsed.problem);
-    const condition = sanctions.length > 1 ? conditionIn(blocks[blocks.indexOf(sanction) - 1]) : undefined;
-    liabilities.push(
-      ...parsed.liabilities.map((liability) => ({ ...(condition && { condition }), ...liability })),
-    );
-  }
-  return { part, liabilities: problems.length ? [] : liabilities, problems };
+function readSanction({ text, above }: SanctionText, isAlone: boolean, rulings: string[]): ParsedSanction {
+  const standing = rulings.reduce<string | null>(
+    (words, ruling) => words && afterRuling(words, ruling),
+    text,
+  );
+  if (!standing) return refused('some of its words were struck down');
+  const parsed = parseSanction(standing);
+  if (isAlone || parsed.problem) return parsed;
+  // Article 135 has one disposition and a sanction for each kind of transport, named in the line above it.
+  if (!/^(?:\S{1,3}\) )?\p{Ll}/u.test(above)) return refused('two offences stand under one number');
+  const condition = above.replace(/[\s,–-]+$/, '');
+  return { liabilities: parsed.liabilities.map((liability) => ({ condition, ...liability })) };
+}
+
+function readPart(part: string, blocks: Block[], rulings: string[]): PunishedPart {
+  const parsed = sanctionTexts(blocks).map((sanction, _, all) =>
+    readSanction(sanction, all.length === 1, rulings),
+  );
+  const problems = [...new Set(parsed.flatMap(({ problem }) => problem ?? []))];
+  return {
+    part,
+    liabilities: problems.length ? [] : parsed.flatMap(({ liabilities }) => liabilities),
+    problems,
+  };
 }
 
 /** The parts of an article that are law and have a sanction. */
@@ -32,13 +44,14 @@ export function readPunishedParts(provision: Provision): PunishedPart[] {
   const live = provision.blocks.filter(
     (block) => !block.void && (block.kind === 'text' || block.kind === 'sanction'),
   );
-  const parts = new Set(live.flatMap(({ kind, part }) => (kind === 'sanction' && part ? part : [])));
-  return [...parts]
-    .filter((part) => isInForce(provision, part))
-    .map((part) =>
-      readPart(
-        part,
-        live.filter((block) => block.part === part),
-      ),
+  const parts = new Set(live.filter(isSanction).flatMap(({ part }) => part ?? []));
+  return [...parts].flatMap((part) => {
+    const rulings = rulingsOn(part, provision.blocks);
+    if (!isInForce(provision, part) || rulings.some(strikesWhole)) return [];
+    return readPart(
+      part,
+      live.filter((block) => block.part === part),
+      rulings,
     );
+  });
 }
