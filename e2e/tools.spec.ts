@@ -31,6 +31,8 @@ test('acceptance 4: a multiple of 20 is 340.00 ₴', async ({ page }) => {
   await expect(screen(page)).not.toContainText('.00 ₴');
 
   await field(page, 'One minimum').fill('20,5');
+  // Leaving the page would abort the write. IndexedDB keeps writes in order, so wait for a later one.
+  await grantPremium(page);
   await page.goto('/tools/calculator?nmMin=50&nmMax=100');
   await expect(screen(page)).toContainText('1,025.00 ₴ – 2,050.00 ₴');
   await button(page, 'Reset to 17 ₴').click();
