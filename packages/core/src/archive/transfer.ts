@@ -50,7 +50,7 @@ async function take(records: Records, kindOf: KindOf, { collection, value }: Loo
   return 'changed';
 }
 
-/** All or nothing. What was deleted here stays deleted, and a setting chosen here stays as it is. */
+/** All or nothing. A synced record deleted here stays deleted, and a setting chosen here stays as it is. */
 export function mergeArchive(replica: Replica, { settings }: Catalogue, archive: Archive): Promise<Merged> {
   return replica.receive(async (records, mergeIn) => {
     const result = await mergeIn(archive.entries, false);
