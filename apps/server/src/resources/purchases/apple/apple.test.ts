@@ -5,6 +5,8 @@ import { APP_ID, daysFromNow, post, startPurchases, verifyAt } from '../testing/
 
 let folder, apple, server;
 let lastId = 2000;
+// Made before the server starts: signing certificates blocks the process long enough for idle connections to drop.
+const stranger = makeAppleChain();
 
 beforeAll(async () => {
   folder = await scratchFolder();
@@ -74,9 +76,9 @@ test('a transaction of another app, product, signer or environment gives nothing
   for (const bad of [
     apple.sign(appleTransaction(id, { bundleId: 'another.app' })),
     apple.sign(appleTransaction(id, { productId: 'stickers' })),
-    makeAppleChain().sign(appleTransaction(id)),
-    makeAppleChain().sign(appleTransaction(id, { environment: 'Xcode' })),
-    makeAppleChain().sign(appleTransaction(id, { environment: 'LocalTesting' })),
+    stranger.sign(appleTransaction(id)),
+    stranger.sign(appleTransaction(id, { environment: 'Xcode' })),
+    stranger.sign(appleTransaction(id, { environment: 'LocalTesting' })),
     sold({ status: 1 }, 'Sandbox').token,
     `${header}.${altered}.${signature}`,
     'not-a-transaction',
@@ -117,7 +119,7 @@ test('after a refund is notified, neither a repeat nor a late renewal notice rev
 
 test('a notification counts only if Apple signed it for this app', async () => {
   expect(await notify('TEST')).toBe(200);
-  expect(await notify('TEST', {}, makeAppleChain().sign)).toBe(401);
+  expect(await notify('TEST', {}, stranger.sign)).toBe(401);
   expect(await notify('TEST', { bundleId: 'another.app' })).toBe(401);
   expect(await notify('TEST', { appAppleId: 1 })).toBe(401);
   expect(await notify('TEST', { environment: 'Sandbox' })).toBe(401);
