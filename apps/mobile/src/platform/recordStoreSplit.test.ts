@@ -9,6 +9,8 @@ import { sqliteRecordStore } from './recordStoreSql';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
+jest.mock('./secrets', () => ({ secrets: { get: async () => null, set: async () => undefined } }));
+
 const inMemory = () => sqliteRecordStore(async () => nodeSqlite());
 
 describe.each(['things', 'others'])('with %s kept apart', (apart) => {
@@ -27,10 +29,12 @@ test('a step that fails leaves both files as they were', async () => {
   expect([await store.list('notes'), await store.list('drafts')]).toEqual([[], []]);
 });
 
-test('offence drafts are not in the file that Android backs up', async () => {
+test('offence drafts are not in the file that Android backs up, and are encrypted in their own', async () => {
   const files = {};
   openDatabaseAsync.mockImplementation(async (name) => (files[name] = nodeSqlite()));
-  await recordStore.write([plainPut('notes', 'a', 1), plainPut(drafts.name, 'b', 2)]);
+  await recordStore.write([plainPut('notes', 'a', 1), plainPut(drafts.name, 'b', 'AA0001AA')]);
   const collectionsIn = (name) => files[name].raw.prepare('SELECT collection FROM records').pluck().all();
   expect([collectionsIn('personal.db'), collectionsIn('drafts.db')]).toEqual([['notes'], ['drafts']]);
+  expect(files['drafts.db'].raw.serialize().includes('AA0001AA')).toBe(false);
+  expect(await recordStore.get(drafts.name, 'b')).toMatchObject({ value: 'AA0001AA' });
 });

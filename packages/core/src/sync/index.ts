@@ -7,4 +7,5 @@ export { allEntries, showHeldEntries, type KindOf, type Merged } from './ledger.
 export { parseJson } from './parcel.ts';
 export { createReplica, type RandomBytes, type Replica } from './replica.ts';
 export { keysOf, type Sealed, type SpaceKeys } from './sealing.ts';
+export { secretBox, type SecretBox } from './secretBox.ts';
 export { SyncError, type SyncFault, type Transport } from './transport.ts';

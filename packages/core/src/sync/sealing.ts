@@ -1,5 +1,4 @@
-import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
-import { bytesToUtf8, concatBytes, utf8ToBytes } from '@noble/ciphers/utils.js';
+import { utf8ToBytes } from '@noble/ciphers/utils.js';
 import { hkdf } from '@noble/hashes/hkdf.js';
 import { hmac } from '@noble/hashes/hmac.js';
 import { sha256 } from '@noble/hashes/sha2.js';
@@ -8,8 +7,7 @@ import { secretOf } from './code.ts';
 import { keyOf, type Entry } from './entry.ts';
 import { readParcel, writeParcel } from './parcel.ts';
 import type { RandomBytes } from './replica.ts';
-
-const NONCE_BYTES = 24;
+import { secretBox } from './secretBox.ts';
 
 /** An entry as the server holds it. `key` is the same for all versions of a record, and says nothing about it. */
 export interface Sealed {
@@ -29,26 +27,19 @@ export interface SpaceKeys {
 export function keysOf(code: string, randomBytes: RandomBytes): SpaceKeys {
   const secret = secretOf(code);
   const derive = (use: string) => hkdf(sha256, secret, undefined, utf8ToBytes(`traffic-law sync ${use}`), 32);
-  const [naming, encryption] = [derive('names'), derive('records')];
-  const cipher = (nonce: Uint8Array, key: string) => xchacha20poly1305(encryption, nonce, utf8ToBytes(key));
+  const naming = derive('names');
+  const box = secretBox(derive('records'), randomBytes);
 
   return {
     label: base64.encode(derive('label')),
     token: base64.encode(derive('token')),
     seal(entry) {
       const key = base64.encode(hmac(sha256, naming, utf8ToBytes(keyOf(entry))).subarray(0, 18));
-      const nonce = randomBytes(NONCE_BYTES);
-      const ciphertext = cipher(nonce, key).encrypt(utf8ToBytes(writeParcel([entry])));
-      return { key, data: base64.encode(concatBytes(nonce, ciphertext)) };
+      return { key, data: box.seal(key, writeParcel([entry])) };
     },
     open({ key, data }) {
-      try {
-        const bytes = base64.decode(data);
-        const plain = cipher(bytes.subarray(0, NONCE_BYTES), key).decrypt(bytes.subarray(NONCE_BYTES));
-        return readParcel(bytesToUtf8(plain));
-      } catch {
-        return 'damaged';
-      }
+      const text = box.open(key, data);
+      return text === null ? 'damaged' : readParcel(text);
     },
   };
 }

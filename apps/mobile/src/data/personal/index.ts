@@ -1,11 +1,4 @@
 export { defineCollection, inOneTransaction, useRecord, useRecords, type Collection } from './collection';
 export { definePreference, loadPreferences, type Preference } from './preference';
-export {
-  catalogue,
-  countSyncedEdit,
-  declareCatalogue,
-  randomBytes,
-  replica,
-  useSyncedEdits,
-} from './replica';
+export { catalogue, countSyncedEdit, declareCatalogue, replica, useSyncedEdits } from './replica';
 export { useFailedWrites } from './store';

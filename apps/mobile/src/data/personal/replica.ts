@@ -1,10 +1,8 @@
 import type { Catalogue } from '@traffic-law/core/archive';
-import { createReplica, type RandomBytes } from '@traffic-law/core/sync';
-import { getRandomValues } from 'expo-crypto';
+import { createReplica } from '@traffic-law/core/sync';
 import { create } from 'zustand';
+import { randomBytes } from '../../platform/random';
 import { store } from './store';
-
-export const randomBytes: RandomBytes = (length) => getRandomValues(new Uint8Array(length));
 
 /** Counts this tab's changes to synced records. */
 export const useSyncedEdits = create(() => 0);

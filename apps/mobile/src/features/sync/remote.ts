@@ -2,7 +2,8 @@ import { serverTransport } from '@traffic-law/api/sync';
 import { cloudTransport, keysOf, type Transport } from '@traffic-law/core/sync';
 import { randomUUID } from 'expo-crypto';
 import { api } from '../../data/api';
-import { definePreference, randomBytes } from '../../data/personal';
+import { definePreference } from '../../data/personal';
+import { randomBytes } from '../../platform/random';
 import { cloud } from '../../platform/cloud';
 import { secrets } from '../../platform/secrets';
 

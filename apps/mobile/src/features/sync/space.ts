@@ -1,7 +1,7 @@
 import { createSpace, deleteSpace, throwAsSyncError } from '@traffic-law/api/sync';
 import { keysOf, newCode } from '@traffic-law/core/sync';
 import { api } from '../../data/api';
-import { randomBytes } from '../../data/personal';
+import { randomBytes } from '../../platform/random';
 import { savedCode, spaceTransport } from './remote';
 import { useSync } from './status';
 import { syncNow } from './syncNow';
