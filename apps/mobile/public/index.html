@@ -31,6 +31,13 @@
         visibility: hidden;
         content-visibility: hidden;
       }
+      /* Inside the control, where the edge of a list cannot cut it off. */
+      :focus-visible:not(span) {
+        outline-offset: -2px;
+      }
+      h1:focus {
+        outline: none;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #171412;

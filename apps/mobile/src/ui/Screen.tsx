@@ -1,10 +1,11 @@
 import { useFocusEffect, useRoute } from '@react-navigation/native';
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStrings } from '../i18n';
 import { common } from '../i18n/common';
 import { goBack, isTab } from '../navigation/go';
 import { setPageTitle } from '../platform/pageTitle';
+import { focusScreen } from '../platform/screenFocus';
 import { IconButton } from './Button';
 import { styles as layout } from './layout';
 import { Text } from './Text';
@@ -30,11 +31,13 @@ export function Screen({ title, actions, scroll = true, wide, footer, children }
   const colors = useColors();
   const first = isTab(useRoute().name);
   const width = !wide && layout.measure;
+  const frame = useRef<View>(null);
 
+  useFocusEffect(useCallback(() => focusScreen(frame.current), []));
   useFocusEffect(useCallback(() => setPageTitle(`${title} · ${t.appName}`), [t, title]));
 
   return (
-    <View testID="screen" style={[layout.fill, { backgroundColor: colors.paper }]}>
+    <View ref={frame} testID="screen" style={[layout.fill, { backgroundColor: colors.paper }]}>
       <View style={!first && { borderBottomWidth: 1, borderColor: colors.rule }}>
         <View style={[styles.header, first && styles.masthead, width]}>
           {!first && <IconButton icon="arrow-back" label={t.back} onPress={goBack} />}

@@ -32,7 +32,7 @@ export function ToastHost() {
   const { text, action } = shown;
   return (
     <View style={styles.anchor}>
-      <View role="status" style={[styles.toast, { backgroundColor: colors.ink }]}>
+      <View testID="toast" role="status" style={[styles.toast, { backgroundColor: colors.ink }]}>
         <Text color="paper" maxScale={2} style={styles.text}>
           {text}
         </Text>

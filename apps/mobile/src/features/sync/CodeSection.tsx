@@ -18,7 +18,7 @@ export function CodeSection({ code, shownAtFirst }: { code: string; shownAtFirst
         {shown && (
           <>
             {/* The bare code and not a link, which a camera app would open. Black on white in either theme. */}
-            <View role="img" aria-label={t.qr} style={{ alignSelf: 'center' }}>
+            <View accessible role="img" aria-label={t.qr} style={{ alignSelf: 'center' }}>
               <QRCode value={code} size={200} quietZone={28} />
             </View>
             <Text testID="sync-code" variant="title" scale={0.85} center selectable>

@@ -1,0 +1,2 @@
+/** A phone works its controls from a hardware keyboard by itself. */
+export function listenForControlKeys(): void {}

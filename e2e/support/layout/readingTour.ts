@@ -1,0 +1,73 @@
+import { grantPremium } from '../app.ts';
+import { foreground } from './page.ts';
+import { seedUpdate } from './seeds.ts';
+import { choose, closeSheet, fill, plain, press, type Stop } from './stop.ts';
+
+const reader = (name: string, id: string, shows: Stop['shows'], act?: Stop['act']): Stop => ({
+  name,
+  path: 'law/:id',
+  url: `/law/${id}`,
+  shows,
+  act,
+});
+
+/** The library, search, and what a reader adds to them. Free first, since the banner takes room. */
+export const readingTour: Stop[] = [
+  plain('library', 'Що змінилося', seedUpdate),
+  plain('library/changes', 'громадські роботи', (page) => press(page, /ст\. 130/)),
+  { name: 'changed fines', path: 'library/changes', act: (page) => choose(page, /Штрафи/), shows: /₴/ },
+  { name: 'collection', path: 'library/:id', url: '/library/codes', shows: /Кримінальний/ },
+  { name: 'contents', path: 'act/:id', url: '/act/kupap', shows: /адміністративні правопорушення/ },
+  { name: 'act without text', path: 'act/:id', url: '/act/z1408-15', shows: /текст/i },
+  reader('table', 'pdr:31.4.2', /люфт/),
+  reader('article', 'kupap:122', /340/),
+  { name: 'text size', path: 'law/:id', act: (page) => press(page, 'Розмір тексту'), shows: /виглядатиме/ },
+  reader('rule with signs', 'pdr:12.9', /забороняється/),
+  {
+    name: 'preview',
+    path: 'law/:id',
+    act: (page) => foreground(page).getByRole('link', { name: '3.29' }).first().click(),
+    shows: /Обмеження максимальної/,
+  },
+  plain('search', 'без страховки'),
+  { name: 'results', path: 'search', url: '/search?q=п’яний за кермом', shows: /130/ },
+  plain('fines', /швидк/i),
+  { name: 'fine', path: 'fines/offence', url: '/fines/offence?offenceId=drunk-driving', shows: /17\s000/ },
+  plain('fines/speeding', /1\s700/, async (page) => {
+    await fill(page, 'Обмеження', '50');
+    await fill(page, 'Швидкість', '112');
+  }),
+  plain('signs', 'Небезпечний поворот'),
+  { name: 'sign', path: 'signs/:id', url: '/signs/sign:3.34', shows: 'Зупинку заборонено' },
+  plain('fabulas', 'Перевищення швидкості'),
+  { name: 'fabula', path: 'fabulas/:id', url: '/fabulas/speeding-over-20', shows: /340/ },
+  plain('memos', 'Мене зупинила поліція'),
+  { name: 'memo', path: 'memos/:id', url: '/memos/after-crash', shows: /102/ },
+  {
+    name: 'note',
+    path: 'profile/notes/:id',
+    url: '/profile/notes/first?provisionId=kupap:130',
+    act: (page) => fill(page, 'Текст нотатки', 'Огляд на місці: відеозапис або два свідки, інакше недійсний'),
+    shows: /130/,
+  },
+  plain('profile/notes', 'два свідки', (page) => page.getByText('два свідки').last().waitFor()),
+  reader('find bar', 'kupap:130', /1 з \d+/, async (page) => {
+    await grantPremium(page);
+    await press(page, 'Знайти на сторінці');
+    await foreground(page).getByRole('searchbox', { name: 'Знайти на сторінці' }).fill('штраф');
+  }),
+  {
+    name: 'picking a paragraph',
+    path: 'law/:id',
+    act: (page) => closeSheet(page).then(() => press(page, 'Додати закладку')),
+    shows: 'Торкніться абзацу',
+  },
+  {
+    name: 'bookmark sheet',
+    path: 'law/:id',
+    act: (page) => press(page, /^тягнуть за собою/).then(() => fill(page, 'Назва', 'Санкція')),
+    shows: 'Нова закладка',
+  },
+  { name: 'toast', path: 'law/:id', act: (page) => press(page, 'Зберегти'), shows: 'Санкція' },
+  plain('profile/bookmarks', 'Санкція'),
+];
