@@ -1,9 +1,10 @@
-import { expect, openApp, openTab, screen, storeRecord, test } from './support/index.ts';
+import { expect, openApp, openTab, press, screen, storeRecord, test } from './support/index.ts';
 
 const note = { id: 'one', provisionId: null, text: 'Два свідки', createdAt: 1, updatedAt: 1 };
-const press = (page, name) => screen(page).getByRole('button', { name }).first().click();
 
-test('a crash in one screen leaves the others working, and the screen can be tried again', async ({ page }) => {
+test('a crash in one screen leaves the others working, and the screen can be tried again', async ({
+  page,
+}) => {
   await openApp(page, '/profile');
   // No screen can draw a note whose text is not text.
   await storeRecord(page, 'notes', note.id, { ...note, text: { damaged: true } });

@@ -16,7 +16,9 @@ async function tabFaults(page, within = '[role=main], [role=tablist]') {
     const shown = (element) => element.checkVisibility({ visibilityProperty: true });
     const controls = [...document.querySelectorAll(selector)]
       .flatMap((part) => [...part.querySelectorAll('button, input, textarea, [role]')])
-      .filter((each) => each.matches('button, input, textarea, [role=link], [role=radio], [role=checkbox], [role=tab]'))
+      .filter((each) =>
+        each.matches('button, input, textarea, [role=link], [role=radio], [role=checkbox], [role=tab]'),
+      )
       .filter((each) => shown(each) && !each.closest('[aria-hidden=true], [aria-disabled=true]'));
     window.walk = { missed: new Set(controls), faults: new Set() };
     document.onkeyup = () => {
@@ -29,7 +31,8 @@ async function tabFaults(page, within = '[role=main], [role=tablist]') {
         ? getComputedStyle(at.parentElement).borderBottomColor === 'rgb(138, 31, 43)'
         : outlineStyle !== 'none' && outlineWidth !== '0px';
       window.walk.missed.delete(at);
-      if (!at.closest(selector) || at.closest('[aria-hidden=true]')) window.walk.faults.add(`hidden: ${name}`);
+      if (!at.closest(selector) || at.closest('[aria-hidden=true]'))
+        window.walk.faults.add(`hidden: ${name}`);
       if (!marked) window.walk.faults.add(`unmarked: ${name}`);
     };
     return controls.length;
@@ -74,7 +77,9 @@ test('Tab reaches every control in sight and no other, and focus follows navigat
   });
 });
 
-test('Enter and Space work every kind of control, and a sheet holds the focus until Escape', async ({ page }) => {
+test('Enter and Space work every kind of control, and a sheet holds the focus until Escape', async ({
+  page,
+}) => {
   await openApp(page, '/law/pdr:12.9');
   await grantPremium(page);
   const sheet = page.getByRole('dialog');

@@ -31,6 +31,11 @@
         visibility: hidden;
         content-visibility: hidden;
       }
+      /* It leaves the other tabs in the page, where the keyboard would reach them. */
+      #root [aria-hidden='true'] [role='main'] {
+        visibility: hidden;
+        content-visibility: hidden;
+      }
       /* Inside the control, where the edge of a list cannot cut it off. */
       :focus-visible:not(span) {
         outline-offset: -2px;

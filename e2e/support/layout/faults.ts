@@ -42,19 +42,25 @@ function findFaults(): string[] {
     const { frames, layer } = framesOf(block);
     const excerpt = getComputedStyle(block).webkitLineClamp !== 'none';
     const size = parseFloat(getComputedStyle(node.parentElement).fontSize);
-    // A sum with its no-break spaces counts as one word, and so does an icon.
-    const found = (node.textContent ?? '').matchAll(/\d[\d,.]*(\u00a0[\d₴][\d,.]*)+|[\p{L}\p{N}\p{Co}’']+/gu);
+    // A word with its punctuation, a sum with its no-break spaces, or an icon.
+    const found = (node.textContent ?? '').matchAll(/[^ \n\t]+/g);
     for (const { 0: text, index } of found) {
       range.setStart(node, index);
       range.setEnd(node, index + text.length);
       const pieces = [...range.getClientRects()].filter(({ width }) => width > 0);
       const width = pieces.reduce((sum, piece) => sum + piece.width, 0);
       const broken = pieces.some((piece) => Math.abs(piece.top - (pieces[0]?.top ?? 0)) > size / 2);
-      if (broken && (text.includes('₴') || width < innerWidth * FITTING_SHARE))
+      const compound = /[-–—/…?]./.test(text);
+      if (broken && !compound && (text.includes('₴') || width < innerWidth * FITTING_SHARE))
         faults.add(`broken: «${text}»`);
       for (const { left, right, y, height } of pieces) {
         // The letters themselves: a typeface's own box is taller than its line.
-        const box = { left, right, top: y + (height - size * 0.7) / 2, bottom: y + (height + size * 0.7) / 2 };
+        const box = {
+          left,
+          right,
+          top: y + (height - size * 0.7) / 2,
+          bottom: y + (height + size * 0.7) / 2,
+        };
         if (excerpt && leaves(box, block.getBoundingClientRect()).y) continue;
         if (frames.some(({ box: frame, x, y }) => (x && leaves(box, frame).x) || (y && leaves(box, frame).y)))
           faults.add(`clipped: «${text}»`);
@@ -67,7 +73,10 @@ function findFaults(): string[] {
   words.forEach((word, index) => {
     for (let next = index + 1, other; (other = words[next]) && other.top < word.bottom - SLACK; next++) {
       const shared = Math.min(word.right, other.right) - Math.max(word.left, other.left);
-      if (shared > SLACK && other.layer === word.layer) faults.add(`overlap: «${word.text}» «${other.text}»`);
+      // The line that ends an excerpt is reported twice: whole, and as cut.
+      const twice = other.block === word.block && other.text === word.text && other.left === word.left;
+      if (shared > SLACK && other.layer === word.layer && !twice)
+        faults.add(`overlap: «${word.text}» «${other.text}»`);
     }
   });
 

@@ -15,7 +15,9 @@ function inventChanges(): PackChanges {
   pack.close();
   const title = 'Вигадана стаття про відповідальність за перевищення';
   return {
-    acts: [{ id: 'kupap', shortName: 'КУпАП', before: '2025-01-01', after: '2026-01-01', provisionsBefore: 9 }],
+    acts: [
+      { id: 'kupap', shortName: 'КУпАП', before: '2025-01-01', after: '2026-01-01', provisionsBefore: 9 },
+    ],
     provisions: [
       {
         id: 'kupap:130',

@@ -20,7 +20,10 @@ const tests: Stop[] = [
   {
     name: 'exam question',
     path: ATTEMPT,
-    act: (page) => press(page, 'Почати іспит').then(() => page.getByRole('timer').waitFor()).then(() => answer(page, false)),
+    act: (page) =>
+      press(page, 'Почати іспит')
+        .then(() => page.getByRole('timer').waitFor())
+        .then(() => answer(page, false)),
     shows: 'Питання 1 з 20',
   },
   { name: 'confirmation', path: ATTEMPT, act: (page) => press(page, 'Завершити іспит'), shows: 'Здати' },
@@ -71,11 +74,16 @@ const tools: Stop[] = [
     act: (page) => fill(page, 'Прізвище', 'Вигаданий Водій'),
     shows: 'Збережено',
   },
-  { name: 'draft text', path: 'tools/draft', act: (page) => press(page, /^Бракує/), shows: 'Ще не заповнено' },
+  {
+    name: 'draft text',
+    path: 'tools/draft',
+    act: (page) => press(page, /^Бракує/),
+    shows: 'Ще не заповнено',
+  },
   {
     name: 'fabula picker',
     path: 'tools/draft',
-    act: (page) => closeSheet(page).then(() => press(page, /^Змінити/)),
+    act: (page) => closeSheet(page).then(() => press(page, /Змінити$/)),
     shows: /швидк/i,
   },
   plain('tools/drafts', 'Вигаданий Водій'),

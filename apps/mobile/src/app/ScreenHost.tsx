@@ -1,6 +1,7 @@
 import type { RouteProp, ParamListBase } from '@react-navigation/native';
 import { createElement } from 'react';
 import { usePremium } from '../data/premium';
+import { queryClient } from '../data/queryClient';
 import { useStrings } from '../i18n';
 import { common } from '../i18n/common';
 import { Failure, Screen } from '../ui';
@@ -8,6 +9,9 @@ import { CrashBoundary } from './CrashBoundary';
 import { screens } from './features';
 
 const NO_PARAMS = {};
+
+/** A screen that crashed on a record would be given the same cached one again, and crash before reading it anew. */
+const forgetUnusedRecords = () => queryClient.removeQueries({ queryKey: ['personal'], type: 'inactive' });
 
 function Gated({ name, params = NO_PARAMS }: { name: string; params?: object }) {
   const premium = usePremium();
@@ -24,7 +28,13 @@ export function ScreenHost({ route }: { route: RouteProp<ParamListBase> }) {
     <CrashBoundary
       fallback={(retry) => (
         <Screen title={t.appName}>
-          <Failure text={t.crashed} onRetry={retry} />
+          <Failure
+            text={t.crashed}
+            onRetry={() => {
+              forgetUnusedRecords();
+              retry();
+            }}
+          />
         </Screen>
       )}
     >

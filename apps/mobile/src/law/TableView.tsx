@@ -1,8 +1,9 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { space, Text, useLook } from '../ui';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GUTTER, space, Text, useLook } from '../ui';
 import { MarkedText, type Mark } from './MarkedText';
 
-const CELL_WIDTH = { least: 56, most: 260, perLetter: 8.5 };
+const CELL_WIDTH = { least: 56, narrowed: 150, most: 260, perLetter: 8.5 };
+const MAX_SCALE = 2;
 
 interface Cell {
   text: string;
@@ -32,10 +33,15 @@ export function TableView({
 }) {
   const { colors, fontScale } = useLook();
   const rows = cellsOf(text);
+  const growth = Math.min(fontScale, MAX_SCALE) * scale;
+  const page = useWindowDimensions().width - 2 * GUTTER - 1;
+  // Long cells narrow so that a few columns fit the page, or at least so that the next one shows.
+  const shared = Math.max(CELL_WIDTH.narrowed, page / Math.max(...rows.map(({ length }) => length)));
+  const most = Math.min(CELL_WIDTH.most, shared, (page * 0.9) / growth);
   const widths: number[] = [];
   for (const row of rows) {
     row.forEach((cell, column) => {
-      const wanted = Math.min(CELL_WIDTH.most, cell.text.length * CELL_WIDTH.perLetter + 2 * space.s);
+      const wanted = Math.min(most, cell.text.length * CELL_WIDTH.perLetter + 2 * space.s);
       widths[column] = Math.max(widths[column] ?? CELL_WIDTH.least, wanted);
     });
   }
@@ -48,7 +54,7 @@ export function TableView({
               // A row with fewer cells had merged ones: its last takes the rest of the width.
               const spanned =
                 column === row.length - 1 ? widths.slice(column) : widths.slice(column, column + 1);
-              const width = spanned.reduce((sum, each) => sum + each, 0) * fontScale * scale;
+              const width = spanned.reduce((sum, each) => sum + each, 0) * growth;
               const inCell = marks.map((mark) => ({
                 ...mark,
                 start: mark.start - cell.start,
@@ -56,7 +62,7 @@ export function TableView({
               }));
               return (
                 <View key={column} role="cell" style={[styles.cell, { width, borderColor: colors.outline }]}>
-                  <Text variant="caption" scale={scale}>
+                  <Text variant="caption" scale={scale} maxScale={MAX_SCALE}>
                     <MarkedText text={cell.text} marks={inCell} />
                   </Text>
                 </View>

@@ -3,6 +3,7 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { RADIUS, space, TARGET, useColors, useLargeText, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
+import { CONTROL_SCALE } from './typography';
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
@@ -38,7 +39,7 @@ export function Button({ label, kind = 'secondary', icon, busy, disabled, style,
     >
       {busy && <ActivityIndicator aria-hidden color={colors[INK[kind]]} />}
       {icon && !busy && !largeText && <Icon name={icon} color={INK[kind]} size={20} />}
-      <Text variant="label" color={INK[kind]} center>
+      <Text variant="label" color={INK[kind]} maxScale={CONTROL_SCALE} center>
         {label}
       </Text>
     </Touchable>

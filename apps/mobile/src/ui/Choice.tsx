@@ -6,6 +6,7 @@ import { Row, type RowProps } from './Row';
 import { Text } from './Text';
 import { GUTTER, RADIUS, space, useColors, useLargeText } from './theme';
 import { Touchable } from './Touchable';
+import { CONTROL_SCALE } from './typography';
 
 interface ChoiceProps<T> {
   label: string;
@@ -31,7 +32,7 @@ function Options<T>({ options, value, onChange }: ChoiceProps<T>) {
           chosen && { backgroundColor: colors.ink },
         ]}
       >
-        <Text color={chosen ? 'paper' : 'ink'} center>
+        <Text color={chosen ? 'paper' : 'ink'} maxScale={CONTROL_SCALE} center>
           {option.label}
         </Text>
       </Touchable>

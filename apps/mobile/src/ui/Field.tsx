@@ -7,7 +7,7 @@ import { Icon } from './Icon';
 import { Stack } from './layout';
 import { Text } from './Text';
 import { RADIUS, space, TARGET, useLargeText, useLook } from './theme';
-import { typeStyle } from './typography';
+import { CONTROL_SCALE, typeStyle } from './typography';
 
 /** What a field's `ref` holds. */
 export type FieldHandle = TextInput;
@@ -23,7 +23,9 @@ interface InputProps extends TextInputProps {
 function Input({ label, before, after, invalid, style, onFocus, onBlur, ...rest }: InputProps) {
   const { colors, fontScale } = useLook();
   const [focused, setFocused] = useState(false);
-  const { fontSize } = typeStyle('body', fontScale);
+  const limited = Math.min(fontScale, CONTROL_SCALE);
+  const { fontSize } = typeStyle('body', rest.multiline ? fontScale : limited);
+  const multiline = rest.multiline && [styles.multiline, { minHeight: TARGET * 2.5 * limited }];
   return (
     <View
       style={[
@@ -41,7 +43,7 @@ function Input({ label, before, after, invalid, style, onFocus, onBlur, ...rest 
         allowFontScaling={false}
         placeholderTextColor={colors.muted}
         selectionColor={colors.accent}
-        style={[styles.input, { fontSize, color: colors.ink }, rest.multiline && styles.multiline, style]}
+        style={[styles.input, { fontSize, color: colors.ink }, multiline, style]}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
@@ -62,6 +64,9 @@ export interface FieldProps extends Omit<InputProps, 'invalid'> {
   error?: string | null;
 }
 
+/** A browser reads out an alert, and Android a live region. */
+const ANNOUNCED = { role: 'alert', 'aria-live': 'polite' } as const;
+
 /** An input with its label above, and its error or hint below. */
 export function Field({ hint, error, ...input }: FieldProps) {
   return (
@@ -69,9 +74,9 @@ export function Field({ hint, error, ...input }: FieldProps) {
       <Text variant="caption" color="muted" aria-hidden>
         {input.label}
       </Text>
-      <Input invalid={Boolean(error)} {...input} />
+      <Input invalid={Boolean(error)} accessibilityHint={error || hint} {...input} />
       {error || hint ? (
-        <Text variant="caption" color={error ? 'bad' : 'muted'} role={error ? 'alert' : undefined}>
+        <Text variant="caption" color={error ? 'bad' : 'muted'} {...(error && ANNOUNCED)}>
           {error || hint}
         </Text>
       ) : null}
@@ -84,14 +89,14 @@ interface SearchFieldProps extends InputProps {
   onChangeText: (text: string) => void;
 }
 
-/** A search or a list's filter. Its label is also its placeholder. */
+/** A search or a list's filter. Its label is also its placeholder, until large text would cut it short. */
 export function SearchField(props: SearchFieldProps) {
   const t = useStrings(common);
   const largeText = useLargeText();
   return (
     <Input
       role="searchbox"
-      placeholder={props.label}
+      placeholder={largeText ? t.tabs.Search : props.label}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
@@ -129,6 +134,6 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: TARGET * 2.5, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
   magnifier: { paddingLeft: space.m },
 });

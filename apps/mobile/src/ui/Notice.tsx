@@ -31,7 +31,7 @@ export function Notice({ tone = 'info', title, text, children }: NoticeProps) {
       <Icon name={icon} color={ink} size={20} />
       <View style={[styles.words, !largeText && { flex: 1 }]}>
         {title ? (
-          <Text variant="label" color={tone === 'info' ? 'ink' : ink}>
+          <Text variant="label" color={tone === 'info' ? 'ink' : ink} maxScale={2.2}>
             {title}
           </Text>
         ) : null}

@@ -50,7 +50,8 @@ export function Row({ title, subtitle, strong, icon, leading, value, action, sel
     </>
   );
   const frame = [styles.frame, selected && styles.selected];
-  const layout = [styles.content, stacked && styles.stacked, action ? styles.besideAction : frame];
+  const beside = stacked ? styles.aboveAction : styles.besideAction;
+  const layout = [styles.content, stacked && styles.stacked, action ? beside : frame];
   const body = touch.onPress ? (
     <Touchable style={layout} {...touch}>
       {content}
@@ -62,7 +63,7 @@ export function Row({ title, subtitle, strong, icon, leading, value, action, sel
   );
   if (!action) return body;
   return (
-    <View style={[styles.withAction, frame]}>
+    <View style={[stacked ? styles.overAction : styles.withAction, frame]}>
       {body}
       {action}
     </View>
@@ -82,6 +83,8 @@ const useStyles = themedStyles((colors) => ({
   stacked: { flexDirection: 'column', alignItems: 'flex-start', gap: space.xs },
   withAction: { flexDirection: 'row', alignItems: 'center' },
   besideAction: { flex: 1 },
+  overAction: { alignItems: 'flex-end' },
+  aboveAction: { alignSelf: 'stretch', paddingBottom: 0 },
   words: { flex: 1, gap: 2 },
   stackedWords: { alignSelf: 'stretch', gap: 2 },
   value: { maxWidth: '45%', textAlign: 'right' },

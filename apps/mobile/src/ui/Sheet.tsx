@@ -39,7 +39,12 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
         ]}
       >
         {/* Not a pressable, which would take the sheet's first focus. */}
-<View aria-hidden onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={StyleSheet.absoluteFill} />
+        <View
+          aria-hidden
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[
             layout.measure,

@@ -16,8 +16,8 @@ interface Variant {
 
 const variants = {
   display: { size: 34, line: 42, maxScale: 1.4, style: { fontFamily: 'LiterataSemiBold' } },
-  title: { size: 23, line: 30, maxScale: 2, style: { fontFamily: 'LiterataSemiBold' } },
-  heading: { size: 17, line: 24, maxScale: 2.7, style: { fontFamily: 'LiterataSemiBold' } },
+  title: { size: 23, line: 30, maxScale: 1.6, style: { fontFamily: 'LiterataSemiBold' } },
+  heading: { size: 17, line: 24, maxScale: 2.1, style: { fontFamily: 'LiterataSemiBold' } },
   law: { size: 17, line: 27, style: { fontFamily: 'Literata' } },
   body: { size: 16, line: 22 },
   label: { size: 16, line: 22, style: { fontWeight: '600' } },
@@ -25,11 +25,15 @@ const variants = {
   kicker: {
     size: 12,
     line: 18,
+    maxScale: 2.2,
     style: { fontWeight: '600', letterSpacing: 0.9, textTransform: 'uppercase' },
   },
 } satisfies Record<string, Variant>;
 
 export type TextVariant = keyof typeof variants;
+
+/** A button's or an option's words and a field's single line grow this far, where they still fit a narrow phone whole. */
+export const CONTROL_SCALE = 2;
 
 export function typeStyle(
   variant: TextVariant,

@@ -31,7 +31,7 @@ export function LorryQueues({ eQueue }: { eQueue: NonNullable<BorderPoint['eQueu
   return (
     <>
       <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.toggle}>
-        <Text color="accent">{`${t.eQueue} · ${formatDated(eQueue)}`}</Text>
+        <Text color="accent" maxScale={2}>{`${t.eQueue} · ${formatDated(eQueue)}`}</Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} color="accent" size={16} />
       </Touchable>
       {open && (

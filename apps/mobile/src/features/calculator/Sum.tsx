@@ -5,8 +5,8 @@ import { useLanguage, useStrings } from '../../i18n';
 import { Stack, Text } from '../../ui';
 import { strings } from './strings';
 
-/** The longest sum that fits a narrow phone in display type at the largest text size. */
-const DISPLAY_CHARACTERS = 10;
+/** The longest sum that fits a narrow phone in display type at the default text size. */
+const DISPLAY_CHARACTERS = 16;
 
 /** The answer, with its working, so that a misread number shows. */
 export function Sum({ sums, atMost }: Pick<Calculation, 'sums'> & { atMost: boolean }) {
@@ -20,12 +20,12 @@ export function Sum({ sums, atMost }: Pick<Calculation, 'sums'> & { atMost: bool
       <Text
         variant="display"
         color={first ? 'ink' : 'muted'}
-        maxScale={amounts.some(({ length }) => length > DISPLAY_CHARACTERS) ? 1 : undefined}
+        maxScale={Math.max(1, DISPLAY_CHARACTERS / Math.max(1, ...amounts.map(({ length }) => length)))}
         selectable
       >
         {first ? `${atMost ? `${t.atMost} ` : ''}${amounts.join('\u00a0– ')}` : '— ₴'}
       </Text>
-      <Text color="muted">
+      <Text color="muted" maxScale={first && 1.8}>
         {first
           ? `${sums.map(({ multiple }) => number(multiple)).join('–')} × ${number(first.minimum)}\u00a0₴`
           : t.prompt}

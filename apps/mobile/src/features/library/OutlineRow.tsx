@@ -2,13 +2,15 @@ import { displayNumber } from '@traffic-law/core/ids';
 import type { ProvisionHead } from '@traffic-law/pack/law';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n';
-import { GUTTER, Icon, layout, Row, space, Text, Touchable, useColors } from '../../ui';
+import { GUTTER, Icon, layout, Row, space, Text, Touchable, useColors, useLargeText } from '../../ui';
 import type { SectionLine } from './outline';
 import { strings } from './strings';
 
 export function SectionRow({ line, onPress }: { line: SectionLine; onPress: () => void }) {
   const colors = useColors();
+  const largeText = useLargeText();
   const { section, depth, open, span } = line;
+  const capitals = section.title === section.title.toUpperCase();
   const kicker = [section.label, span.map(displayNumber).join('–')].filter(Boolean).join(' · ');
   return (
     <Touchable
@@ -16,17 +18,18 @@ export function SectionRow({ line, onPress }: { line: SectionLine; onPress: () =
       onPress={onPress}
       style={[
         styles.section,
+        !largeText && styles.beside,
         { borderColor: depth === 0 ? colors.ink : colors.rule, paddingLeft: Math.min(depth, 3) * space.m },
       ]}
     >
-      <View style={layout.fill}>
+      <View style={largeText ? styles.across : layout.fill}>
         {kicker ? (
           <Text variant="kicker" color="muted">
             {kicker}
           </Text>
         ) : null}
         {section.title ? (
-          <Text variant="heading" scale={section.title === section.title.toUpperCase() ? 0.86 : 1}>
+          <Text variant="heading" maxScale={capitals ? 1.7 : undefined} scale={capitals ? 0.86 : 1}>
             {section.title}
           </Text>
         ) : null}
@@ -67,12 +70,12 @@ export function ProvisionRow({
 
 const styles = StyleSheet.create({
   section: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.m,
+    alignItems: 'flex-end',
     marginHorizontal: GUTTER,
     paddingVertical: space.m,
     borderBottomWidth: 1,
   },
+  beside: { flexDirection: 'row', alignItems: 'center', gap: space.m },
+  across: { alignSelf: 'stretch' },
   number: { minWidth: 44, flexShrink: 0, alignSelf: 'flex-start' },
 });

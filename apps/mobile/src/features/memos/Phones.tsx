@@ -23,7 +23,9 @@ export function Phones({ phones }: Pick<Memo, 'phones'>) {
               {number}
             </Text>
           </Inline>
-          <Text variant="caption">{label}</Text>
+          <Text variant="caption" maxScale={2.5}>
+            {label}
+          </Text>
         </Touchable>
       ))}
     </Inline>

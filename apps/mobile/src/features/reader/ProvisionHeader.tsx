@@ -32,7 +32,7 @@ export function ProvisionHeader({ provision, act, path = [] }: ProvisionHeaderPr
         onPress={() => go('Act', { id: act.id })}
         style={{ justifyContent: 'center', paddingVertical: space.s }}
       >
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxScale={1.5}>
           {[act.shortName, ...places].join(' › ')}
         </Text>
       </Touchable>

@@ -40,7 +40,7 @@ export function JoinScreen() {
         <Text>{t.joinTip}</Text>
         <Field
           label={t.code}
-          placeholder="XXXX-XXXX-XXXX-…"
+          placeholder="XXXX-XXXX-…"
           autoCapitalize="characters"
           autoComplete="off"
           autoCorrect={false}

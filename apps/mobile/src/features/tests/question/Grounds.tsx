@@ -56,5 +56,5 @@ export function Grounds({ question, reportable }: { question: Question; reportab
 
 const styles = StyleSheet.create({
   link: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-  label: { textDecorationLine: 'underline' },
+  label: { minWidth: 0, textDecorationLine: 'underline' },
 });
