@@ -1,3 +1,5 @@
+import { keepListOrder } from './listOrder.web';
+
 /** react-native-web draws these as plain elements, gives them no Space, and gives links no Enter either. */
 const LINK = '[role=link]:not(a)';
 const OPTION = '[role=radio], [role=tab]';
@@ -40,4 +42,5 @@ export function listenForControlKeys(): void {
   // A pressable stops Enter from bubbling.
   document.addEventListener('keydown', down, true);
   document.addEventListener('keyup', up, true);
+  keepListOrder();
 }

@@ -63,6 +63,7 @@ export function ProvisionRow({
         ) : null
       }
       selected={selected}
+      aria-current={selected}
       onPress={onPress}
     />
   );

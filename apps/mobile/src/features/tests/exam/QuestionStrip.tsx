@@ -37,6 +37,7 @@ export function QuestionStrip({ answers, at, onOpen }: QuestionStripProps) {
             key={index}
             aria-label={t.cell(index + 1, chosen !== null)}
             aria-current={index === at}
+            accessibilityState={{ selected: index === at }}
             onPress={() => onOpen(index)}
             style={[styles.cell, { borderColor: index === at ? colors.accent : 'transparent' }]}
           >
