@@ -21,7 +21,7 @@ export function Section({ title, aside, children }: SectionProps) {
             {title}
           </Text>
           {typeof aside === 'string' ? (
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxScale={2.2}>
               {aside}
             </Text>
           ) : (
