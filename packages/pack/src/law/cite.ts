@@ -13,11 +13,29 @@ export const labelOf = ({ kind, number }: Numbered): string =>
 /** «Стаття 122². Невиконання водіями вимог про зупинку». */
 export const headingOf = (head: Numbered): string => [labelOf(head), head.title].filter(Boolean).join('. ');
 
+const GENITIVES = Object.entries({
+  Закон: 'Закону',
+  Конституція: 'Конституції',
+  Статут: 'Статуту',
+  'Дисциплінарний статут': 'Дисциплінарного статуту',
+  'Стройовий статут': 'Стройового статуту',
+  Інструкція: 'Інструкції',
+  Порядок: 'Порядку',
+  Наказ: 'Наказу',
+  Правила: 'Правил',
+});
+
+/** An act's short name as it stands after an article: «ст. 35 Закону про Нацполіцію». Abbreviations do not decline. */
+function genitiveOf(name: string): string {
+  const [opening = '', declined = ''] = GENITIVES.find(([words]) => `${name} `.startsWith(`${words} `)) ?? [];
+  return declined + name.slice(opening.length);
+}
+
 /** «ч. 2 ст. 122 КУпАП». */
 export function cite(head: Numbered, act: Pick<Act, 'shortName'>, part?: string | null): string {
   if (head.kind === 'text') return `${head.title}, ${act.shortName}`;
   const partLabel = part ? `ч. ${displayNumber(part)} ` : '';
-  return `${partLabel}${SHORT[head.kind]} ${displayNumber(head.number)} ${act.shortName}`;
+  return `${partLabel}${SHORT[head.kind]} ${displayNumber(head.number)} ${genitiveOf(act.shortName)}`;
 }
 
 /** What the parser's ids for texts with no number stand for. `$1` is the number in the id. */

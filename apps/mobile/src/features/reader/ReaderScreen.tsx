@@ -11,6 +11,7 @@ import { useCitation, useProvision } from '../../law';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import {
   IconButton,
+  Later,
   layout,
   Loaded,
   Screen,
@@ -54,14 +55,14 @@ export function ReaderScreen({ params }: ScreenProps<'Reader'>) {
       actions={
         provision &&
         act && (
-          <>
+          <Later>
             <IconButton icon="text-outline" label={t.textSize} onPress={() => setSizing(true)} />
             <IconButton
               icon="share-outline"
               label={share}
               onPress={() => void shareText(plainTextOf(provision, act))}
             />
-          </>
+          </Later>
         )
       }
     >

@@ -7,7 +7,9 @@ import { common } from '../../i18n/common';
 import {
   Icon,
   IconButton,
+  Later,
   layout,
+  TARGET,
   SearchField,
   space,
   Text,
@@ -66,11 +68,13 @@ export function Toolbar({ around, onTurn, onFind, onBookmark, onNote }: ToolbarP
   const t = useStrings(strings);
   return (
     <Bar>
-      <Turn side="previous" to={around?.previous} onTurn={onTurn} />
-      <IconButton icon="search-outline" label={t.find} onPress={onFind} />
-      <IconButton icon="bookmark-outline" label={t.addBookmark} onPress={onBookmark} />
-      <IconButton icon="create-outline" label={t.addNote} onPress={onNote} />
-      <Turn side="next" to={around?.next} onTurn={onTurn} />
+      <Later>
+        <Turn side="previous" to={around?.previous} onTurn={onTurn} />
+        <IconButton icon="search-outline" label={t.find} onPress={onFind} />
+        <IconButton icon="bookmark-outline" label={t.addBookmark} onPress={onBookmark} />
+        <IconButton icon="create-outline" label={t.addNote} onPress={onNote} />
+        <Turn side="next" to={around?.next} onTurn={onTurn} />
+      </Later>
     </Bar>
   );
 }
@@ -116,7 +120,13 @@ export function PickingBar({ onClose }: { onClose: () => void }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingHorizontal: space.xs },
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    minHeight: TARGET,
+    paddingHorizontal: space.xs,
+  },
   turn: { flex: 1, alignItems: 'center', gap: 2, paddingHorizontal: space.xs },
   findField: { width: '100%', paddingHorizontal: space.m, paddingTop: space.s },
   words: { flex: 1, paddingLeft: space.m },
