@@ -26,6 +26,5 @@ export {
   useLook,
   type ColorName,
 } from './theme';
-export { themedStyles } from './themed';
 export { toast } from './toast';
 export { Touchable } from './Touchable';
