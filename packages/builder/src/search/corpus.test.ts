@@ -3,6 +3,7 @@ import { cite, getContents, listActs } from '@traffic-law/pack/law';
 import { bestProvisions, openSearch } from '@traffic-law/pack/search';
 import fc from 'fast-check';
 import { describeWith } from '../../../../testing/describeWith.ts';
+import { generateCitations, seededChoice } from '../../../../testing/generatedQueries.ts';
 import { readQuerySets, scoreByKind } from '../../../../testing/searchQueries.ts';
 import { buildPack } from '../build/index.ts';
 import { openPack } from '../sqlite/index.ts';
@@ -77,6 +78,8 @@ describeWith(['corpus'], 'on the corpus', ({ corpus }) => {
     ['210 1 купап', 'kupap:210-1', null],
     ['cn 130 x 1', 'kupap:130', '1'],
     ['ст 35 зу про нп', '580-19:35', null],
+    ['ст. 35 ЗУ «Про Національну поліцію»', '580-19:35', null],
+    ['ст 3 кримінальний кодекс', 'kk:3', null],
     ['130 ч1', 'kupap:130', '1'],
     ['не пристебнувся', 'kupap:121', '5'],
   ])('«%s» names a part only if it means one', async (query, id, part) =>
@@ -93,6 +96,15 @@ describeWith(['corpus'], 'on the corpus', ({ corpus }) => {
         const query = cite(head, act);
         if ((await firstHit(query))?.id !== head.id) missed.push(query);
       }
+    }
+    expect(missed).toEqual([]);
+  });
+
+  test('each kind of provision of each act is found first, however its citation is spelled', async () => {
+    const missed = [];
+    for (const { query, id, part } of await generateCitations(pack, 12, seededChoice(1))) {
+      const hit = await firstHit(query);
+      if (hit?.id !== id || (part && hit.part !== part)) missed.push(query);
     }
     expect(missed).toEqual([]);
   });

@@ -14,6 +14,9 @@ interface Rule {
 export interface Dictionary {
   lemmasOf(form: string): string[];
   formsOf(lemma: string): string[];
+  /** The flags of each lemma that is not a name. */
+  common: ReadonlyMap<string, string>;
+  byEnding: ReadonlyMap<string, Rule[]>;
   /** Its origin and licence, which travel with whatever is made from it. */
   notice: string;
 }
@@ -69,6 +72,8 @@ export function loadDictionary(): Dictionary {
 
   const { version } = JSON.parse(read('package.json')) as { version: string };
   return {
+    common,
+    byEnding: byAdded,
     lemmasOf(form) {
       const lemmas = lemmasIn(common, form);
       return lemmas.length ? lemmas : lemmasIn(names, form);
@@ -81,6 +86,6 @@ export function loadDictionary(): Dictionary {
           .map(({ strip, add }) => lemma.slice(0, lemma.length - strip.length) + add),
       ),
     ],
-    notice: `The table search_words is derived from dictionary-uk ${version}, the Hunspell dictionary of brown-uk/dict_uk, under this licence.\n\n${read('license')}`,
+    notice: `The tables search_words, search_lemmas and search_endings are derived from dictionary-uk ${version}, the Hunspell dictionary of brown-uk/dict_uk, under this licence.\n\n${read('license')}`,
   };
 }

@@ -4,7 +4,12 @@ import type { LawAct } from '../law/index.ts';
 const LONGEST_CITED_TITLE = 130;
 
 /** All that an act is cited by: «Про Національну поліцію» is also «про НП» and `580-19`. */
-export function namesOf({ nreg, title, shortName, aliases }: LawAct): string[] {
+export function namesOf({
+  nreg,
+  title,
+  shortName,
+  aliases,
+}: Pick<LawAct, 'nreg' | 'title' | 'shortName' | 'aliases'>): string[] {
   const [, first, second] = /^Про (.)\S+ (.)\S+$/.exec(title) ?? [];
   return [
     shortName,

@@ -1,11 +1,12 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { openSearch } from '@traffic-law/pack/search';
+import { isRealWord, openSearch } from '@traffic-law/pack/search';
 import Database from 'better-sqlite3';
 import { Citations, createContext, Report } from '../context/index.ts';
 import { writeLaw } from '../law/index.ts';
 import { asSql } from '../sqlite/index.ts';
 import { folderOf } from '../testing/index.ts';
+import { loadDictionary } from './dictionary.ts';
 import { searchStep } from './index.ts';
 
 const contentDir = folderOf({});
@@ -135,6 +136,33 @@ test('a known word is never corrected, and a correction is told', async () => {
   expect(await find('dsldsledfxs')).toMatchObject({ ids: ['zoo:3'], corrected: 'відвідувачі' });
   expect(await find('відвідув')).toMatchObject({ ids: ['zoo:3'], corrected: null });
   expect((await find('вхідплатний')).corrected).toBe('вхід платний');
+});
+
+test('a real word that no text has is corrected only when nothing else finds anything', async () => {
+  expect(await find('вхід плавний')).toMatchObject({ ids: ['zoo:3'], corrected: null });
+  expect(await find('вхід плавними')).toMatchObject({ ids: ['zoo:3'], corrected: null });
+  expect(await find('вхід плаиний')).toMatchObject({ ids: ['zoo:3'], corrected: 'вхід платний' });
+  expect(await find('плавний')).toMatchObject({ ids: ['zoo:3'], corrected: 'платний' });
+});
+
+test('the pack knows the forms of the dictionary’s words, and no others', async () => {
+  const dictionary = loadDictionary();
+  const lemmas = [...dictionary.common.keys()].filter(
+    (lemma, at) => at % 997 === 0 && /^[а-яєії]+$/.test(lemma),
+  );
+  expect(lemmas.length).toBeGreaterThan(100);
+  for (const lemma of lemmas) {
+    const form = dictionary.formsOf(lemma).at(-1);
+    expect([form, await isRealWord(asSql(db), form)]).toEqual([form, true]);
+    expect(await isRealWord(asSql(db), `${form}ьщ`)).toBe(false);
+  }
+});
+
+test('a last word is finished by what follows the one before it, even if it looks like a filler', async () => {
+  expect((await find('дав цу')).hits[0]).toMatchObject({ id: 'zoo:1', part: '2' });
+  const own = await openSearch(asSql(await build('zoo:4: {weight: 1, phrases: [жираф захворів]}')));
+  const answer = await own.find('жираф за');
+  expect((await answer.describe(answer.provisions))[0].id).toBe('zoo:4');
 });
 
 test('an unknown word does not spoil a query, and history is not searched', async () => {

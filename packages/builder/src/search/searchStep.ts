@@ -27,7 +27,7 @@ export const searchStep: BuildStep = async (context) => {
   relateTerms(terms.all);
   invert(texts, terms.all);
   weighTerms(terms.all, documents);
-  writeIndex(context, documents, terms, dictionary.notice);
+  writeIndex(context, documents, terms, dictionary);
 
   context.report.count('search terms', terms.all.length);
   context.report.count('search phrases', phrases.flatMap((entry) => entry.phrases).length);

@@ -9,10 +9,12 @@ import {
 } from '@traffic-law/pack/search';
 import type Database from 'better-sqlite3';
 import type { BuildContext } from '../context/index.ts';
+import type { Dictionary } from './dictionary.ts';
 import type { SearchDocument } from './documents.ts';
 import { windowSizeOf } from './invert.ts';
 import { namesOf } from './namesOf.ts';
 import type { Meanings, Terms } from './terms.ts';
+import { writeDictionary } from './writeDictionary.ts';
 
 const rounded = (value: number) => Math.round(value * 100) / 100;
 
@@ -80,13 +82,13 @@ export function writeIndex(
   context: BuildContext,
   documents: readonly SearchDocument[],
   terms: Terms,
-  notice: string,
+  dictionary: Dictionary,
 ): void {
   const { db } = context;
   db.exec(SEARCH_SCHEMA);
   db.transaction(() => {
     writeDocuments(context, documents);
     writeTerms(db, terms);
-    db.prepare('INSERT INTO search_notices VALUES (?, ?)').run('dictionary-uk', notice);
+    writeDictionary(db, dictionary);
   })();
 }

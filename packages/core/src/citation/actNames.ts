@@ -24,6 +24,8 @@ export interface ActNames {
 export interface ActMatch {
   /** Likeliest first. */
   actIds: string[];
+  /** Those of them that have a name which was typed whole. The others' names only contain the words. */
+  inFull?: string[];
   /** The words that name it. */
   words: string[];
   /** False where the words may as well be a subject: «поліція», «мобілізація». */
@@ -75,7 +77,7 @@ export function matchActs({ names }: ActNames, tokens: readonly string[], loosel
     const used = [...exact, ...near].map(({ word }) => word);
     const share = Math.min(1, new Set(used).size / words.length);
     if (!used.length || (share < 1 && !(loosely && used.length === typed.length))) return [];
-    return [{ actId, used, proper, score: exact.length + 0.6 * near.length + 0.5 * share }];
+    return [{ actId, used, proper, share, score: exact.length + 0.6 * near.length + 0.5 * share }];
   });
   matches.sort((a, b) => b.score - a.score);
   const [best] = matches;
@@ -83,6 +85,7 @@ export function matchActs({ names }: ActNames, tokens: readonly string[], loosel
   const rivals = matches.filter(({ score }) => score > best.score - 0.3);
   return {
     actIds: [...new Set(rivals.map(({ actId }) => actId))],
+    inFull: rivals.filter(({ share }) => share === 1).map(({ actId }) => actId),
     words: best.used,
     explicit: best.proper || tokens.some(isKindOfAct) || (loosely && tokens.includes('про')),
   };

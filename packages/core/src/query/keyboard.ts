@@ -1,8 +1,8 @@
 const tableOf = (from: string[], to: string[]) => new Map(from.map((key, at) => [key, to[at] ?? '']));
 
 const SAME_KEY = tableOf(
-  [...'qwertyuiop[]asdfghjkl;\'zxcvbnm,./{}:"<>?'],
-  [...'йцукенгшщзхїфівапролджєячсмитьбю.хїжєбю,'],
+  [...'qwertyuiop[]asdfghjkl;\'zxcvbnm,./{}:"<>?@#'],
+  [...'йцукенгшщзхїфівапролджєячсмитьбю.хїжєбю,"№'],
 );
 const SAME_LOOK = tableOf([...'aceiopxykmthb'], [...'асеіорхукмтнв']);
 const SAME_SOUND = tableOf(
@@ -14,11 +14,15 @@ const SOUNDS = new RegExp([...SAME_SOUND.keys()].join('|'), 'g');
 /** An act's number, 580-VIII, and a section's, II, are Latin by right. */
 const ROMAN = /^(?:№?\d+-[ivxlIVXL]+|[IVX]{2,}|[IV]|[IVX]+\.[\d-]+|[iv]+\.[\d-]+)\W*$/;
 
+/** In small letters, only «розділ» before it, typed on the same layout, tells a numeral from ш, м and ч. */
+const AFTER_SECTION = /(?:^|[^a-z])(?:h|h[jf]pl[a-z]*)[./]? +$/i;
+const isSection = (chunk: string, before: string) => /^[ivx]+\W*$/.test(chunk) && AFTER_SECTION.test(before);
+
 const isLatin = (chunk: string) => /[a-z]/i.test(chunk) && !/[а-яєіїґ]/i.test(chunk) && !ROMAN.test(chunk);
 
-/** A dot or a comma before a number is punctuation, and not the ю or б on its key. */
+/** A dot or a comma before a number is punctuation, and not the ю or б on its key. 1452/735 and iv.3 stay as they are. */
 const byKey = (chunk: string) =>
-  chunk.replace(/[.,]\d|^(?:cn|x|g)\.$|./g, (keys) =>
+  chunk.replace(/[.,]\d|\d{3}\/\d{3}|(?<![a-z])[iv][ivx]*\.\d|^(?:cn|x|g)\.$|./g, (keys) =>
     /\d/.test(keys)
       ? keys
       : [...keys].map((key, at) => (at && key === '.' ? key : (SAME_KEY.get(key) ?? key))).join(''),
@@ -30,6 +34,8 @@ const bySound = (chunk: string) => chunk.replace(SOUNDS, (letters) => SAME_SOUND
 export function latinReadings(query: string): string[] {
   if (!query.split(/\s+/).some(isLatin)) return [];
   return [byKey, byLook, bySound].map((read) =>
-    query.replace(/\S+/g, (chunk) => (isLatin(chunk) ? read(chunk.toLowerCase()) : chunk)),
+    query.replace(/\S+/g, (chunk, at: number) =>
+      isLatin(chunk) && !isSection(chunk, query.slice(0, at)) ? read(chunk.toLowerCase()) : chunk,
+    ),
   );
 }

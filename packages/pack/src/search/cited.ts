@@ -38,6 +38,8 @@ export async function findCited(db: Sql, catalogue: Catalogue, citation: Citatio
       // The number as typed comes first. Between guesses, as for «130 1», what is more sought decides.
       (rank ? 2 - rank * 0.15 : 4) +
       (actRank < 0 ? 0 : 4 - Math.min(actRank, 3) * 0.2) +
+      // «Кримінальний кодекс» is not the procedural one, even where its article is repealed.
+      (act?.inFull?.includes(shelf.actId) ? 2.5 : 0) +
       (shelf.kind === kind ? 1 : isPicture ? -0.15 : 0) +
       (catalogue.has(doc, NOT_IN_FORCE) ? 0 : 1 + catalogue.prior(doc));
     return [{ doc, part: readings[rank]?.part ?? null, likelihood }];

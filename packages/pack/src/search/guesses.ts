@@ -7,13 +7,8 @@ import {
   withoutVerbPrefix,
   withUkrainianVowels,
 } from '@traffic-law/core/query';
-import type { Lexicon, Term } from './lexicon.ts';
-
-/** A term that a typed word may be, and how likely, from 0 to 1. */
-export interface Sense {
-  term: Term;
-  quality: number;
-}
+import { completions } from './completions.ts';
+import { sensesOf, type Lexicon, type Sense, type Term } from './lexicon.ts';
 
 export interface Guess {
   senses: Sense[];
@@ -21,20 +16,9 @@ export interface Guess {
   correction?: string;
 }
 
-const SHORTEST_BEGINNING = 2;
 const SHORTEST_CORRECTED = 4;
 const LONGEST_WORD = 30;
 const MOST_SLIPS = 4;
-
-const sensesOf = (terms: readonly Term[], quality: number): Sense[] =>
-  terms.map((term) => ({ term, quality }));
-
-/** What the last word may become. Beside a word that is whole already, it counts for little. */
-export async function completions(lexicon: Lexicon, word: string, isWhole: boolean): Promise<Sense[]> {
-  if (word.length < SHORTEST_BEGINNING + Number(isWhole) || isNumber(word)) return [];
-  const terms = await lexicon.byBeginning(word);
-  return isWhole ? sensesOf(terms.slice(0, 4), 0.6) : sensesOf(terms, 1);
-}
 
 const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
 const lettersOf = (word: string) => [...word].sort().join('');
@@ -59,15 +43,23 @@ async function slipsOf(lexicon: Lexicon, word: string): Promise<Term[]> {
   return terms.filter(({ id }, at) => terms.findIndex((term) => term.id === id) === at).slice(0, MOST_SLIPS);
 }
 
-/** For a word that the pack lacks: its completions, its kin, one slip, a word that sounds alike, the verb without its prefix. */
-export async function guess(lexicon: Lexicon, word: string, unfinished: boolean): Promise<Guess> {
+/**
+ * For a word that the pack lacks: its completions, its kin, one slip, a word that sounds alike, the verb without its
+ * prefix. A word that is `right` as typed has no slip in it.
+ */
+export async function guess(
+  lexicon: Lexicon,
+  word: string,
+  unfinished: boolean,
+  right: boolean,
+): Promise<Guess> {
   if (isNumber(word) || word.length > LONGEST_WORD) return { senses: [] };
   const stem = stemOf(word);
   const bare = withoutVerbPrefix(stem);
   const long = word.length >= SHORTEST_CORRECTED;
   const [completed, slips, alike] = await Promise.all([
-    unfinished ? completions(lexicon, word, false) : [],
-    long ? slipsOf(lexicon, word) : [],
+    unfinished ? completions(lexicon, word) : [],
+    long && !right ? slipsOf(lexicon, word) : [],
     long ? lexicon.bySounds([stem, ...(bare ? [bare] : [])].map(soundOf)) : [],
   ]);
   const kin = alike.filter((term) => term.stem === stem);

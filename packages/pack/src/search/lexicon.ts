@@ -1,5 +1,6 @@
 import { JSON_LIST, type Sql, type SqlValue } from '../sql/index.ts';
 import { decodePostings, type PostingList } from './postings.ts';
+import { isRealWord } from './realWords.ts';
 import type { Expression, Related } from './schema.ts';
 
 /** A word in all its forms. */
@@ -14,6 +15,15 @@ export interface Term {
   related: Related[];
   expressions: Expression[];
 }
+
+/** A term that a typed word may be, and how likely, from 0 to 1. */
+export interface Sense {
+  term: Term;
+  quality: number;
+}
+
+export const sensesOf = (terms: readonly Term[], quality: number): Sense[] =>
+  terms.map((term) => ({ term, quality }));
 
 export interface TermPostings extends PostingList {
   /** The term's spellings in the texts, to mark them by. */
@@ -39,6 +49,10 @@ export class Lexicon {
        CROSS JOIN search_words ON word = typed.value CROSS JOIN search_terms ON search_terms.id = term`,
       [JSON.stringify(words)],
     );
+  }
+
+  isReal(word: string): Promise<boolean> {
+    return isRealWord(this.db, word);
   }
 
   bySounds(sounds: readonly string[]): Promise<Term[]> {

@@ -18,6 +18,9 @@ CREATE TABLE search_postings (term INTEGER PRIMARY KEY, forms TEXT NOT NULL, pos
 CREATE TABLE search_followers (
   term INTEGER NOT NULL, beginning TEXT NOT NULL, follower INTEGER NOT NULL, PRIMARY KEY (term, beginning, follower)
 ) WITHOUT ROWID;
+-- The dictionary, to tell a real word that no text has from a slip.
+CREATE TABLE search_lemmas (first TEXT NOT NULL UNIQUE, lemmas TEXT NOT NULL);
+CREATE TABLE search_endings (ending TEXT NOT NULL UNIQUE, rules TEXT NOT NULL);
 CREATE TABLE search_notices (subject TEXT NOT NULL, notice TEXT NOT NULL);`;
 
 export const SEARCH_COLLECTIONS = [...ACT_COLLECTIONS, 'signs', 'fines', 'fabulas'] as const;
@@ -47,7 +50,7 @@ export const DEFINES = 4;
 export const MOST_WINDOWS = 28;
 
 /** The length of `search_followers.beginning`. A longer beginning has few completions anyway. */
-export const FOLLOWER_LETTERS = 3;
+export const FOLLOWER_LETTERS = 6;
 
 /** Another term that may stand for a word, and how well, from 0 to 1. */
 export type Related = [term: number, quality: number];

@@ -38,6 +38,16 @@ const MOST_MATCHES = 200;
 
 const isSlight = ({ word }: TypedWord) => isFiller(word) || word.length < 3;
 
+/** Quotation marks ask for a phrase, except around an act's title in a citation: ст. 35 ЗУ «Про Національну поліцію». */
+function readQuotesAndCitation(query: string, { actNames }: Catalogue) {
+  const phrases = quotedPhrases(query);
+  const citation = readCitation(query, actNames);
+  const namesAct = (phrase: string[]) => !phrase.some((word) => citation.rest.includes(word));
+  return !phrases.length || (citation.firm && citation.act && phrases.every(namesAct))
+    ? { phrases: [], citation }
+    : { phrases, citation: readCitation('', actNames) };
+}
+
 class PackSearch implements Search {
   private readonly lexicon: Lexicon;
   private readonly shortlist: Shortlist;
@@ -55,8 +65,7 @@ class PackSearch implements Search {
     const tooLong = typed.length > MAX_QUERY_LENGTH;
     const tidy = tooLong ? '' : tidyQuery(typed);
     const query = await inRightAlphabet(lexicon, tidy);
-    const phrases = quotedPhrases(query);
-    const citation = readCitation(phrases.length ? '' : query, catalogue.actNames);
+    const { phrases, citation } = readQuotesAndCitation(query, catalogue);
     const cited = await findCited(db, catalogue, citation);
 
     // A number that no provision has is searched for as a word, unless it was plainly meant as a citation.

@@ -22,14 +22,17 @@ export interface Slot {
 type Choices = Map<number, { quality: number; breadth: number }>;
 
 const MOST_ALTERNATIVES = 20;
+/** A last «за» or «про» may be a filler or a word's beginning, so it counts, but not in full. */
+const BEGUN_FILLER = 0.5;
 
 function offer(choices: Choices | undefined, term: number, quality: number, breadth = 1): void {
   if (quality > (choices?.get(term)?.quality ?? 0)) choices?.set(term, { quality, breadth });
 }
 
-function weightOf({ word, senses }: TypedWord): number {
+function weightOf({ word, senses, begun }: TypedWord): number {
   const [first] = senses;
-  return first ? first.term.weight * first.quality * vaguenessOf(word) : 0;
+  const vagueness = begun ? Math.max(vaguenessOf(word), BEGUN_FILLER) : vaguenessOf(word);
+  return first ? first.term.weight * first.quality * vagueness : 0;
 }
 
 /** For each word: its senses, their kin and synonyms, and the meaning of each expression that it is a part of. */

@@ -1,3 +1,4 @@
+import { roleOf } from '@traffic-law/core/citation';
 import {
   isFiller,
   isNumber,
@@ -6,12 +7,16 @@ import {
   vaguenessOf,
   wordsIn,
 } from '@traffic-law/core/query';
-import { completions, guess, type Guess, type Sense } from './guesses.ts';
+import { beyondWhole, followers, followersFirst } from './completions.ts';
+import { guess, type Guess } from './guesses.ts';
 import type { Lexicon, Term } from './lexicon.ts';
-import { FOLLOWER_LETTERS } from './schema.ts';
 
 export interface TypedWord extends Guess {
   word: string;
+  /** The pack lacks it, but the dictionary has it. */
+  right?: boolean;
+  /** It is read as the beginning of other words, and not as a word. */
+  begun?: boolean;
 }
 
 /** Later words of a longer query are left out, and later unknown ones are not guessed at. */
@@ -26,8 +31,9 @@ export async function inRightAlphabet(lexicon: Lexicon, query: string): Promise<
   if (!readings.length) return query;
   const options = [query, ...readings].map((text) => ({ text, words: wordsIn(text) }));
   const known = byWord(await lexicon.byWords(options.flatMap(({ words }) => words)));
+  const makesSense = (word: string) => (known.has(word) && !isNumber(word)) || roleOf(word) !== undefined;
   const scores = options.map(({ words }) =>
-    words.reduce((sum, word) => sum + (known.has(word) && !isNumber(word) ? word.length ** 2 : 0), 0),
+    words.reduce((sum, word) => sum + (makesSense(word) ? word.length ** 2 : 0), 0),
   );
   const best = Math.max(...scores);
   // Other things being equal, as with an unfinished word, the layout is the likeliest cause.
@@ -53,20 +59,20 @@ async function splitInTwo(lexicon: Lexicon, word: string): Promise<TypedWord[]> 
   }));
 }
 
-/** What a word of a few letters becomes after the words before it: «круговий р». */
-async function finishAfter(
-  lexicon: Lexicon,
-  before: string[],
-  word: string,
-  known: Map<string, Term>,
-): Promise<Sense[]> {
-  const previous = known.get(before.filter((one) => !isFiller(one)).at(-1) ?? '');
-  if (!previous || isNumber(word)) return [];
-  const quality = word.length > 2 && known.has(word) ? 0.7 : 1;
-  return (await lexicon.following(previous, word)).map((term) => ({ term, quality }));
+/** The word gives the query something to look for. */
+const counts = ({ word, senses }: TypedWord) =>
+  vaguenessOf(word) === 1 && senses.some(({ term }) => term.weight);
+
+async function guessAt(lexicon: Lexicon, word: string, last: boolean, right: boolean): Promise<TypedWord[]> {
+  const guessed = await guess(lexicon, word, last, right);
+  const pieces = guessed.senses.length || right ? [] : await splitInTwo(lexicon, word);
+  return pieces.length ? pieces : [{ word, right, ...guessed }];
 }
 
-/** Finds what each word may be. A word that the pack knows is never corrected. */
+/**
+ * Finds what each word may be. A word that the pack knows is never corrected, and one that only the dictionary knows
+ * only when the query would otherwise find nothing.
+ */
 export async function readWords(
   lexicon: Lexicon,
   typed: readonly string[],
@@ -87,26 +93,24 @@ export async function readWords(
   const read = async (word: string, at: number): Promise<TypedWord[]> => {
     const last = unfinished && at === words.length - 1;
     const term = [word, ...russianLetterReadings(word)].map((spelling) => known.get(spelling)).find(Boolean);
-    const next =
-      last && word.length <= FOLLOWER_LETTERS
-        ? await finishAfter(lexicon, words.slice(0, at), word, known)
-        : [];
-    if (next.length)
-      return [{ word, senses: term?.weight && word.length > 2 ? [{ term, quality: 1 }, ...next] : next }];
+    const previous = words
+      .slice(0, at)
+      .filter((one) => !isFiller(one))
+      .at(-1);
+    const next = last ? await followers(lexicon, known.get(previous ?? ''), word) : [];
+    if (next.length && !(term?.weight && word.length > 2)) {
+      return [{ word, begun: true, senses: await followersFirst(lexicon, word, next) }];
+    }
     if (term) {
-      const more = last ? await completions(lexicon, term.word, true) : [];
-      return [
-        {
-          word,
-          senses: [{ term, quality: 1 }, ...more],
-          ...(term.word !== word && { correction: term.word }),
-        },
-      ];
+      const more = last ? await beyondWhole(lexicon, term.word, next) : [];
+      const correction = term.word === word ? undefined : term.word;
+      return [{ word, senses: [{ term, quality: 1 }, ...more], correction }];
     }
     if (vaguenessOf(word) < 1 || guessesLeft-- <= 0) return [{ word, senses: [] }];
-    const guessed = await guess(lexicon, word, last);
-    const pieces = guessed.senses.length ? [] : await splitInTwo(lexicon, word);
-    return pieces.length ? pieces : [{ word, ...guessed }];
+    return guessAt(lexicon, word, last, !isNumber(word) && (await lexicon.isReal(word)));
   };
-  return (await Promise.all(words.map(read))).flat();
+  const asTyped = (await Promise.all(words.map(read))).flat();
+  if (asTyped.some(counts)) return asTyped;
+  const corrected = asTyped.map(async (one) => (one.right ? guessAt(lexicon, one.word, false, false) : one));
+  return (await Promise.all(corrected)).flat();
 }
