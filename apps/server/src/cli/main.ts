@@ -12,6 +12,7 @@ const commands: Record<string, () => Promise<{ register: Register }>> = {
   serve: () => import('./commands/serve.ts'),
   fetch: () => import('./commands/fetch.ts'),
   'import-questions': () => import('./commands/importQuestions.ts'),
+  'read-uploads': () => import('./commands/readUploads.ts'),
 };
 
 // A reader that has seen enough, such as `head`, closes the pipe.

@@ -1,3 +1,5 @@
+import { wholeDigits } from '@traffic-law/core/numbers';
+
 const ALPHABETS = { latin: 'abcdefgh', cyrillic: 'абвгдеєж' };
 export type Alphabet = keyof typeof ALPHABETS;
 
@@ -8,10 +10,10 @@ export interface Label {
   alphabet: Alphabet | null;
 }
 
-/** Reads `2`, `Б`, `b)` or `Варіант 2`. */
+/** Reads `2`, `2E+00`, `Б`, `b)` or `Варіант 2`. */
 export function readLabel(text: string): Label | null {
   const label = /^(?:(?:варіант|відповідь|option) ?)?[№(]? ?(\d\d?|\p{L})(?:[.,]0+|[.)])?$/u.exec(
-    text.toLowerCase(),
+    wholeDigits(text) ?? text.toLowerCase(),
   )?.[1];
   if (!label) return null;
   if (/\d/.test(label)) return { index: Number(label) - 1, alphabet: null };

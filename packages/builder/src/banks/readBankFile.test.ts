@@ -59,6 +59,9 @@ test.each(
       csv([[...UKRAINIAN, 'Варіант А', 'варіант Б', 'Варіант В'], ...withAnswers('б', 'A', 'В)')]),
     'Latin letters': () =>
       csv([[...UKRAINIAN, 'Відповідь 1', 'Відповідь 2', 'Відповідь 3'], ...withAnswers('B', 'a', 'C.')]),
+    'answers in a number format': () => csv([HEADER, ...withAnswers('2E+00', '1,00E+00', '3.0')]),
+    'ids in a number format': () =>
+      csv([HEADER, ...ROWS.map((row, at) => row.with(0, ['1.0', '2,00', '3.00E+00'][at]))]),
     'a topic that is named once': () => csv(CLEAN).replace('2,Весла', '2,'),
     'XLSX with numbers, after a cover sheet': () =>
       workbook(
@@ -68,6 +71,18 @@ test.each(
   }),
 )('%s gives the same bank', async (_, save) => {
   expect(await read(await save())).toEqual(await read(csv(CLEAN)));
+});
+
+test('an id keeps its own dots, and one that lost digits is refused', async () => {
+  const withId = (id: string) => read(csv([HEADER, ROWS[0].with(0, id)]));
+  for (const id of ['1.10', '007', '1E5']) expect((await withId(id)).questions[0].id).toBe(id);
+  expect((await withId('1.20E+01')).questions[0].id).toBe('12');
+  expect((await withId('1.23E+05')).faults.map(describeFault).join()).toMatch(/^row 2: .*rounded/);
+});
+
+test.each([',', '\n'])('a CSV file with too many of %j is refused', async (end) => {
+  const { faults } = await read(csv([HEADER]) + end.repeat(25_000_000));
+  expect(faults.map(describeFault).join()).toContain('more than 5000000 cells');
 });
 
 test('a question and its answer alone are a card, whose id does not depend on its row', async () => {

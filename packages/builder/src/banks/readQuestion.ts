@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { REF_PATTERN } from '@traffic-law/core/ids';
+import { isScientific, wholeDigits } from '@traffic-law/core/numbers';
 import { Unreadable, type Cell } from '../sheets/index.ts';
 import { textOf, tidy } from './cells.ts';
 import { causes } from './faults.ts';
@@ -22,6 +23,13 @@ function readAnswer(answer: string, count: number, mixesAlphabets: boolean): num
   if (!label || label.index < 0 || label.index >= count)
     throw new Unreadable(causes.badAnswer(answer, count));
   return label.index;
+}
+
+/** Progress follows the id, so 1.0 is the 1 of the last edition. */
+function readId(text: string): string {
+  const digits = wholeDigits(text);
+  if (!digits && isScientific(text)) throw new Unreadable(causes.rounded(text));
+  return digits ?? text;
 }
 
 /** Stands in for a missing id, so that progress stays with a question when the rows are reordered. */
@@ -47,7 +55,7 @@ export function readQuestion(row: readonly Cell[], header: Header, mixesAlphabet
     ? [answer]
     : readOptions(header.options.map(({ column }) => textOf(row, column, header)));
   return {
-    id: field('id') || idFromWords({ text, options }),
+    id: readId(field('id')) || idFromWords({ text, options }),
     topic: field('topic').replaceAll('\n', ' '),
     text,
     options,

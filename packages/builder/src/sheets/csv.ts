@@ -25,6 +25,17 @@ const split = (text: string, delimiter: string, to: number, lenient: boolean): s
     skip_records_with_error: lenient,
   });
 
+/** Counting is far quicker than parsing. */
+function hasTooManyCells(text: string, delimiter: string): boolean {
+  let count = 0;
+  for (const end of [delimiter, '\n', '\r']) {
+    for (let at = text.indexOf(end); at >= 0; at = text.indexOf(end, at + 1)) {
+      if (++count > SHEET_LIMITS.cells) return true;
+    }
+  }
+  return false;
+}
+
 /** Stops one row past the limit. Gives no sheet if the file has no header. */
 export function readCsv(bytes: Uint8Array, hasHeader: (table: Table) => boolean): Sheet[] {
   const text = decode(bytes);
@@ -32,6 +43,7 @@ export function readCsv(bytes: Uint8Array, hasHeader: (table: Table) => boolean)
   const start = text.slice(0, SAMPLE_BYTES);
   const delimiter = DELIMITERS.find((each) => hasHeader(split(start, each, SHEET_LIMITS.headerRows, true)));
   if (!delimiter) return [];
+  if (hasTooManyCells(text, delimiter)) throw new Unreadable(sheetCauses.tooManyCells);
 
   let rows: string[][];
   try {

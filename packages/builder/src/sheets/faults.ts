@@ -33,6 +33,15 @@ export const sheetCauses = {
       `the cell ${address} stretches the workbook past ${SHEET_LIMITS.cells} cells: clear it`,
       `Клітинка ${address} розтягує книгу понад ${SHEET_LIMITS.cells} клітинок. Очистьте її.`,
     ),
+  tooManyCells: say(
+    `the file has more than ${SHEET_LIMITS.cells} cells: delete its empty columns and rows`,
+    `У файлі понад ${SHEET_LIMITS.cells} клітинок. Видаліть порожні стовпці й рядки.`,
+  ),
+  rounded: (text: string) =>
+    say(
+      `the spreadsheet rounded a number to ${quote(text)}: format the column as text and save it again`,
+      `Таблиця округлила число до ${quote(text)}. Задайте стовпцю текстовий формат і збережіть знову.`,
+    ),
   notXlsx: say(
     'the file is damaged, locked by a password, or of another format such as XLS or ODS: save it as XLSX or CSV',
     'Файл пошкоджений, захищений паролем або має інший формат, як-от XLS чи ODS. Збережіть його як XLSX або CSV.',

@@ -24,3 +24,4 @@ export const twoDigits = (value: number): string => String(value).padStart(2, '0
 /** `3:05`. */
 export const formatSeconds = (seconds: number): string =>
   `${Math.floor(seconds / 60)}:${twoDigits(seconds % 60)}`;
+export { isScientific, wholeDigits } from './wholeNumbers.ts';

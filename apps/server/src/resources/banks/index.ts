@@ -1,8 +1,8 @@
 import { importBank, listBanks, MOST_BANK_BYTES, previewBank, removeBank } from '@traffic-law/api/banks';
-import { readBankFile } from '@traffic-law/builder/banks';
 import { listPage } from '../../http/listPage.ts';
 import { notFound } from '../../http/refusal.ts';
 import { defineResource } from '../../resource.ts';
+import { readUpload } from '../../uploads/readUpload.ts';
 import { previewOf } from './preview.ts';
 import { deleteBank, storeBank, storedBanks } from './storeBank.ts';
 
@@ -14,12 +14,12 @@ export const banks = defineResource({
     const { routes, store } = services;
     routes.staff(listBanks, (paging) => listPage(store.collection(storedBanks), paging));
 
-    routes.upload(previewBank, async (_, { bytes }) => previewOf(await readBankFile(bytes)), asFile);
+    routes.upload(previewBank, async (_, { bytes }) => previewOf(await readUpload('bank', bytes)), asFile);
 
     routes.upload(
       importBank,
       async (details, { bytes, login, audit }) => {
-        const bank = await storeBank(services, details, await readBankFile(bytes), login);
+        const bank = await storeBank(services, details, await readUpload('bank', bytes), login);
         await audit('bank.import', bank.id, `${bank.title} (${bank.count})`);
         return bank;
       },

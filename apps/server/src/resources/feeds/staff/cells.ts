@@ -1,4 +1,4 @@
-import { parseDecimal } from '@traffic-law/core/numbers';
+import { parseDecimal, wholeDigits } from '@traffic-law/core/numbers';
 import { fold } from '@traffic-law/core/text';
 import type { Column } from '../feed.ts';
 
@@ -14,7 +14,7 @@ export const numberCell = (wants: string): Cell => ({
 /** `1,000` and `1.000` are refused: they may be one or a thousand. */
 export const wholeCell = (wants: string): Cell => ({
   read(cell) {
-    const digits = /^(\d+)(?:[.,]00?)?(?:км\/год|km\/h)?$/i.exec(cell.replace(/\s/g, ''))?.[1];
+    const digits = wholeDigits(cell.replace(/\s|(?:км\/год|km\/h)$/gi, ''));
     return digits ? Number(digits) : undefined;
   },
   wants,

@@ -1,10 +1,10 @@
 import type { FeedValues } from '@traffic-law/api/feeds';
 import { Refusal } from '../../../http/refusal.ts';
 import type { DocumentStore } from '../../../store/index.ts';
+import { readUpload } from '../../../uploads/readUpload.ts';
 import type { Feed } from '../feed.ts';
 import { changeRows } from './correctedRows.ts';
 import { badRows, correctRow, identified } from './correctRow.ts';
-import { readRows } from './readRows.ts';
 
 const FAULTS_SHOWN = 20;
 
@@ -24,15 +24,17 @@ export async function importRows<Entry extends FeedValues>(
   bytes: Buffer,
   by: string,
 ) {
-  const { fileRows, ignoredColumns } = await readRows(feed, bytes);
+  const { fileRows, ignoredColumns } = await readUpload(feed.name, bytes);
   return changeRows(store, feed, (rows) => {
     const counts = { added: 0, changed: 0, same: 0 };
     const known = Array.from(rows.values(), ({ entry }) => entry);
     const lineOf = new Map<string, number>();
     const faults: string[] = [];
-    for (const { line, values } of fileRows) {
+    for (const row of fileRows) {
+      const { line } = row;
       try {
-        const change = identified(feed, known, withWholeCount(feed, values()));
+        if ('fault' in row) throw badRows(row.fault);
+        const change = identified(feed, known, withWholeCount(feed, row.values));
         if (lineOf.has(change.id)) throw badRows(`Описує те саме, що й рядок ${lineOf.get(change.id)}`);
         lineOf.set(change.id, line);
         counts[correctRow(feed, rows, change, by).outcome]++;

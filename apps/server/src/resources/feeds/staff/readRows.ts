@@ -1,16 +1,13 @@
 import { MAX_CORRECTIONS, type FeedValues } from '@traffic-law/api/feeds';
 import { isGarbled, SHEET_LIMITS, sheetCauses } from '@traffic-law/builder/sheets';
 import { fold } from '@traffic-law/core/text';
+import { Refusal } from '../../../http/refusal.ts';
 import type { Feed } from '../feed.ts';
 import { badRows, wanted } from './correctRow.ts';
 import { readSheet } from './readSheet.ts';
 
-export interface FileRow {
-  /** As a spreadsheet numbers it. */
-  line: number;
-  /** Throws if a cell cannot be read. Empty cells are left out. */
-  values(): FeedValues;
-}
+/** `line` is as a spreadsheet numbers it. Empty cells are left out of `values`. */
+type FileRow = { line: number } & ({ values: FeedValues } | { fault: string });
 
 const UNKNOWN = /^([-–—?]|невідомо|unknown|null|n\/a|н\/д)$/i;
 
@@ -60,6 +57,15 @@ export async function readRows<Entry extends FeedValues>(
     return values;
   }
 
+  function rowOf({ cells, line }: { cells: string[]; line: number }): FileRow {
+    try {
+      return { line, values: valuesOf(cells) };
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return { line, fault: error.message };
+    }
+  }
+
   const rows = table.sheet
     .map((cells, index) => ({ cells: cells.map(tidy), line: index + 1 }))
     .slice(table.headerAt + 1)
@@ -68,7 +74,7 @@ export async function readRows<Entry extends FeedValues>(
   if (rows.length > MAX_CORRECTIONS || table.sheet.length > SHEET_LIMITS.rows)
     throw badRows(`У файлі може бути не більше ${MAX_CORRECTIONS} рядків`);
   return {
-    fileRows: rows.map(({ cells, line }) => ({ line, values: () => valuesOf(cells) })),
+    fileRows: rows.map(rowOf),
     ignoredColumns: header
       .filter((heading) => !fieldOf(heading))
       .map(tidy)

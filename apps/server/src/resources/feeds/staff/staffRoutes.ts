@@ -6,6 +6,7 @@ import type { Services } from '../../../resource.ts';
 import type { Feed } from '../feed.ts';
 import { changeRows, correctedRows, type CorrectedRow } from './correctedRows.ts';
 import { badRows, correctRow, identified } from './correctRow.ts';
+import { importRows } from './importRows.ts';
 
 const withoutId = ({ id, ...values }: FeedValues): FeedValues => values;
 
@@ -74,8 +75,6 @@ export function addStaffRoutes<Entry extends FeedValues>(
   routes.upload(
     endpoints.import,
     async (_, { bytes, login, audit }) => {
-      // The spreadsheet libraries would slow every start.
-      const { importRows } = await import('./importRows.ts');
       const counts = await importRows(store, feed, bytes, login);
       await audit(`${feed.name}.import`, undefined, `Додано: ${counts.added}, виправлено: ${counts.changed}`);
       return counts;

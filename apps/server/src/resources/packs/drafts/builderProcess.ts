@@ -1,9 +1,7 @@
-import { fork } from 'node:child_process';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createRequire } from 'node:module';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
-import { fileURLToPath, pathToFileURL } from 'node:url';
+import { join } from 'node:path';
+import { forkCommand } from '../../../cli/forkCommand.ts';
 import type { CoreSettings } from '../../../settings.ts';
 import type { Draft } from './buildDraft.ts';
 import type { Proposal, Verdict } from './tryEdit.ts';
@@ -19,20 +17,10 @@ export type Answer<Result> = { result: Result } | { error: string };
 
 const TIME_LIMIT_MS = 15 * 60_000;
 
-// In the bundled server this file is the command line itself.
-const self = fileURLToPath(import.meta.url);
-const [commandLine, execArgv] = self.endsWith('.ts')
-  ? [
-      join(dirname(self), '../../../cli/main.ts'),
-      ['--import', pathToFileURL(createRequire(self).resolve('tsx')).href],
-    ]
-  : [self, []];
-
 /** A build keeps a core busy for seconds, so it runs in a process of its own while the server goes on answering. */
 async function ask<Result>(order: Omit<Order, 'folder'>, signal: AbortSignal): Promise<Result> {
   const folder = await mkdtemp(join(tmpdir(), 'traffic-law-build-'));
-  const child = fork(commandLine, ['build', '--for-server'], {
-    execArgv,
+  const child = forkCommand(['build', '--for-server'], {
     stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     signal,
     timeout: TIME_LIMIT_MS,
