@@ -126,6 +126,26 @@ test('an earlier edition may lack what was cited in a later one', async () => {
   expect(results).toEqual([{ provision: null, inForce: false, changed: true }]);
 });
 
+test.each([
+  ['leaves a note', ['Стаття 2. Кулі', '{Статтю 2 виключено на підставі Закону № 9}']],
+  ['leaves no trace', []],
+])('a repeal that %s is reported, while a reference that never resolved fails', async (_, remains) => {
+  const { build } = project();
+  const first = ['Стаття 1. Змії', 'Текст.'];
+  const checked = corpusOf({ code: [...first, 'Стаття 2. Кулі', 'Текст.'] });
+  await build({ corpusDir: checked, steps: citing(['code:2#1']), accept: true });
+
+  const corpusDir = corpusOf({ code: [...first, ...remains] }, { asOf: '01.03.2027' });
+  const results = [];
+  const { report } = await build({ corpusDir, steps: citing(['code:2#1'], results) });
+  expect(results).toEqual([{ provision: null, inForce: false, changed: true }]);
+  expect(report.findings).toContainEqual(
+    expect.objectContaining({ kind: 'citation-not-in-force', level: 'warning', ref: 'code:2#1' }),
+  );
+  await expect(build({ corpusDir, steps: citing(['code:2#7']) })).rejects.toThrow('cites code:2#7');
+  await expect(build({ corpusDir, steps: citing(['code:2#1']), accept: true })).rejects.toThrow('code:2#1');
+});
+
 const tip = z.object({ id: z.string(), text: z.string() });
 
 test('staff edits replace and add entries', async () => {

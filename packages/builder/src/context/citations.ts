@@ -54,11 +54,14 @@ export class Citations {
 
     const provision = this.law.provisions.get(id);
     if (!provision || (part && !provision.blocks.some((block) => block.part === part))) {
-      // An edition older than the one that the entry was written for may lack what it cites.
-      if (!edition || edition <= act.asOf || this.accepts(citer.folder)) {
+      // An older edition may lack what the entry cites, and a later one may have repealed what it was checked against.
+      const isOlder = !!edition && edition > act.asOf;
+      const isRepealed = !!before && (!!provision || edition !== act.asOf);
+      if (!(isOlder || isRepealed) || this.accepts(citer.folder)) {
         return this.fail(ref, citer, provision ? 'has no such part' : 'does not exist');
       }
-      this.note('citation-changed', 'warning', ref, citer, `is not in the edition of ${act.asOf}`);
+      const kind = isOlder ? 'citation-changed' : 'citation-not-in-force';
+      this.note(kind, 'warning', ref, citer, `is not in the edition of ${act.asOf}`);
       return { provision: null, inForce: false, changed: true };
     }
 
