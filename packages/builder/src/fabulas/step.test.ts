@@ -6,23 +6,26 @@ import type { BuildContext, Citation } from '../context/index.ts';
 import { offencesStep } from '../offences/index.ts';
 import { sanctionsStep } from '../sanctions/index.ts';
 import { openPack, type OpenPack } from '../sqlite/index.ts';
-import { folderOf } from '../testing/index.ts';
+import { folderOf, portalPage } from '../testing/index.ts';
 import { fabulasStep } from './index.ts';
 
-const folder = folderOf({});
 const opened: OpenPack[] = [];
 afterEach(() => opened.splice(0).forEach((pack) => pack.close()));
 
 const EDIT = { id: 'red-light', title: 'Інша', offence: 'red-light', part: 'kupap:122#2', text: 'О {time}.' };
 const ids = (fabulas: { id: string }[]) => fabulas.map(({ id }) => id);
 
-async function build(edits = {}, law: Record<string, Partial<Citation>> = {}) {
+async function build(
+  edits = {},
+  law: Record<string, Partial<Citation>> = {},
+  corpusDir: string | null = null,
+) {
   const cite = (ref: string) => ({ provision: null, inForce: true, changed: false, ...law[ref] });
   const fabulas = (context: BuildContext) => fabulasStep({ ...context, cite });
   const { file, report } = await buildPack({
-    corpusDir: null,
+    corpusDir,
     contentDir: 'content',
-    outFile: join(folder, 'pack.db'),
+    outFile: join(folderOf({}), 'pack.db'),
     overrides: { fabulas: edits },
     steps: { sanctionsStep, offencesStep, fabulas },
   });
@@ -52,6 +55,19 @@ test('an amended rule marks its fabula, and a dead part removes it', async () =>
   const { db } = await build({}, { 'pdr:8.7.3': { changed: true }, 'kupap:122#4': { inForce: false } });
   expect(await reader.getFabula(db, 'red-light')).toMatchObject({ lawChanged: true });
   expect(await reader.fabulasOfPart(db, 'kupap:122#4')).toEqual([]);
+});
+
+test('a fabula is left out when its part number has passed to another offence', async () => {
+  const part = (words) => [`${words} -`, 'тягне за собою попередження.'];
+  const page = portalPage(['Стаття 122. Змії', ...part('Запуск змія'), ...part('Гра на сопілці')], {
+    nreg: '8073-10',
+    asOf: '01.03.2022',
+  });
+  const { db, report } = await build({}, {}, folderOf({ 'code.html': page }));
+  expect(await reader.getFabula(db, 'red-light')).toBeNull();
+  expect(report.findings).toContainEqual(
+    expect.objectContaining({ kind: 'fabula-without-offence', entry: 'red-light' }),
+  );
 });
 
 test('a staff edit replaces the entry, and one under another part than its offence is reported', async () => {

@@ -9,7 +9,10 @@ export const fabulasStep: BuildStep = (context) => {
   const entries = context.applyOverrides(FOLDER, context.readContent(FOLDER, fabulaSchema), fabulaSchema);
   db.exec(FABULAS_SCHEMA);
   const insert = db.prepare('INSERT INTO fabulas VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?)');
-  const partOfOffence = db.prepare<[string], string>('SELECT ref FROM offences WHERE id = ?').pluck();
+  // A changed offence's part number may now belong to another offence.
+  const partOfOffence = db
+    .prepare<[string], string>("SELECT ref FROM offences WHERE id = ? AND standing <> 'changed'")
+    .pluck();
 
   let count = 0;
   for (const { id, title, offence, part, rules, text, fields } of entries) {

@@ -28,9 +28,9 @@ export function readSearchContent({ readContent, cite }: BuildContext) {
   const entries = readContent(`${FOLDER}/phrases`, phrasesSchema).flatMap((file) => Object.entries(file));
   const phrases = entries.map(([ref, entry]): Phrases => {
     const { id, part } = parseRef(ref);
-    // Part numbers shift with amendments: the phrases then still find the article, and name no part of it.
-    const { changed } = cite(ref, { folder: FOLDER, entry: ref });
-    return { ...entry, id, part: changed ? null : part };
+    // Parts shift or lose force: the phrases then still find the article, and name no part of it.
+    const { changed, inForce } = cite(ref, { folder: FOLDER, entry: ref });
+    return { ...entry, id, part: changed || !inForce ? null : part };
   });
   const irregular: IrregularForms = readContent(`${FOLDER}/forms.yaml`, irregularSchema)[0] ?? {};
   return { phrases, vocabulary: readContent(`${FOLDER}/vocabulary`, synonymsSchema), irregular };
