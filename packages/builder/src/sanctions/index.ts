@@ -1,2 +1,3 @@
 export { sanctionsStep } from './sanctionsStep.ts';
 export { writeSanctions } from './writeSanctions.ts';
+export { sanctionTexts } from './sanctionTexts.ts';

@@ -1,7 +1,7 @@
 import type { Liability } from '@traffic-law/core/sanctions';
 import { isInForce, type Block, type Provision } from '@traffic-law/pack/law';
-import { afterRuling, rulingsOn, strikesWhole } from './rulings.ts';
-import { isSanction, sanctionTexts, type SanctionText } from './sanctionTexts.ts';
+import { afterRuling, rulingsOn } from './rulings.ts';
+import { sanctionTexts, type SanctionText } from './sanctionTexts.ts';
 import { parseSanction, type ParsedSanction } from './sentence/parseSanction.ts';
 
 export interface PunishedPart {
@@ -27,8 +27,9 @@ function readSanction({ text, above }: SanctionText, isAlone: boolean, rulings: 
   return { liabilities: parsed.liabilities.map((liability) => ({ condition, ...liability })) };
 }
 
-function readPart(part: string, blocks: Block[], rulings: string[]): PunishedPart {
-  const parsed = sanctionTexts(blocks).map((sanction, _, all) =>
+function readPart(part: string, blocks: Block[]): PunishedPart {
+  const rulings = rulingsOn(part, blocks);
+  const parsed = sanctionTexts(blocks, part).map((sanction, _, all) =>
     readSanction(sanction, all.length === 1, rulings),
   );
   const problems = [...new Set(parsed.flatMap(({ problem }) => problem ?? []))];
@@ -41,17 +42,8 @@ function readPart(part: string, blocks: Block[], rulings: string[]): PunishedPar
 
 /** The parts of an article that are law and have a sanction. */
 export function readPunishedParts(provision: Provision): PunishedPart[] {
-  const live = provision.blocks.filter(
-    (block) => !block.void && (block.kind === 'text' || block.kind === 'sanction'),
-  );
-  const parts = new Set(live.filter(isSanction).flatMap(({ part }) => part ?? []));
-  return [...parts].flatMap((part) => {
-    const rulings = rulingsOn(part, provision.blocks);
-    if (!isInForce(provision, part) || rulings.some(strikesWhole)) return [];
-    return readPart(
-      part,
-      live.filter((block) => block.part === part),
-      rulings,
-    );
-  });
+  const sanctions = provision.blocks.filter((block) => block.kind === 'sanction' && !block.void);
+  return [...new Set(sanctions.flatMap(({ part }) => part ?? []))]
+    .filter((part) => isInForce(provision, part))
+    .map((part) => readPart(part, provision.blocks));
 }

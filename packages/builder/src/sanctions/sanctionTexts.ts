@@ -6,12 +6,13 @@ export interface SanctionText {
   above: string;
 }
 
-/** A sanction whose opening is unusual is an ordinary paragraph to the reader. */
-export const isSanction = ({ kind, text }: Block): boolean =>
-  kind === 'sanction' || (kind === 'text' && /^тягн(?:е|уть) .*(?:штраф|попередження)/i.test(text));
+const isSanction = ({ kind }: Block) => kind === 'sanction';
 
-/** The sanctions among a part's paragraphs. One that has not reached its full stop runs on through the paragraphs under it. */
-export function sanctionTexts(blocks: readonly Block[]): SanctionText[] {
+/** A part's sanctions that are law. One that has not reached its full stop runs on through the paragraphs under it. */
+export function sanctionTexts(article: readonly Block[], part: string | null): SanctionText[] {
+  const blocks = article.filter(
+    (block) => block.part === part && !block.void && (block.kind === 'text' || isSanction(block)),
+  );
   return blocks.flatMap((block, at) => {
     if (!isSanction(block)) return [];
     const following = blocks.slice(at + 1);

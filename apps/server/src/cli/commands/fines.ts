@@ -1,4 +1,5 @@
 import { recordDispositions } from '@traffic-law/builder/offences';
+import { sanctionTexts } from '@traffic-law/builder/sanctions';
 import { parseRef } from '@traffic-law/core/ids';
 import { amountOf, describeExtra, fineOf, penaltiesOf, type Liability } from '@traffic-law/core/sanctions';
 import { listAllPenalties, summaryOf, type PartPenalties } from '@traffic-law/pack/fines';
@@ -22,9 +23,7 @@ async function toJsonLines(
 ): Promise<string[]> {
   const { id, part } = parseRef(ref);
   const blocks = (await getProvision(pack, id))?.blocks ?? [];
-  const sanctions = blocks
-    .filter((block) => block.part === part && block.kind === 'sanction' && !block.void)
-    .map(({ text }) => text);
+  const sanctions = sanctionTexts(blocks, part).map(({ text }) => text);
   const hasOneEach = sanctions.length === liabilities.length;
   return (liabilities.length ? liabilities : [NOT_UNDERSTOOD]).map((liability, at) => {
     const fine = fineOf(liability);

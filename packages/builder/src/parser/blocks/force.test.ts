@@ -68,6 +68,29 @@ test('a note whose number is stale stays where it stands and voids nothing', asy
   expect(shapeOf(law.get('code:1'))).toEqual(['text 1', 'text 2', 'notice 3', 'text 3']);
 });
 
+const offence = (words) => [`${words} -`, 'тягне за собою попередження.'];
+
+test.each([
+  ['Частину другу статті 1', [true, false, true]],
+  ['Частину третю статті 1', [true, true, false]],
+  ['Положення абзацу другого частини другої статті 1', [true, false, true]],
+  ['Санкцію частини третьої статті 1', [true, true, false]],
+  ['Положення частин першої і другої статті 1', [false, false, true]],
+  ['Пункт 1 частини другої статті 1', [true, true, true]],
+  ['Окремі положення частини другої статті 1', [true, true, true]],
+])('a ruling between two counted parts strikes what it names: %s', async (subject, inForce) => {
+  const law = await inventLaw({
+    code: [
+      'Стаття 1. Змії',
+      ...offence('Запуск'),
+      ...offence('Політ'),
+      struck(subject),
+      ...offence('Падіння'),
+    ],
+  });
+  expect(['1', '2', '3'].map((part) => isInForce(law.get('code:1'), part))).toEqual(inForce);
+});
+
 test('a suspension voids its item for that year only', async () => {
   const paused = (item, year) =>
     `${item}) {Дію пункту ${item} частини першої статті 1 зупинено на ${year} рік згідно із Законом № 9} пільга;`;

@@ -54,6 +54,36 @@ test('a removed part keeps its number', async () => {
 });
 
 test.each([
+  ['Частини другу і третю статті 1 виключено', ['4', '5']],
+  ['Частини другу, третю та четверту статті 1 виключено', ['5', '6']],
+  ['Частини другу - п’яту статті 1 виключено', ['6', '7']],
+  ['Частини з другої по четверту виключено', ['5', '6']],
+  ['Частини друга-четверта статті 1 втратили чинність', ['5', '6']],
+  ['Частини 2 і 3 статті 1 виключено', ['4', '5']],
+  ['Частини другу і четверту статті 1 виключено', ['3', '5']],
+  ['Частину виключено', ['3', '4']],
+  ['Частину статті 1 виключено', ['3', '4']],
+])('after «%s» the later parts keep their numbers', async (words, later) => {
+  const note = `{${words} на підставі Закону № 9 }`;
+  const { blocks } = await article('Запуск -', FINE, note, 'Політ -', FINE, 'Падіння -', FINE);
+  expect(blocks.filter(({ kind }) => kind === 'sanction').map(({ part }) => part)).toEqual(['1', ...later]);
+});
+
+test('outside offences, a removal that names only the article leaves no gap', async () => {
+  const provision = await article('Перше.', '{Частину статті 1 виключено на підставі Закону № 9 }', 'Друге.');
+  expect(shapeOf(provision)).toEqual(['text 1', 'notice', 'text 2']);
+});
+
+test('printed parts go on after a long removed range', async () => {
+  const note = '{Частини другу - дванадцяту статті 1 виключено на підставі Закону № 9 }';
+  expect(shapeOf(await article('1. Перше.', note, '13. Останнє.'))).toEqual([
+    'text 1',
+    'notice 2',
+    'text 13',
+  ]);
+});
+
+test.each([
   ['a later note', ['{У статтю 1 включено частину другу згідно із Законом № 10 }']],
   ['a citation', ['Стаття 2. Суд', 'Суд розглядає справи за частиною другою статті 1 цього Кодексу.']],
 ])('%s shows that the number was given out again', async (_, evidence) => {

@@ -11,8 +11,9 @@ const printedNumber = ({ kind, text }: Piece) => {
   return number && plainNumber(number);
 };
 
-const removedPart = ({ note }: Piece) =>
-  note?.effect === 'removed' && note.subject === 'part' ? note.number : null;
+const removesParts = ({ note }: Piece) => note?.effect === 'removed' && note.subject === 'part';
+
+const removedParts = (piece: Piece) => (removesParts(piece) && piece.note?.parts) || [];
 
 /** Gives every piece the part that is open at it. A note goes with the words that it is about. */
 function spread(pieces: Piece[], opens: ReadonlyMap<Piece, string>, derived: boolean): void {
@@ -65,9 +66,10 @@ function printedParts(pieces: readonly Piece[]): Map<Piece, string> {
   const opens = new Map<Piece, string>();
   let last = '0';
   for (const piece of pieces) {
-    const removed = removedPart(piece);
-    const number = printedNumber(piece) ?? (removed && !printed.has(removed) ? removed : null);
+    const removed = removedParts(piece).filter((part) => !printed.has(part));
+    const number = printedNumber(piece) ?? removed[0];
     if (number && follows(last, number, LONGEST_GAP)) opens.set(piece, (last = number));
+    while (removed.includes(String(Number(last) + 1))) last = String(Number(last) + 1);
   }
   return opens;
 }
@@ -95,14 +97,27 @@ function opensPart(pieces: readonly Piece[], at: number, previous: Piece | undef
 /** Whether the act cites this part of the article by name. */
 export type IsCited = (part: string) => boolean;
 
+/**
+ * A note that gives no number stands in the place of the next part.
+ * Outside offences, the parts after «Частину статті 24 виключено» are counted on without a gap (КЗпП 24).
+ */
+function holdsPlace(piece: Piece, pieces: readonly Piece[]): boolean {
+  if (!removesParts(piece) || piece.note?.number || piece.inline) return false;
+  return !/^\S+ статті/.test(piece.text) || pieces.some(({ kind }) => kind === 'sanction');
+}
+
 function countParts(pieces: readonly Piece[], isReused: (part: string) => boolean): Map<Piece, string> {
   const opens = new Map<Piece, string>();
+  const gone = new Set<number>();
   let count = 0;
   let previous: Piece | undefined;
   for (const [at, piece] of pieces.entries()) {
-    const removed = removedPart(piece);
-    if (removed && Number(removed) > count && !isReused(removed)) {
+    while (gone.has(count + 1)) count++;
+    const named = holdsPlace(piece, pieces) ? [String(count + 1)] : removedParts(piece);
+    const [removed, ...later] = named.filter((part) => Number(part) > count && !isReused(part));
+    if (removed) {
       opens.set(piece, String((count = Number(removed))));
+      for (const part of later) gone.add(Number(part));
       previous = undefined;
     } else if (opensPart(pieces, at, previous)) opens.set(piece, String(++count));
     if (isWords(piece) && piece.kind !== 'note') previous = piece;
@@ -117,7 +132,7 @@ function countParts(pieces: readonly Piece[], isReused: (part: string) => boolea
 function derivedParts(pieces: readonly Piece[], isCited: IsCited): Map<Piece, string> {
   const withGaps = countParts(pieces, () => false);
   const [lastPiece, last = ''] = [...withGaps].at(-1) ?? [];
-  if (!lastPiece || !isWords(lastPiece) || !pieces.some(removedPart)) return withGaps;
+  if (!lastPiece || !isWords(lastPiece) || !pieces.some(removesParts)) return withGaps;
   const addedAgain = pieces.flatMap(({ note }) => note?.addedPart ?? []);
   return countParts(pieces, (part) => addedAgain.includes(part) || (isCited(part) && !isCited(last)));
 }
@@ -131,8 +146,11 @@ export function numberParts(pieces: Piece[], isCited: IsCited): void {
   const opens = isPrinted ? printedParts(pieces) : derivedParts(pieces, isCited);
   // Once a live part has the number, the note that removed the old one would only mislead.
   const live = new Set([...opens].flatMap(([piece, part]) => (isWords(piece) ? part : [])));
-  for (const piece of pieces)
-    if (!opens.has(piece) && live.has(removedPart(piece) ?? '')) piece.kind = 'history';
+  for (const piece of pieces) {
+    const removed = removedParts(piece);
+    if (!opens.has(piece) && removed.length && removed.every((part) => live.has(part)))
+      piece.kind = 'history';
+  }
   if (lacksFirst) opens.set(first, '1');
   spread(pieces, opens, !isPrinted);
   if (lacksFirst) for (const piece of pieces) if (piece.part === '1') piece.derived = true;

@@ -13,7 +13,8 @@ export interface Piece extends Block {
 
 export const isWords = ({ kind }: Block): boolean => kind !== 'notice' && kind !== 'history';
 
-const SANCTION = /^(?:[-–—] )?(?:тягн(?:е|уть) за собою|кара(?:ється|ються))/;
+const SANCTION =
+  /^(?:[-–—] )?(?:[Тт]ягн(?:е|уть) (?:за собою|.*(?:штраф|попередження))|[Кк]ара(?:ється|ються))/;
 const SANCTION_IN_LINE =
   /(?<=[-–—,]) (?=тягн(?:е|уть) за собою (?:накладення|попередження)|кара(?:ється|ються) )/;
 const REMARK = /^(?:Примітк[аи]|ПРИМІТК[АИ])(?:[.:]|$| \d)/;

@@ -2,6 +2,7 @@ import type { IsoDate } from '@traffic-law/core/dates';
 import { plainNumber } from '@traffic-law/core/ids';
 import { NUMBER } from './numbers.ts';
 import { ORDINAL, ordinalValue } from './ordinals.ts';
+import { PART_LIST, readPartList } from './partLists.ts';
 
 export type Subject = 'section' | 'article' | 'part' | 'point' | 'paragraph' | 'other';
 
@@ -15,6 +16,10 @@ export interface Note {
   subject: Subject;
   /** The subject's own number, where the note gives one. */
   number: string | null;
+  /** The parts that are its subject, or that its subject is in. */
+  parts: string[];
+  /** It tells of a court's ruling or a suspension. */
+  strikes: boolean;
   /** The part that the note says was put in. */
   addedPart?: string;
 }
@@ -22,7 +27,7 @@ export interface Note {
 const OPENING = new RegExp(`^(?:[СC]таття ${NUMBER}\\. )?(?:Положення |Дію |Припис )?`);
 const SUBJECTS: [Subject, RegExp][] = [
   ['article', new RegExp(`^[сc]татт[яюі] (${NUMBER})`, 'i')],
-  ['part', new RegExp(`^частин[ауи](?: (${ORDINAL}|${NUMBER}))?`, 'i')],
+  ['part', new RegExp(`^частин(?:[ауи]|(?= ))(?: (${PART_LIST}))?`, 'i')],
   ['point', new RegExp(`^пункту?(?: ([\\d.]*${NUMBER})(?= (?:виключ|втрат|розділу|визнано)))?`, 'i')],
   ['paragraph', /^(?:абзац|підпункт)/i],
   ['section', /^(?:розділ|глав[ау]|параграф|додаток) (\S+(?: [А-Я](?= ))?)/i],
@@ -38,19 +43,19 @@ const IN_PART = /^Окремі|^Щодо|в тім|[ву] частині|щод�
 const FOR_A_TIME = /воєнн\S+ стан|[-–] ді(?:є|ють) /;
 const CONDITIONAL = /^Установити|^Щодо застосування|набира[єю]\S* чинності|вводиться в дію/;
 const ADDED_PART = new RegExp(`(?:включено|доповнено) (?:нов\\S+ )?частин\\S+ (${ORDINAL})`);
+const WITHIN_PARTS = new RegExp(` частин[иі]? (${PART_LIST}) статті`);
 const STARTS_ON = /(?:чинності|в дію|застосову\S+)(?: з)? (\d\d)\.(\d\d)\.(\d{4})/g;
 
-function subjectOf(text: string): Pick<Note, 'subject' | 'number'> {
+function subjectOf(text: string): Pick<Note, 'subject' | 'number' | 'parts'> {
   const opening = text.replace(OPENING, '');
-  for (const [subject, pattern] of SUBJECTS) {
-    const match = pattern.exec(opening);
-    if (!match) continue;
-    const [, number] = match;
-    if (!number) return { subject, number: null };
-    const spelt = subject === 'part' && !/\d/.test(number);
-    return { subject, number: spelt ? String(ordinalValue(number)) : plainNumber(number) };
+  const [subject = 'other', pattern] = SUBJECTS.find(([, one]) => one.test(opening)) ?? [];
+  const number = pattern?.exec(opening)?.[1];
+  if (subject === 'part') {
+    const parts = readPartList(number ?? '');
+    return { subject, number: parts[0] ?? null, parts };
   }
-  return { subject: 'other', number: null };
+  const parts = readPartList(WITHIN_PARTS.exec(opening)?.[1] ?? '');
+  return { subject, number: number ? plainNumber(number) : null, parts };
 }
 
 function effectOf(text: string, asOf: IsoDate): Note['effect'] {
@@ -74,6 +79,7 @@ export function readNote(text: string, asOf: IsoDate): Note {
   return {
     effect: effectOf(text, asOf),
     ...subjectOf(text),
+    strikes: STRUCK_DOWN.test(text) || SUSPENDED.test(text),
     ...(added && { addedPart: String(ordinalValue(added)) }),
   };
 }
