@@ -15,6 +15,14 @@ const SIZES = {
 
 test.use({ locale: 'uk-UA', serviceWorkers: 'block' });
 
+// The exam draws its questions at random, and every run must check the same screens.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() => {
+    let state = 1;
+    Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+  }),
+);
+
 /** With `SCREENSHOTS=folder`, keeps a picture of all that was checked. */
 async function picture(page, size, name) {
   const folder = process.env.SCREENSHOTS;

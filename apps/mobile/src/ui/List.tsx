@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useState, type Ref } from 'react';
+import { useEffect, useLayoutEffect, useRef, useState, type Ref } from 'react';
+import { View, type ViewProps } from 'react-native';
 import { space } from './theme';
 
 export type ListHandle<T> = FlashListRef<T>;
@@ -12,6 +13,16 @@ const NO_ANCHORING = { disabled: true };
 const DRAW_DISTANCE = 800;
 const DRAW_STEP = 200;
 const STEP_MS = 120;
+
+/**
+ * On web a row's size is reported a moment late, to the handler that it had then. If the list has been filtered
+ * meanwhile, that handler asks FlashList for a row that is gone, and it throws. So the newest handler gets the report.
+ */
+function Cell({ onLayout, index: _index, ...rest }: ViewProps & { index: number }) {
+  const newest = useRef(onLayout);
+  useLayoutEffect(() => void (newest.current = onLayout));
+  return <View {...rest} onLayout={(event) => newest.current?.(event)} />;
+}
 
 /** A long list, inside `<Screen scroll={false}>`. It draws the rows in sight first, and those around them in steps. */
 export function List<T>(props: FlashListProps<T> & { ref?: Ref<ListHandle<T>> }) {
@@ -27,6 +38,7 @@ export function List<T>(props: FlashListProps<T> & { ref?: Ref<ListHandle<T>> })
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={NO_ANCHORING}
       drawDistance={drawDistance}
+      CellRendererComponent={Cell}
       {...props}
     />
   );

@@ -27,7 +27,7 @@ function Verdict({ excess, offence }: { excess: number; offence: Offence }) {
       <Text variant="display" color="accent">
         {briefOf(offence.liabilities, language)?.headline ?? readTheText}
       </Text>
-      <Text variant="title">{offence.citation}</Text>
+      {offence.standing !== 'changed' && <Text variant="title">{offence.citation}</Text>}
     </Stack>
   );
 }
