@@ -1,16 +1,12 @@
 import { parseRef, type Ref } from '@traffic-law/core/ids';
-import { getProvision, unprintedPartAt, visibleBlocks, type Provision } from '@traffic-law/pack/law';
-import type { UseQueryResult } from '@tanstack/react-query';
+import { unprintedPartAt, visibleBlocks } from '@traffic-law/pack/law';
 import { Fragment } from 'react';
-import { usePackQuery } from '../data/pack';
 import { useStrings } from '../i18n';
 import { Loaded, Notice, Stack, Text } from '../ui';
 import { BlockView } from './BlockView';
+import { useProvision } from './lookups';
 import { PartLabel } from './PartLabel';
 import { strings } from './strings';
-
-export const useProvision = (id: string): UseQueryResult<Provision | null> =>
-  usePackQuery(['provision', id], (db) => getProvision(db, id));
 
 interface ProvisionTextProps {
   target: Ref;

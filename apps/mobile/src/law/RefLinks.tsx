@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { usePackQuery } from '../data/pack';
 import { useStrings } from '../i18n';
 import { Inline, Row, space, Text, Touchable } from '../ui';
+import { readProvisionAhead } from './lookups';
 import { openRef, previewRef } from './previewState';
 import { SignPicture } from './SignPicture';
 import { strings } from './strings';
@@ -43,6 +44,7 @@ export function RefRows({ refs }: { refs: readonly Ref[] }) {
         leading={isSignRef(target) && <SignPicture id={target} size={44} />}
         title={citation(target)}
         subtitle={about}
+        onPressIn={() => readProvisionAhead(parseRef(target).id)}
         onPress={() => openRef(target)}
       />
     );

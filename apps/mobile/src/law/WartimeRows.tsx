@@ -2,7 +2,7 @@ import { displayNumber, parseRef, type Ref } from '@traffic-law/core/ids';
 import { wartimePartsOf, type WartimePart } from '@traffic-law/pack/law';
 import { useStrings } from '../i18n';
 import { Row } from '../ui';
-import { useProvision } from './ProvisionText';
+import { useProvision } from './lookups';
 import { strings } from './strings';
 
 interface WartimeRowsProps {

@@ -1,7 +1,7 @@
 import { hashKey, usePrefetchQuery, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Sql } from '@traffic-law/pack/sql';
 import { queryClient } from '../queryClient';
-import { usePackState, type Pack } from './state';
+import { shownPack, usePackState, type Pack } from './state';
 
 /** Screens are mounted only once a pack is open. */
 export function usePack(): Pack {
@@ -28,6 +28,24 @@ export function usePackQuery<T>(key: readonly unknown[], read: (db: Sql) => Prom
     placeholderData: (shown, query) =>
       (query && hashKey(query.queryKey.slice(2)) === hashKey(key) ? shown : undefined) as never,
   });
+}
+
+export interface PackLookup<T> {
+  use(id: string): UseQueryResult<T>;
+  /** Starts the read as a finger goes down, so that it is done when the finger lifts. */
+  readAhead(id: string): void;
+}
+
+/** Something that the pack holds for each id. */
+export function definePackLookup<T>(name: string, read: (db: Sql, id: string) => Promise<T>): PackLookup<T> {
+  const useLookup = (id: string) => usePackQuery([name, id], (db) => read(db, id));
+  return {
+    use: useLookup,
+    readAhead(id) {
+      const pack = shownPack();
+      if (pack) void queryClient.prefetchQuery(optionsOf(pack, [name, id], (db) => read(db, id)));
+    },
+  };
 }
 
 export interface PackList<T> {

@@ -1,5 +1,5 @@
 export { readChanges, type ChangesNote } from './changes';
-export { definePackList, usePack, usePackQuery, type PackList } from './hooks';
+export { definePackList, definePackLookup, usePack, usePackQuery, type PackList } from './hooks';
 export { onInstalledElsewhere } from './installed';
 export { startPack } from './start';
 export { usePackState, type Pack } from './state';

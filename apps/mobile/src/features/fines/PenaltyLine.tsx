@@ -1,8 +1,8 @@
 import { parseRef, type Ref } from '@traffic-law/core/ids';
-import { getProvisionPenalties, summaryOf } from '@traffic-law/pack/fines';
+import { summaryOf } from '@traffic-law/pack/fines';
 import { StyleSheet, View } from 'react-native';
-import { usePackQuery } from '../../data/pack';
 import { useLanguage, useStrings } from '../../i18n';
+import { useProvisionPenalties } from '../../law';
 import { go } from '../../navigation/go';
 import { Icon, layout, space, Text, Touchable } from '../../ui';
 import { strings } from './strings';
@@ -13,8 +13,7 @@ export function PenaltyLine({ part }: { part: Ref }) {
   const t = useStrings(strings);
   const language = useLanguage();
   const { id } = parseRef(part);
-  // One read serves every part of the article.
-  const all = usePackQuery(['provisionPenalties', id], (db) => getProvisionPenalties(db, id)).data;
+  const all = useProvisionPenalties(id).data;
   const penalties = all?.find(({ ref }) => ref === part);
   const bodies = useBodies(penalties?.decidedBy ?? []);
   if (!penalties) return null;

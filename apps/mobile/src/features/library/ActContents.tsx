@@ -1,11 +1,11 @@
 import { formatDate } from '@traffic-law/core/dates';
 import type { ProvisionId } from '@traffic-law/core/ids';
-import { getContents, type Act, type Contents } from '@traffic-law/pack/law';
+import type { Act, Contents } from '@traffic-law/pack/law';
 import { useDeferredValue, useMemo, useRef, useState } from 'react';
-import { usePackQuery } from '../../data/pack';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
 import { Empty, List, Loaded, SearchField, Stack, Text, type ListHandle } from '../../ui';
+import { actContents } from './contents';
 import { ancestry, findInContents, outline, sectionsById, type OutlineLine } from './outline';
 import { ProvisionRow, SectionRow } from './OutlineRow';
 import { strings } from './strings';
@@ -101,7 +101,6 @@ function Outline({ act, contents, currentId, onOpen }: ActContentsProps & { cont
 
 /** An act's collapsible contents, under a field that goes to a number. */
 export function ActContents(props: ActContentsProps) {
-  const { id } = props.act;
-  const query = usePackQuery(['contents', id], (db) => getContents(db, id));
+  const query = actContents.use(props.act.id);
   return <Loaded query={query}>{(contents) => <Outline {...props} contents={contents} />}</Loaded>;
 }

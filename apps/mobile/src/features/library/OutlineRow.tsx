@@ -2,6 +2,7 @@ import { displayNumber } from '@traffic-law/core/ids';
 import type { ProvisionHead } from '@traffic-law/pack/law';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n';
+import { readProvisionAhead } from '../../law';
 import { GUTTER, Icon, layout, Row, space, Text, Touchable, useColors, useLargeText } from '../../ui';
 import type { SectionLine } from './outline';
 import { strings } from './strings';
@@ -46,7 +47,7 @@ interface ProvisionRowProps {
 }
 
 export function ProvisionRow({
-  provision: { number, title, lead, inForce },
+  provision: { id, number, title, lead, inForce },
   selected,
   onPress,
 }: ProvisionRowProps) {
@@ -63,6 +64,7 @@ export function ProvisionRow({
         ) : null
       }
       selected={selected}
+      onPressIn={() => readProvisionAhead(id)}
       aria-current={selected}
       onPress={onPress}
     />

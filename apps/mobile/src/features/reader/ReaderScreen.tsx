@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { actIdOf } from '@traffic-law/core/ids';
-import { getProvisionPenalties } from '@traffic-law/pack/fines';
 import { plainTextOf } from '@traffic-law/pack/law';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { usePack, usePackQuery } from '../../data/pack';
+import { usePack } from '../../data/pack';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
-import { useCitation, useProvision } from '../../law';
+import { useCitation, useProvision, useProvisionPenalties } from '../../law';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import {
   IconButton,
@@ -37,9 +36,7 @@ export function ReaderScreen({ params }: ScreenProps<'Reader'>) {
   const query = useProvision(params.id);
   const provision = query.data;
   // Read along with the text, so that the page does not shift when the sums arrive.
-  const penalties = usePackQuery(['provisionPenalties', params.id], (db) =>
-    getProvisionPenalties(db, params.id),
-  );
+  const penalties = useProvisionPenalties(params.id);
   const largeText = useLargeText();
   const twoPanes = useWindowDimensions().width >= TABLET_WIDTH * (largeText ? 1.5 : 1);
   const [sizing, setSizing] = useState(false);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStrings } from '../../i18n';
 import { common } from '../../i18n/common';
+import { readProvisionAhead } from '../../law';
 import {
   Icon,
   IconButton,
@@ -43,6 +44,7 @@ function Turn({ to, side, onTurn }: TurnProps) {
   return (
     <Touchable
       aria-label={t[side](labelOf(to) || to.title)}
+      onPressIn={() => readProvisionAhead(to.id)}
       onPress={() => onTurn(to.id)}
       style={[styles.turn, { flexDirection: side === 'next' ? 'row-reverse' : 'row' }]}
     >
