@@ -1,6 +1,5 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useLayoutEffect, useRef, useState, type Ref } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { useEffect, useLayoutEffect, useState, type Ref } from 'react';
 import { space } from './theme';
 
 export type ListHandle<T> = FlashListRef<T>;
@@ -14,18 +13,13 @@ const DRAW_DISTANCE = 800;
 const DRAW_STEP = 200;
 const STEP_MS = 120;
 
-/**
- * On web a row's size is reported a moment late, to the handler that it had then. If the list has been filtered
- * meanwhile, that handler asks FlashList for a row that is gone, and it throws. So the newest handler gets the report.
- */
-function Cell({ onLayout, index: _index, ...rest }: ViewProps & { index: number }) {
-  const newest = useRef(onLayout);
-  useLayoutEffect(() => void (newest.current = onLayout));
-  return <View {...rest} onLayout={(event) => newest.current?.(event)} />;
-}
-
 /** A long list, inside `<Screen scroll={false}>`. It draws the rows in sight first, and those around them in steps. */
 export function List<T>(props: FlashListProps<T> & { ref?: Ref<ListHandle<T>> }) {
+  // FlashList drops its rows' layouts while it renders new data. In a deferred render, as a filter's is, the old rows
+  // are still on screen and throw when they ask for theirs. So it gets new data in a render that cannot be interrupted.
+  const [data, setData] = useState(props.data);
+  useLayoutEffect(() => setData(props.data), [props.data]);
+
   const [drawDistance, setDrawDistance] = useState(0);
   useEffect(() => {
     if (drawDistance >= DRAW_DISTANCE) return;
@@ -38,8 +32,8 @@ export function List<T>(props: FlashListProps<T> & { ref?: Ref<ListHandle<T>> })
       contentContainerStyle={PADDING}
       maintainVisibleContentPosition={NO_ANCHORING}
       drawDistance={drawDistance}
-      CellRendererComponent={Cell}
       {...props}
+      data={data}
     />
   );
 }

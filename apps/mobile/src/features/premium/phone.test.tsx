@@ -20,8 +20,8 @@ jest.mock('@react-navigation/native', () => ({
   createNavigationContainerRef: jest.fn(),
   useFocusEffect: (effect) => jest.requireActual('react').useEffect(effect, [effect]),
 }));
-jest.mock('../../platform/recordStore', () => ({
-  recordStore: { write: jest.fn(), onOutsideChange: jest.fn() },
+jest.mock('expo-sqlite', () => ({
+  openDatabaseAsync: async () => require('../../../../../testing/personal/nodeSqlite').nodeSqlite(),
 }));
 jest.mock('../../platform/secrets', () => ({ secrets: { get: async () => null } }));
 
