@@ -18,9 +18,14 @@ export function List<T>(props: FlashListProps<T> & { ref?: Ref<ListHandle<T>> })
   // FlashList drops its rows' layouts while it renders new data. In a deferred render, as a filter's is, the old rows
   // are still on screen and throw when they ask for theirs. So it gets new data in a render that cannot be interrupted.
   const [data, setData] = useState(props.data);
-  useLayoutEffect(() => setData(props.data), [props.data]);
-
   const [drawDistance, setDrawDistance] = useState(0);
+  useLayoutEffect(() => {
+    if (props.data === data) return;
+    // A narrowed list is a new one, whose rows in sight come first again.
+    if ((props.data?.length ?? 0) < (data?.length ?? 0)) setDrawDistance(0);
+    setData(props.data);
+  }, [data, props.data]);
+
   useEffect(() => {
     if (drawDistance >= DRAW_DISTANCE) return;
     const timer = setTimeout(() => setDrawDistance(drawDistance + DRAW_STEP), STEP_MS);

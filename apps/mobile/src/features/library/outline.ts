@@ -26,9 +26,13 @@ export function outline(contents: Contents, isOpen: (sectionId: number) => boole
   const sections = sectionsById(contents);
   const listed = new Map<number, SectionLine>();
   const lines: OutlineLine[] = [];
+  let path: [depth: number, section: Section][] = [];
   for (const provision of contents.provisions) {
+    // Neighbours share a section, so its path is worked out once.
+    if (path[path.length - 1]?.[1].id !== provision.sectionId)
+      path = [...ancestry(sections, provision.sectionId).entries()];
     let inSight = true;
-    for (const [depth, section] of ancestry(sections, provision.sectionId).entries()) {
+    for (const [depth, section] of path) {
       let line = listed.get(section.id);
       if (!line) {
         listed.set(section.id, (line = { section, depth, open: isOpen(section.id), span: [] }));
