@@ -25,6 +25,10 @@
       #root {
         display: flex;
       }
+      /* Drawn only to warm the code up: the keyboard must not reach it. */
+      #warm-up {
+        visibility: hidden;
+      }
       /* The navigator hides a covered screen with display: none, in which a list measures its rows as empty and loses its place. */
       #root [aria-hidden='true'][style*='display: none'] {
         display: flex !important;

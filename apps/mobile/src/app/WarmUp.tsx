@@ -40,7 +40,7 @@ export function WarmUp() {
   }, [step]);
   const drawn = STEPS[step]?.(pack);
   return drawn ? (
-    <View aria-hidden style={styles.outOfSight}>
+    <View id="warm-up" aria-hidden style={styles.outOfSight}>
       {drawn}
     </View>
   ) : null;
